@@ -1,0 +1,9 @@
+/** Only iOS reports `inactive`: in the app switcher and under a system prompt. */
+export type AppLifecycleState = 'active' | 'inactive' | 'background';
+
+/** On Android a picker, a permission prompt and the payment sheet also report `background`. */
+export interface AppLifecycleService {
+  getState: () => AppLifecycleState;
+  /** Returns the unsubscribe function. */
+  addListener: (listener: (state: AppLifecycleState) => void) => () => void;
+}
