@@ -10,14 +10,6 @@ export class FakeAppLifecycleService implements AppLifecycleService {
 
   addListener = this.listeners.addListener;
 
-  addResumeListener(listener: () => void): () => void {
-    return this.addListener((state) => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-  }
-
   setState(state: AppLifecycleState): void {
     this.state = state;
     this.listeners.notifyListeners(state);

@@ -7,3 +7,15 @@ export interface AppLifecycleService {
   /** Returns the unsubscribe function. */
   addListener: (listener: (state: AppLifecycleState) => void) => () => void;
 }
+
+/** Calls `listener` each time the app becomes active. Returns the unsubscribe function. */
+export function addResumeListener(
+  appLifecycle: AppLifecycleService,
+  listener: () => void,
+): () => void {
+  return appLifecycle.addListener((state) => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+}

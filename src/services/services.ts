@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AppLifecycleService } from './app-lifecycle-service';
 import type { ClockService } from './clock-service';
 import type { DatabaseService } from './database-service';
 import type { DateTimeFieldProps } from './date-time-field-props';
@@ -11,6 +12,7 @@ import type { ToastService } from './toast-service';
 export interface Services {
   database: DatabaseService;
   clock: ClockService;
+  appLifecycle: AppLifecycleService;
   locale: LocaleService;
   generateId: () => string;
   toast: ToastService;
