@@ -20,7 +20,11 @@ export async function createTestServices({
   locale = {},
 }: TestServicesOptions = {}): Promise<TestServices> {
   const sqlJs = await initSqlJs();
-  const services = createFakeServices(new sqlJs.Database());
+  const services = createFakeServices({
+    sqlJsDatabase: new sqlJs.Database(),
+    files: new Map(),
+    keychainEntries: new Map(),
+  });
   services.clock.setDateTime(now, timeZone);
   services.locale.setLocale(locale);
   return services;

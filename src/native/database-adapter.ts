@@ -1,4 +1,9 @@
-import { openDatabaseSync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import {
+  defaultDatabaseDirectory,
+  openDatabaseSync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type {
   DatabaseService,
@@ -7,6 +12,8 @@ import type {
   SqlValue,
 } from '@/services/database-service';
 import { createStatementCache } from '@/services/statement-cache';
+
+import { createDirectoryWithoutBackup } from './directories';
 
 const DATABASE_FILE_NAME = 'planner.db';
 
@@ -53,5 +60,10 @@ function createClient(database: SQLiteDatabase): SqliteClient {
 }
 
 export function createDatabaseAdapter(): DatabaseService {
-  return { openClient: () => createClient(openDatabaseSync(DATABASE_FILE_NAME)) };
+  return {
+    openClient: () => {
+      createDirectoryWithoutBackup(defaultDatabaseDirectory);
+      return createClient(openDatabaseSync(DATABASE_FILE_NAME));
+    },
+  };
 }
