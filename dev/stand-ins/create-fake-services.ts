@@ -49,7 +49,7 @@ export interface FakeServices extends Omit<Services, 'DateTimeField'> {
   haptics: FakeHapticsService;
 }
 
-interface DeviceStorage {
+export interface DeviceStorage {
   sqlJsDatabase: SqlJsDatabase;
   files: FileStore;
   keychainEntries: FileStore;

@@ -62,7 +62,7 @@ function createClient(database: SQLiteDatabase): SqliteClient {
 export function createDatabaseAdapter(): DatabaseService {
   return {
     openClient: () => {
-      createDirectoryWithoutBackup(defaultDatabaseDirectory);
+      createDirectoryWithoutBackup(defaultDatabaseDirectory as string);
       return createClient(openDatabaseSync(DATABASE_FILE_NAME));
     },
   };
