@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { useColors } from './theme';
+import { sizes, type ColorName } from './tokens';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorName;
+  size?: number;
+  strokeWidth?: number;
+}
+
+/** Decorative: the control around it carries the accessibility label. */
+export function Icon({
+  source: Source,
+  color = 'text',
+  size = sizes.icon,
+  strokeWidth,
+}: IconProps): ReactElement {
+  const colors = useColors();
+  return <Source aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
+}
