@@ -77,3 +77,26 @@ export function getWeekday(date: LocalDate): Weekday {
 export function listWeekdays(weekStart: Weekday): Weekday[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (weekStart + index) % DAYS_PER_WEEK);
 }
+
+export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
+  return convertFromUtcDate(
+    new Date(convertToUtcDate(dateTime).getTime() + minuteCount * MINUTE_MS),
+  );
+}
+
+/** Returns `end` minus `start` on the wall clock, which ignores DST. */
+export function countWallClockMinutes(start: LocalDateTime, end: LocalDateTime): number {
+  return (convertToUtcDate(end).getTime() - convertToUtcDate(start).getTime()) / MINUTE_MS;
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
+}
+
+export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
+export function countDaysInRange({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}

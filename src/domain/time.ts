@@ -1,8 +1,10 @@
 import { DateTime, IANAZone, SystemZone, type Zone } from 'luxon';
 
 import {
+  countWallClockMinutes,
   getDatePart,
   getWallClockTime,
+  MINUTE_MS,
   type LocalDate,
   type LocalDateTime,
   type Timestamp,
@@ -19,6 +21,8 @@ export interface Now {
 }
 
 const TIMESTAMP_FORMAT = "yyyy-MM-dd'T'HH:mm:ssZZ";
+const UTC_OFFSET_LENGTH = '+00:00'.length;
+const MAX_DST_SHIFT_MINUTES = 120;
 
 // Luxon derives offsets from `formatToParts`, whose parts Hermes on iOS can mislabel.
 function resolveZone(timeZone: string): Zone {
@@ -50,4 +54,44 @@ export function createNow(instant: number, timeZone: string): Now {
   const timestamp = formatTimestamp(instant, timeZone);
   const dateTime = getWallClockTime(timestamp);
   return { instant, timeZone, date: getDatePart(dateTime), dateTime, timestamp };
+}
+
+/** Returns the minutes that will elapse until `dateTime`; negative if it is in the past. */
+export function countMinutesUntil(dateTime: LocalDateTime, now: Now): number {
+  return Math.ceil((convertToInstant(dateTime, now.timeZone) - now.instant) / MINUTE_MS);
+}
+
+/** Whether `dateTime` is at least `graceMinutes` ago. The current minute counts as passed. */
+export function hasPassed(dateTime: LocalDateTime, now: Now, graceMinutes = 0): boolean {
+  const wallClockMinutes = countWallClockMinutes(now.dateTime, dateTime) + graceMinutes;
+  // Zone conversion is slow on Hermes, and can change the answer only near the limit.
+  if (Math.abs(wallClockMinutes) > MAX_DST_SHIFT_MINUTES) {
+    return wallClockMinutes < 0;
+  }
+  return countMinutesUntil(dateTime, now) + graceMinutes <= 0;
+}
+
+export function isInFuture(timestamp: Timestamp, now: Now): boolean {
+  return Date.parse(timestamp) > now.instant;
+}
+
+/**
+ * Turns the wall-clock time from a form into a timestamp. A correction of `recordedAt` from another
+ * zone keeps that zone's offset.
+ */
+export function resolveEditedTimestamp(
+  recordedAt: Timestamp | null,
+  dateTime: LocalDateTime,
+  now: Now,
+): Timestamp {
+  if (recordedAt === null) {
+    return dateTime === now.dateTime ? now.timestamp : convertToTimestamp(dateTime, now.timeZone);
+  }
+  const recordedDateTime = getWallClockTime(recordedAt);
+  if (dateTime === recordedDateTime) {
+    return recordedAt;
+  }
+  const offset = recordedAt.slice(-UTC_OFFSET_LENGTH);
+  const isSameZone = convertToTimestamp(recordedDateTime, now.timeZone).endsWith(offset);
+  return isSameZone ? convertToTimestamp(dateTime, now.timeZone) : `${dateTime}:00${offset}`;
 }

@@ -1,0 +1,64 @@
+import type { CycleComponent } from './component';
+import { MINUTES_PER_HOUR, type LocalDate, type LocalDateTime, type Timestamp } from './dates';
+import { getDoseDate, isRecorded, PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from './dose';
+import { getAmountForDay, getPlanDayIndex } from './schedule';
+import { convertToTimestamp, hasPassed, isInFuture, type Now } from './time';
+
+/** A dose this recent is recorded at the current time, even after midnight. */
+export const RECENT_DOSE_MINUTES = 12 * MINUTES_PER_HOUR;
+
+/** What the user is asked before a dose is marked taken. */
+export type TakePrompt = 'none' | 'chooseTime' | 'confirmEarly';
+
+export function getTakePrompt(dose: Dose, now: Now): TakePrompt {
+  const date = getDoseDate(dose);
+  if (date > now.date) {
+    return 'confirmEarly';
+  }
+  const isOld = date < now.date && hasPassed(dose.scheduledAt, now, RECENT_DOSE_MINUTES);
+  return isOld ? 'chooseTime' : 'none';
+}
+
+/** Returns the planned time as an `actualAt`, which is never in the future. */
+export function getPlannedTimestamp(scheduledAt: LocalDateTime, now: Now): Timestamp {
+  const timestamp = convertToTimestamp(scheduledAt, now.timeZone);
+  return isInFuture(timestamp, now) ? now.timestamp : timestamp;
+}
+
+export function canUndoDose(dose: DoseDetail, now: Now): boolean {
+  if (!isRecorded(dose) || dose.origin === 'unplanned') {
+    return false;
+  }
+  if (dose.movedDose !== null && isRecorded(dose.movedDose)) {
+    return false;
+  }
+  // A stopped component cannot gain a future pending dose.
+  return dose.componentStoppedAt === null || hasPassed(dose.scheduledAt, now);
+}
+
+export function canRescheduleDose(dose: DoseDetail): boolean {
+  return dose.state === 'pending' && dose.componentStoppedAt === null;
+}
+
+/** A component with the start date of its cycle, which its day indexes count from. */
+export interface DatedComponent {
+  startDate: LocalDate;
+  component: CycleComponent;
+}
+
+export function getPlannedAmount(
+  { startDate, component }: DatedComponent,
+  date: LocalDate,
+): Pick<Dose, 'plannedAmount' | 'unit'> {
+  const dayIndex = getPlanDayIndex(startDate, component, date);
+  return { plannedAmount: getAmountForDay(component, dayIndex), unit: component.unit };
+}
+
+/** Returns `dose` as Undo leaves it: pending, and with the plan's amount unless its day is over. */
+export function resetDose(dose: DoseDetail, plan: DatedComponent, today: LocalDate): DoseDetail {
+  const pendingDose = { ...dose, ...PENDING_DOSE_FIELDS, movedDose: null };
+  if (getDoseDate(dose) < today) {
+    return pendingDose;
+  }
+  return { ...pendingDose, ...getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose)) };
+}

@@ -1,0 +1,100 @@
+import Joi from 'joi';
+
+import { amountSchema, unitSchema, type Unit } from './amount';
+import { getDatePart, type LocalDate, type LocalDateTime, type Timestamp } from './dates';
+import {
+  createConditionalSchema,
+  createRecordSchema,
+  idSchema,
+  localDateTimeSchema,
+  noteSchema,
+  timestampSchema,
+} from './field-schemas';
+import { hasPassed, type Now } from './time';
+
+export const DOSE_STATES = ['pending', 'taken', 'skipped', 'rescheduled'] as const;
+export type DoseState = (typeof DOSE_STATES)[number];
+
+/** `reschedule` marks a moved dose: the new one that rescheduling creates. */
+export const DOSE_ORIGINS = ['plan', 'reschedule', 'unplanned'] as const;
+type DoseOrigin = (typeof DOSE_ORIGINS)[number];
+
+/** How a dose is drawn. A pending dose is `planned` until its due period ends. */
+export const DOSE_STATUSES = ['taken', 'planned', 'missed', 'skipped', 'rescheduled'] as const;
+export type DoseStatus = (typeof DOSE_STATUSES)[number];
+
+export const DUE_PERIOD_MINUTES = 60;
+
+export interface Dose {
+  id: string;
+  componentId: string;
+  scheduledAt: LocalDateTime;
+  plannedAmount: number;
+  /** The unit of both `plannedAmount` and `amountTaken`. */
+  unit: Unit;
+  origin: DoseOrigin;
+  state: DoseState;
+  actualAt: Timestamp | null;
+  amountTaken: number | null;
+  rescheduledToDoseId: string | null;
+  note: string | null;
+  editedAt: Timestamp | null;
+}
+
+export type DoseTimeAndState = Pick<Dose, 'scheduledAt' | 'state'>;
+
+/** A dose with what its row shows and its actions check. */
+export interface DoseDetail extends Dose {
+  itemKey: string;
+  itemName: string;
+  cycleId: string;
+  componentStoppedAt: Timestamp | null;
+  /** Of a rescheduled dose: the dose that it moved to. */
+  movedDose: DoseTimeAndState | null;
+  /** Of a moved dose: the dose that it came from. */
+  originalDose: Pick<Dose, 'id' | 'scheduledAt'> | null;
+  /** Of a pending dose: the component's last taken dose before it. */
+  lastTakenDose: Pick<Dose, 'amountTaken' | 'unit'> | null;
+}
+
+export const doseSchema = createRecordSchema<Dose>({
+  id: idSchema,
+  componentId: idSchema,
+  scheduledAt: localDateTimeSchema,
+  plannedAmount: amountSchema,
+  unit: unitSchema,
+  origin: Joi.string().valid(...DOSE_ORIGINS),
+  state: Joi.string().valid(...DOSE_STATES),
+  actualAt: createConditionalSchema('state', 'taken', timestampSchema),
+  amountTaken: createConditionalSchema('state', 'taken', amountSchema),
+  rescheduledToDoseId: createConditionalSchema('state', 'rescheduled', idSchema),
+  note: noteSchema,
+  editedAt: timestampSchema.allow(null),
+});
+
+/** The values of the fields that only a recorded dose fills. */
+export const PENDING_DOSE_FIELDS = {
+  state: 'pending',
+  actualAt: null,
+  amountTaken: null,
+  rescheduledToDoseId: null,
+} satisfies Partial<Dose>;
+
+export function isRecorded(dose: DoseTimeAndState): boolean {
+  return dose.state !== 'pending';
+}
+
+export function isUpcoming(dose: DoseTimeAndState, now: Now): boolean {
+  return dose.state === 'pending' && !hasPassed(dose.scheduledAt, now);
+}
+
+export function getDoseDate(dose: Pick<Dose, 'scheduledAt'>): LocalDate {
+  return getDatePart(dose.scheduledAt);
+}
+
+export function getDoseStatus(dose: DoseTimeAndState, now: Now): DoseStatus {
+  if (dose.state !== 'pending') {
+    return dose.state;
+  }
+  return hasPassed(dose.scheduledAt, now, DUE_PERIOD_MINUTES) ? 'missed' : 'planned';
+}

@@ -1,0 +1,55 @@
+import type { ComponentEdit } from './component-edit';
+import { getWallClockTime, type LocalDateTime } from './dates';
+import { isUpcoming, type Dose } from './dose';
+import type { GeneratedDose } from './schedule';
+import { hasPassed, type Now } from './time';
+
+export function findLastTakenTime({ keptDoses }: ComponentEdit): LocalDateTime | undefined {
+  const takenTimes = keptDoses.flatMap(({ actualAt }) =>
+    actualAt === null ? [] : getWallClockTime(actualAt),
+  );
+  return takenTimes.sort().at(-1);
+}
+
+export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | undefined {
+  const candidates = [
+    ...edit.keptDoses.filter((dose) => isUpcoming(dose, now)),
+    ...edit.addedDoses.filter((dose) => !hasPassed(dose.scheduledAt, now)),
+  ];
+  return candidates.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
+}
+
+/** Detects a change between mg and mcg that keeps the number, which is a factor of 1,000. */
+export function getUnitScaleChange(edit: ComponentEdit): 'smaller' | 'larger' | null {
+  const { previousComponent, component } = edit;
+  if (previousComponent?.amount !== component.amount) {
+    return null;
+  }
+  if (previousComponent.unit === 'mg' && component.unit === 'mcg') {
+    return 'smaller';
+  }
+  return previousComponent.unit === 'mcg' && component.unit === 'mg' ? 'larger' : null;
+}
+
+/**
+ * Returns the past doses that carry the mistyped unit. Doses planned with another number come from
+ * an earlier version of the plan, whose unit may have been right.
+ */
+export function listUnitCorrectableDoses(edit: ComponentEdit): Dose[] {
+  const { previousComponent, keptDoses } = edit;
+  if (previousComponent === null || getUnitScaleChange(edit) === null) {
+    return [];
+  }
+  return keptDoses.filter(
+    (dose) =>
+      dose.unit === previousComponent.unit && dose.plannedAmount === previousComponent.amount,
+  );
+}
+
+export function correctPastUnits(edit: ComponentEdit): ComponentEdit {
+  const correctableDoses = new Set(listUnitCorrectableDoses(edit));
+  const keptDoses = edit.keptDoses.map((dose) =>
+    correctableDoses.has(dose) ? { ...dose, unit: edit.component.unit } : dose,
+  );
+  return { ...edit, keptDoses };
+}
