@@ -1,0 +1,126 @@
+import { and, asc, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import {
+  blendIngredientSchema,
+  blendSchema,
+  ingredientListSchema,
+  isSameRecipe,
+  type BlendWithIngredients,
+  type Ingredient,
+} from '@/domain/blend';
+import { assertValid } from '@/domain/field-schemas';
+import { groupByKey } from '@/domain/group-by';
+
+import type { Database, WriteContext } from './database';
+import { blendIngredients, blends } from './schema/blends';
+import { cycleComponents } from './schema/cycles';
+import { doses } from './schema/doses';
+
+function selectBlends(database: Database, condition: SQL): BlendWithIngredients[] {
+  const blendRows = database
+    .select()
+    .from(blends)
+    .where(condition)
+    .orderBy(sql`${blends.name} collate nocase`)
+    .all();
+  const blendIds = blendRows.map(({ id }) => id);
+  const ingredientRows = database
+    .select()
+    .from(blendIngredients)
+    .where(inArray(blendIngredients.blendId, blendIds))
+    .orderBy(asc(blendIngredients.sortIndex))
+    .all();
+
+  const ingredientsByBlendId = groupByKey(ingredientRows, ({ blendId }) => blendId);
+  return blendRows.map((blend) => ({
+    ...blend,
+    ingredients: ingredientsByBlendId.get(blend.id) ?? [],
+  }));
+}
+
+export function listBlends(database: Database): BlendWithIngredients[] {
+  return selectBlends(database, isNull(blends.deletedAt));
+}
+
+export function findBlend(database: Database, blendId: string): BlendWithIngredients | undefined {
+  return selectBlends(database, eq(blends.id, blendId))[0];
+}
+
+export function isBlendInUse(database: Database, blendId: string): boolean {
+  const component = database
+    .select({ id: cycleComponents.id })
+    .from(cycleComponents)
+    .where(eq(cycleComponents.blendId, blendId))
+    .limit(1)
+    .get();
+  return component !== undefined;
+}
+
+/** Whether history depends on the blend's ingredients, so that they can no longer change. */
+export function isRecipeFixed(database: Database, blendId: string): boolean {
+  const recordedDose = database
+    .select({ id: doses.id })
+    .from(cycleComponents)
+    .innerJoin(doses, eq(doses.componentId, cycleComponents.id))
+    .where(and(eq(cycleComponents.blendId, blendId), ne(doses.state, 'pending')))
+    .limit(1)
+    .get();
+  return recordedDose !== undefined;
+}
+
+/** Hides a blend that is in use, and deletes any other. */
+export function deleteBlend({ database, now }: WriteContext, blendId: string): void {
+  if (isBlendInUse(database, blendId)) {
+    database.update(blends).set({ deletedAt: now.timestamp }).where(eq(blends.id, blendId)).run();
+  } else {
+    database.delete(blends).where(eq(blends.id, blendId)).run();
+  }
+}
+
+function replaceIngredients(
+  context: WriteContext,
+  blendId: string,
+  ingredients: Ingredient[],
+): void {
+  const { database, generateId } = context;
+  assertValid(ingredientListSchema, ingredients);
+
+  database.delete(blendIngredients).where(eq(blendIngredients.blendId, blendId)).run();
+  for (const [sortIndex, { catalogId, customName, amount, unit }] of ingredients.entries()) {
+    const row = { id: generateId(), blendId, sortIndex, catalogId, customName, amount, unit };
+    assertValid(blendIngredientSchema, row);
+    database.insert(blendIngredients).values(row).run();
+  }
+}
+
+interface BlendInput {
+  id: string;
+  name: string;
+  ingredients: Ingredient[];
+}
+
+/**
+ * Creates or updates a blend, and returns its id. A new recipe for a blend that has recorded doses
+ * is saved under a new id, so existing cycles keep the old one.
+ */
+export function saveBlend(context: WriteContext, input: BlendInput): string {
+  const { database, now, generateId } = context;
+  const savedBlend = findBlend(database, input.id);
+  const hasNewRecipe = !savedBlend || !isSameRecipe(savedBlend.ingredients, input.ingredients);
+  if (hasNewRecipe && isRecipeFixed(database, input.id)) {
+    deleteBlend(context, input.id);
+    return saveBlend(context, { ...input, id: generateId() });
+  }
+
+  const blend = {
+    id: input.id,
+    name: input.name,
+    createdAt: savedBlend?.createdAt ?? now.timestamp,
+    updatedAt: now.timestamp,
+    deletedAt: null,
+  };
+  assertValid(blendSchema, blend);
+  database.insert(blends).values(blend).onConflictDoUpdate({ target: blends.id, set: blend }).run();
+  replaceIngredients(context, blend.id, input.ingredients);
+  return blend.id;
+}

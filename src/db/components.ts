@@ -1,0 +1,105 @@
+import { and, asc, desc, eq, gte, isNull, sql, type SQL } from 'drizzle-orm';
+
+import { componentSchema, type NamedComponent } from '@/domain/component';
+import type { SavedComponent } from '@/domain/component-edit';
+import type { LocalDate } from '@/domain/dates';
+import { assertValid } from '@/domain/field-schemas';
+import { getItemKey, getItemName } from '@/domain/item';
+
+import type { Database } from './database';
+import { listComponentDoses } from './dose-rows';
+import { blends } from './schema/blends';
+import { cycleComponents, cycles } from './schema/cycles';
+
+const RECENT_COMPONENT_COUNT = 12;
+
+/** A component's last day, in a query that joins its cycle. */
+export const componentEndDate = sql<LocalDate>`date(${cycles.startDate},
+  (${cycleComponents.startOffsetDays} + ${cycleComponents.durationDays} - 1) || ' days')`;
+
+export interface ComponentInCycle {
+  /** The cycle's start date. */
+  startDate: LocalDate;
+  cycleName: string;
+  component: NamedComponent;
+}
+
+/** Returns the components of the newest cycle first. A `limit` of -1 is SQLite's "no limit". */
+function selectComponents(database: Database, condition?: SQL, limit = -1): ComponentInCycle[] {
+  const rows = database
+    .select({
+      component: cycleComponents,
+      startDate: cycles.startDate,
+      cycleName: cycles.name,
+      blendName: blends.name,
+    })
+    .from(cycles)
+    .innerJoin(cycleComponents, eq(cycleComponents.cycleId, cycles.id))
+    .leftJoin(blends, eq(blends.id, cycleComponents.blendId))
+    .where(condition)
+    .orderBy(desc(cycles.startDate), asc(cycleComponents.sortIndex))
+    .limit(limit)
+    .all();
+
+  return rows.map(({ component, startDate, cycleName, blendName }) => ({
+    startDate,
+    cycleName,
+    component: { ...component, itemName: getItemName(component, blendName) },
+  }));
+}
+
+export function listCycleComponents(database: Database, cycleId: string): NamedComponent[] {
+  return selectComponents(database, eq(cycles.id, cycleId)).map(({ component }) => component);
+}
+
+function findComponent(database: Database, componentId: string): ComponentInCycle | undefined {
+  return selectComponents(database, eq(cycleComponents.id, componentId))[0];
+}
+
+export function getComponent(database: Database, componentId: string): ComponentInCycle {
+  const component = findComponent(database, componentId);
+  if (!component) {
+    throw new Error(`Component ${componentId} does not exist.`);
+  }
+  return component;
+}
+
+export function findSavedComponent(
+  database: Database,
+  componentId: string,
+): SavedComponent | undefined {
+  const component = findComponent(database, componentId);
+  return component && { ...component, doses: listComponentDoses(database, componentId) };
+}
+
+/** Returns the components that are not stopped and whose last day is `date` or later. */
+export function listUnfinishedComponents(database: Database, date: LocalDate): ComponentInCycle[] {
+  const isUnfinished = and(isNull(cycleComponents.stoppedAt), gte(componentEndDate, date));
+  return selectComponents(database, isUnfinished);
+}
+
+/** Returns the latest component of each recently planned item, blends excluded. */
+export function listRecentComponents(database: Database): NamedComponent[] {
+  const rows = selectComponents(database, isNull(blends.id), RECENT_COMPONENT_COUNT);
+  const componentsByItemKey = new Map<string, NamedComponent>();
+  for (const { component } of rows) {
+    if (!componentsByItemKey.has(getItemKey(component))) {
+      componentsByItemKey.set(getItemKey(component), component);
+    }
+  }
+  return [...componentsByItemKey.values()];
+}
+
+export function upsertComponentRow(database: Database, component: NamedComponent): void {
+  const { itemName: _itemName, ...row } = component;
+  assertValid(componentSchema, row);
+  database
+    .insert(cycleComponents)
+    .values(row)
+    .onConflictDoUpdate({ target: cycleComponents.id, set: row })
+    .run();
+}
+
+export function deleteComponentRow(database: Database, componentId: string): void {
+  database.delete(cycleComponents).where(eq(cycleComponents.id, componentId)).run();
+}

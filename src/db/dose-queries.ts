@@ -1,0 +1,145 @@
+import { and, asc, count, desc, eq, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { addDays, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
+import type { DoseDetail, DoseTimeAndState } from '@/domain/dose';
+import { getItemKey, getItemName } from '@/domain/item';
+
+import type { Database } from './database';
+import { isScheduledIn } from './dose-rows';
+import { blends } from './schema/blends';
+import { cycleComponents, cycles } from './schema/cycles';
+import { doses } from './schema/doses';
+
+export const CATCH_UP_DAY_COUNT = 14;
+
+const movedDoses = alias(doses, 'movedDoses');
+const originalDoses = alias(doses, 'originalDoses');
+const lastTakenDoses = alias(doses, 'lastTakenDoses');
+const earlierDoses = alias(doses, 'earlierDoses');
+
+/** Returns doses in time order. A `limit` of -1 is SQLite's "no limit". */
+function selectDoseDetails(database: Database, condition?: SQL, limit = -1): DoseDetail[] {
+  const lastTakenDoseId = database
+    .select({ id: earlierDoses.id })
+    .from(earlierDoses)
+    .where(
+      and(
+        eq(doses.state, 'pending'),
+        eq(earlierDoses.componentId, doses.componentId),
+        lt(earlierDoses.scheduledAt, doses.scheduledAt),
+        eq(earlierDoses.state, 'taken'),
+        ne(earlierDoses.origin, 'unplanned'),
+      ),
+    )
+    .orderBy(desc(earlierDoses.scheduledAt))
+    .limit(1);
+  const { cycleId, catalogId, blendId, customName, stoppedAt } = cycleComponents;
+
+  const rows = database
+    .select({
+      dose: doses,
+      component: { cycleId, catalogId, blendId, customName, stoppedAt },
+      blendName: blends.name,
+      movedDose: { scheduledAt: movedDoses.scheduledAt, state: movedDoses.state },
+      originalDose: { id: originalDoses.id, scheduledAt: originalDoses.scheduledAt },
+      lastTakenDose: { unit: lastTakenDoses.unit, amountTaken: lastTakenDoses.amountTaken },
+    })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .leftJoin(blends, eq(blends.id, blendId))
+    .leftJoin(movedDoses, eq(movedDoses.id, doses.rescheduledToDoseId))
+    .leftJoin(originalDoses, eq(originalDoses.rescheduledToDoseId, doses.id))
+    .leftJoin(lastTakenDoses, eq(lastTakenDoses.id, lastTakenDoseId))
+    .where(condition)
+    .orderBy(asc(doses.scheduledAt), asc(cycleId), asc(cycleComponents.sortIndex), asc(doses.id))
+    .limit(limit)
+    .all();
+
+  return rows.map(({ dose, component, blendName, ...relatedDoses }) => ({
+    ...dose,
+    ...relatedDoses,
+    itemKey: getItemKey(component),
+    itemName: getItemName(component, blendName),
+    cycleId: component.cycleId,
+    componentStoppedAt: component.stoppedAt,
+  }));
+}
+
+export function findDose(database: Database, doseId: string): DoseDetail | undefined {
+  return selectDoseDetails(database, eq(doses.id, doseId))[0];
+}
+
+export function getDose(database: Database, doseId: string): DoseDetail {
+  const dose = findDose(database, doseId);
+  if (!dose) {
+    throw new Error(`Dose ${doseId} does not exist.`);
+  }
+  return dose;
+}
+
+export function listDosesById(database: Database, doseIds: string[]): DoseDetail[] {
+  return selectDoseDetails(database, inArray(doses.id, doseIds));
+}
+
+export function listDosesOnDate(database: Database, date: LocalDate): DoseDetail[] {
+  return selectDoseDetails(database, isScheduledIn({ startDate: date, endDate: date }));
+}
+
+/** Returns the first pending dose after `dateTime`, of one component if `componentId` is given. */
+export function findNextPendingDose(
+  database: Database,
+  dateTime: LocalDateTime,
+  componentId?: string,
+): DoseDetail | undefined {
+  const condition = and(
+    gt(doses.scheduledAt, dateTime),
+    eq(doses.state, 'pending'),
+    componentId === undefined ? undefined : eq(doses.componentId, componentId),
+  );
+  return selectDoseDetails(database, condition, 1)[0];
+}
+
+export function listDoseStates(database: Database, range: DateRange): DoseTimeAndState[] {
+  return database
+    .select({ scheduledAt: doses.scheduledAt, state: doses.state })
+    .from(doses)
+    .where(isScheduledIn(range))
+    .orderBy(asc(doses.scheduledAt))
+    .all();
+}
+
+/** Returns the pending doses of the days before `today`, outside archived cycles. */
+export function listUnloggedDoseIds(database: Database, today: LocalDate): string[] {
+  const range = { startDate: addDays(today, -CATCH_UP_DAY_COUNT), endDate: addDays(today, -1) };
+  const rows = database
+    .select({ id: doses.id })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .innerJoin(cycles, eq(cycles.id, cycleComponents.cycleId))
+    .where(and(isScheduledIn(range), eq(doses.state, 'pending'), isNull(cycles.archivedAt)))
+    .all();
+  return rows.map(({ id }) => id);
+}
+
+interface DosePosition {
+  /** Counted from 1; a moved dose has its original's number. */
+  doseNumber: number;
+  doseCount: number;
+}
+
+export function getDosePosition(
+  database: Database,
+  componentId: string,
+  scheduledAt: LocalDateTime,
+): DosePosition {
+  const position = database
+    .select({
+      doseNumber: sql<number>`count(*) filter (where ${doses.scheduledAt} <= ${scheduledAt})`,
+      doseCount: count(),
+    })
+    .from(doses)
+    .where(and(eq(doses.componentId, componentId), eq(doses.origin, 'plan')))
+    .get();
+  return position ?? { doseNumber: 0, doseCount: 0 };
+}

@@ -1,0 +1,81 @@
+import { asc, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import type { CycleComponent } from '@/domain/component';
+import { combineDateAndTime, type DateRange } from '@/domain/dates';
+import type { Dose } from '@/domain/dose';
+import type { GeneratedDose } from '@/domain/schedule';
+
+import type { Database, WriteContext } from './database';
+import { doses } from './schema/doses';
+
+export function isScheduledIn({ startDate, endDate }: DateRange): SQL {
+  return between(
+    doses.scheduledAt,
+    combineDateAndTime(startDate, '00:00'),
+    combineDateAndTime(endDate, '23:59'),
+  );
+}
+
+export function listComponentDoses(database: Database, componentId: string): Dose[] {
+  return database
+    .select()
+    .from(doses)
+    .where(eq(doses.componentId, componentId))
+    .orderBy(asc(doses.scheduledAt))
+    .all();
+}
+
+// Wrapping a placeholder in `sql` skips drizzle's per-value encoding, which these columns don't need.
+function bindField(name: keyof Dose): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+export function insertGeneratedDoses(
+  { database, generateId }: WriteContext,
+  component: CycleComponent,
+  generatedDoses: GeneratedDose[],
+): void {
+  const statement = database
+    .insert(doses)
+    .values({
+      id: bindField('id'),
+      componentId: component.id,
+      scheduledAt: bindField('scheduledAt'),
+      plannedAmount: bindField('plannedAmount'),
+      unit: component.unit,
+      origin: 'plan',
+      state: 'pending',
+    })
+    .prepare();
+
+  for (const { scheduledAt, plannedAmount } of generatedDoses) {
+    statement.run({ id: generateId(), scheduledAt, plannedAmount });
+  }
+}
+
+/** Writes every field that can change after a dose is inserted. */
+export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
+  const statement = database
+    .update(doses)
+    .set({
+      scheduledAt: bindField('scheduledAt'),
+      plannedAmount: bindField('plannedAmount'),
+      unit: bindField('unit'),
+      state: bindField('state'),
+      actualAt: bindField('actualAt'),
+      amountTaken: bindField('amountTaken'),
+      rescheduledToDoseId: bindField('rescheduledToDoseId'),
+      note: bindField('note'),
+      editedAt: bindField('editedAt'),
+    } satisfies Record<Exclude<keyof Dose, 'id' | 'componentId' | 'origin'>, SQL>)
+    .where(eq(doses.id, bindField('id')))
+    .prepare();
+
+  for (const dose of changedDoses) {
+    statement.run({ ...dose });
+  }
+}
+
+export function deleteDoseRows(database: Database, doseIds: string[]): void {
+  database.delete(doses).where(inArray(doses.id, doseIds)).run();
+}

@@ -1,0 +1,134 @@
+import type { LocalDateTime } from '@/domain/dates';
+import {
+  doseSchema,
+  getDoseDate,
+  PENDING_DOSE_FIELDS,
+  type Dose,
+  type DoseDetail,
+} from '@/domain/dose';
+import {
+  canRescheduleDose,
+  canUndoDose,
+  getPlannedAmount,
+  getPlannedTimestamp,
+  resetDose,
+} from '@/domain/dose-actions';
+import { assertValid } from '@/domain/field-schemas';
+import { groupByKey } from '@/domain/group-by';
+import { hasPassed } from '@/domain/time';
+import { UserFacingError } from '@/domain/user-facing-error';
+
+import { getComponent } from './components';
+import type { WriteContext } from './database';
+import { getDose, listDosesById } from './dose-queries';
+import { deleteDoseRows, updateDoseRows } from './dose-rows';
+import { doses } from './schema/doses';
+
+/** Returns `dose` as Undo would leave it, without writing it. */
+export function getResetDose({ database, now }: WriteContext, dose: DoseDetail): DoseDetail {
+  return resetDose(dose, getComponent(database, dose.componentId), now.date);
+}
+
+interface TakeInput {
+  doseIds: string[];
+  takenAt: 'now' | 'plannedTime';
+}
+
+/** Records the planned amount. Doses that are already taken or rescheduled stay as they are. */
+export function markDosesTaken(context: WriteContext, { doseIds, takenAt }: TakeInput): void {
+  const { database, now } = context;
+  const pendingDoses = listDosesById(database, doseIds)
+    .map((dose) => (dose.state === 'skipped' ? getResetDose(context, dose) : dose))
+    .filter((dose) => dose.state === 'pending');
+
+  // Grouping converts each distinct time once; zone conversion is slow on Hermes.
+  const takenDoses: Dose[] = [];
+  for (const [scheduledAt, group] of groupByKey(pendingDoses, (dose) => dose.scheduledAt)) {
+    const actualAt = takenAt === 'now' ? now.timestamp : getPlannedTimestamp(scheduledAt, now);
+    for (const dose of group) {
+      takenDoses.push({ ...dose, state: 'taken', actualAt, amountTaken: dose.plannedAmount });
+    }
+  }
+  updateDoseRows(database, takenDoses);
+}
+
+/** Doses that are already recorded stay as they are. */
+export function markDosesSkipped({ database }: WriteContext, doseIds: string[]): void {
+  const skippedDoses = listDosesById(database, doseIds)
+    .filter((dose) => dose.state === 'pending')
+    .map((dose): Dose => ({ ...dose, state: 'skipped' }));
+  updateDoseRows(database, skippedDoses);
+}
+
+/** Returns a recorded dose to pending, and deletes the dose that it was moved to. */
+export function undoDose(context: WriteContext, doseId: string): void {
+  const { database, now } = context;
+  const dose = getDose(database, doseId);
+  if (dose.state === 'pending') {
+    return;
+  }
+  if (!canUndoDose(dose, now)) {
+    throw new UserFacingError(
+      `Dose ${doseId} with state "${dose.state}" cannot return to "pending".`,
+      'This can no longer be undone',
+    );
+  }
+
+  const movedDoseId = dose.rescheduledToDoseId;
+  const movedDoseNote = movedDoseId === null ? null : getDose(database, movedDoseId).note;
+  updateDoseRows(database, [{ ...getResetDose(context, dose), note: dose.note ?? movedDoseNote }]);
+  if (movedDoseId !== null) {
+    deleteDoseRows(database, [movedDoseId]);
+  }
+}
+
+export function insertDose({ database }: WriteContext, dose: Dose): void {
+  assertValid(doseSchema, dose);
+  database.insert(doses).values(dose).run();
+}
+
+interface RescheduleInput {
+  doseId: string;
+  scheduledAt: LocalDateTime;
+}
+
+/** Creates a moved dose, or updates `doseId` if it is one, so that moves never form a chain. */
+export function rescheduleDose(
+  context: WriteContext,
+  { doseId, scheduledAt }: RescheduleInput,
+): void {
+  const { database, now, generateId } = context;
+  const dose = getDose(database, doseId);
+  if (!canRescheduleDose(dose)) {
+    throw new UserFacingError(
+      `Dose ${doseId} has state "${dose.state}"; expected "pending" in a component that is not stopped.`,
+      'This dose can no longer be moved',
+    );
+  }
+  if (hasPassed(scheduledAt, now)) {
+    throw new UserFacingError(
+      `scheduledAt ${scheduledAt} is not after ${now.dateTime}.`,
+      'Choose a time after now',
+    );
+  }
+
+  const plan = getComponent(database, dose.componentId);
+  const amount = getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose));
+  if (dose.origin === 'reschedule') {
+    updateDoseRows(database, [{ ...dose, ...amount, scheduledAt }]);
+    return;
+  }
+
+  const movedDoseId = generateId();
+  insertDose(context, {
+    ...PENDING_DOSE_FIELDS,
+    ...amount,
+    id: movedDoseId,
+    componentId: dose.componentId,
+    scheduledAt,
+    origin: 'reschedule',
+    note: null,
+    editedAt: null,
+  });
+  updateDoseRows(database, [{ ...dose, state: 'rescheduled', rescheduledToDoseId: movedDoseId }]);
+}

@@ -1,0 +1,88 @@
+CREATE TABLE `blendIngredients` (
+	`id` text PRIMARY KEY NOT NULL,
+	`blendId` text NOT NULL,
+	`sortIndex` integer NOT NULL,
+	`catalogId` text,
+	`customName` text,
+	`amount` real NOT NULL,
+	`unit` text NOT NULL,
+	FOREIGN KEY (`blendId`) REFERENCES `blends`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `blendIngredients_blendId` ON `blendIngredients` (`blendId`);--> statement-breakpoint
+CREATE TABLE `blends` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`deletedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `cycleComponents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`cycleId` text NOT NULL,
+	`sortIndex` integer NOT NULL,
+	`catalogId` text,
+	`blendId` text,
+	`customName` text,
+	`amount` real NOT NULL,
+	`unit` text NOT NULL,
+	`amountSteps` text NOT NULL,
+	`frequency` text NOT NULL,
+	`everyN` integer,
+	`weekdays` text,
+	`timesPerWeek` integer,
+	`activeDayCount` integer,
+	`inactiveDayCount` integer,
+	`timesOfDay` text NOT NULL,
+	`startOffsetDays` integer NOT NULL,
+	`durationDays` integer NOT NULL,
+	`anchorDate` text,
+	`pauses` text NOT NULL,
+	`reminderOn` integer NOT NULL,
+	`stoppedAt` text,
+	FOREIGN KEY (`cycleId`) REFERENCES `cycles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`blendId`) REFERENCES `blends`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `cycleComponents_cycleId` ON `cycleComponents` (`cycleId`,`sortIndex`);--> statement-breakpoint
+CREATE INDEX `cycleComponents_blendId` ON `cycleComponents` (`blendId`);--> statement-breakpoint
+CREATE TABLE `cycles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`startDate` text NOT NULL,
+	`notes` text,
+	`createdAt` text NOT NULL,
+	`archivedAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `cycles_startDate` ON `cycles` (`startDate`);--> statement-breakpoint
+CREATE TABLE `doses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`componentId` text NOT NULL,
+	`scheduledAt` text NOT NULL,
+	`plannedAmount` real NOT NULL,
+	`unit` text NOT NULL,
+	`origin` text NOT NULL,
+	`state` text NOT NULL,
+	`actualAt` text,
+	`amountTaken` real,
+	`rescheduledToDoseId` text,
+	`note` text,
+	`editedAt` text,
+	FOREIGN KEY (`componentId`) REFERENCES `cycleComponents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`rescheduledToDoseId`) REFERENCES `doses`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `doses_scheduledAt` ON `doses` (`scheduledAt`,`state`);--> statement-breakpoint
+CREATE INDEX `doses_componentId` ON `doses` (`componentId`,`scheduledAt`,`state`);--> statement-breakpoint
+CREATE UNIQUE INDEX `doses_rescheduledToDoseId` ON `doses` (`rescheduledToDoseId`) WHERE "doses"."rescheduledToDoseId" is not null;--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`massUnit` text NOT NULL,
+	`lengthUnit` text NOT NULL,
+	`weekStart` integer NOT NULL,
+	`reminderLeadMin` integer NOT NULL,
+	`disclaimerAcceptedAt` text,
+	`appLockOn` integer NOT NULL
+);
