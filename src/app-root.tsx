@@ -1,0 +1,67 @@
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { Provider as AtomProvider } from 'jotai';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { LaunchErrorScreen } from '@/features/shell/error-screens';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/services-context';
+import { DatabaseContext } from '@/state/database-context';
+import { FormatterProvider } from '@/state/formatter-context';
+import { useLaunch } from '@/state/use-launch';
+import { useAppFonts } from '@/ui/use-app-fonts';
+import { logError } from '@/workflows/log-error';
+
+SplashScreen.preventAutoHideAsync().catch((error: unknown) => {
+  logError('preventAutoHideAsync failed.', error);
+});
+
+type ExpoRootProps = ComponentProps<typeof ExpoRoot>;
+
+interface AppProps {
+  services: Services;
+  routeContext?: ExpoRootProps['context'];
+  wrapper?: ExpoRootProps['wrapper'];
+}
+
+export function App({
+  services,
+  routeContext = require.context('./app'),
+  wrapper,
+}: AppProps): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  const { launch, retryLaunch } = useLaunch(services);
+  const isLoading = !areFontsReady || launch.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) {
+      SplashScreen.hide();
+    }
+  }, [isLoading]);
+
+  if (isLoading) {
+    return null;
+  }
+  if (launch.status === 'failed') {
+    return <LaunchErrorScreen isRetry={launch.isRetry} onRetry={retryLaunch} />;
+  }
+  return (
+    <ServicesContext value={services}>
+      <DatabaseContext value={launch.database}>
+        <AtomProvider>
+          <FormatterProvider>
+            <GestureHandlerRootView>
+              <KeyboardProvider>
+                <StatusBar style="auto" />
+                <ExpoRoot context={routeContext} wrapper={wrapper} />
+              </KeyboardProvider>
+            </GestureHandlerRootView>
+          </FormatterProvider>
+        </AtomProvider>
+      </DatabaseContext>
+    </ServicesContext>
+  );
+}

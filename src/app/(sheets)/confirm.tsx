@@ -1,0 +1,1 @@
+export { ConfirmationSheet as default } from '@/features/shell/confirmation-sheet';

@@ -1,0 +1,1 @@
+export { DisclaimerSheet as default } from '@/features/settings/disclaimer-sheet';

@@ -1,0 +1,1 @@
+export { WeekStartSheet as default } from '@/features/settings/week-start-sheet';

@@ -1,0 +1,33 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MOTION_DURATION_MS } from '@/ui/tokens';
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: MOTION_DURATION_MS,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+  animationDuration: MOTION_DURATION_MS,
+};
+
+function getPresentationOptions(routeName: string): NativeStackNavigationOptions {
+  if (routeName.startsWith('(sheets)')) {
+    return SHEET_OPTIONS;
+  }
+  return routeName.startsWith('(modals)') ? MODAL_OPTIONS : {};
+}
+
+/** A stack in which a route's group, `(sheets)` or `(modals)`, selects its presentation. */
+export function AppStack(): ReactElement {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({ headerShown: false, ...getPresentationOptions(route.name) })}
+    />
+  );
+}

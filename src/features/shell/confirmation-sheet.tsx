@@ -1,0 +1,58 @@
+import { useNavigation } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { confirmationRequestAtom } from '@/state/confirmation';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useCloseScreen } from '@/ui/use-close-screen';
+
+import { MissingScreen } from './missing-screen';
+
+export function ConfirmationSheet(): ReactElement {
+  const request = useAtomValue(confirmationRequestAtom);
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+
+  if (request === null) {
+    return <MissingScreen />;
+  }
+  const {
+    title,
+    message,
+    confirmTitle,
+    cancelTitle = 'Cancel',
+    isDestructive,
+    onConfirm,
+  } = request;
+
+  function confirmOnce(): void {
+    // The sheet has lost focus by the second tap of a double tap.
+    if (navigation.isFocused()) {
+      closeScreen();
+      onConfirm();
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <>
+          <Button
+            title={confirmTitle}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={confirmOnce}
+          />
+          <Button title={cancelTitle} variant="plain" onPress={closeScreen} />
+        </>
+      }
+    >
+      <Card>
+        <Text>{message}</Text>
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { FirstLaunchScreen } from '@/features/first-launch/first-launch-screen';
+import { useSettings } from '@/state/use-settings';
+import { darkColors, lightColors, type Colors } from '@/ui/tokens';
+
+import { AppStack } from './app-stack';
+
+function createNavigationTheme(baseTheme: Theme, colors: Colors): Theme {
+  const { accent, background, surface, text, border } = colors;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: accent, background, card: surface, text, border },
+  };
+}
+
+const LIGHT_THEME = createNavigationTheme(DefaultTheme, lightColors);
+const DARK_THEME = createNavigationTheme(DarkTheme, darkColors);
+
+// This layout renders after every write; a constant element keeps the navigator out of that.
+const APP_STACK = <AppStack />;
+
+export function RootLayout(): ReactElement {
+  const colorScheme = useColorScheme();
+  const { disclaimerAcceptedAt } = useSettings();
+
+  return (
+    <ThemeProvider value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      {disclaimerAcceptedAt === null ? <FirstLaunchScreen /> : APP_STACK}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { Database } from '@/db/database';
+
+export const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  const database = use(DatabaseContext);
+  if (database === null) {
+    throw new Error('useDatabase was called outside DatabaseContext.');
+  }
+  return database;
+}

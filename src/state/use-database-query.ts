@@ -1,0 +1,42 @@
+import { useFocusEffect } from 'expo-router';
+import { useStore } from 'jotai';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Database } from '@/db/database';
+
+import { useDatabase } from './database-context';
+import { databaseRevisionAtom } from './database-revision-atom';
+
+/** Follows the revision only while the screen has focus, so a covered screen runs no query. */
+function useFocusedRevision(): number {
+  const store = useStore();
+  const [revision, setRevision] = useState(() => store.get(databaseRevisionAtom));
+
+  useFocusEffect(
+    useCallback(() => {
+      function updateRevision(): void {
+        setRevision(store.get(databaseRevisionAtom));
+      }
+      updateRevision();
+      return store.sub(databaseRevisionAtom, updateRevision);
+    }, [store]),
+  );
+
+  return revision;
+}
+
+/**
+ * Runs `query` during render, and again after a write or when `parameters` change. Parameters are
+ * compared as JSON, so an inline object needs no memoization.
+ */
+export function useDatabaseQuery<Parameters extends unknown[], Result>(
+  query: (database: Database, ...parameters: Parameters) => Result,
+  ...parameters: Parameters
+): Result {
+  const database = useDatabase();
+  const revision = useFocusedRevision();
+  const cacheKey = JSON.stringify([revision, parameters]);
+
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `cacheKey` stands for `parameters`.
+  return useMemo(() => query(database, ...parameters), [database, query, cacheKey]);
+}
