@@ -47,9 +47,9 @@ const DEVICE_SDKS = {
   message: 'Only src/native imports device SDKs; use the matching member of Services.',
 };
 
-const LAUNCH_SDKS = {
-  regex: '^expo-(font|splash-screen)$',
-  message: 'Only src/app-root.tsx loads fonts and controls the splash screen.',
+const SPLASH_SCREEN = {
+  regex: '^expo-splash-screen$',
+  message: 'Only src/app-root.tsx controls the splash screen.',
 };
 
 const LUXON = {
@@ -87,7 +87,7 @@ const SERVICE_VALUES = {
   message: 'src/db imports only types from src/services.',
 };
 
-const DEFAULT_PATTERNS = [DEVICE_SDKS, LAUNCH_SDKS, LUXON, RAW_TEXT, ALERT, PACKAGE_ROOTS];
+const DEFAULT_PATTERNS = [DEVICE_SDKS, SPLASH_SCREEN, LUXON, RAW_TEXT, ALERT, PACKAGE_ROOTS];
 
 // ESLint replaces a rule's options instead of merging them, so each override lists every pattern.
 function restrictImports(files, { allow = [], deny = [] } = {}) {
@@ -102,7 +102,7 @@ module.exports = [
     },
   },
   restrictImports(['index.tsx', 'src/**']),
-  restrictImports(['src/app-root.tsx'], { allow: [LAUNCH_SDKS] }),
+  restrictImports(['src/app-root.tsx'], { allow: [SPLASH_SCREEN] }),
   restrictImports(['src/native/**'], { allow: [DEVICE_SDKS] }),
   restrictImports(['src/ui/**', 'dev/**'], { allow: [RAW_TEXT] }),
   restrictImports(['src/domain/**', 'src/workflows/**'], { deny: [REACT] }),
