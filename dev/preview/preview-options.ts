@@ -33,7 +33,7 @@ export interface PreviewOptions extends ChoiceOptions {
 const STORAGE_KEY = 'preview-options';
 
 const optionSchemas: Record<string, Joi.Schema> = {
-  now: Joi.string().custom(normalizeDateTime).allow('').default(''),
+  now: Joi.string().custom(validateDateTime).allow('').default(''),
   zone: Joi.string().custom(normalizeTimeZone).allow('').default(''),
   locale: Joi.string().custom(normalizeLanguageTag).allow('').default(''),
 };
@@ -43,8 +43,11 @@ for (const [name, choices] of Object.entries(OPTION_CHOICES)) {
 
 export const OPTION_NAMES = Object.keys(optionSchemas);
 
-function normalizeDateTime(dateTime: string): string {
-  return convertFromUtcDate(convertToUtcDate(dateTime));
+function validateDateTime(dateTime: string): string {
+  if (convertFromUtcDate(convertToUtcDate(dateTime)) !== dateTime) {
+    throw new Error(`it is "${dateTime}"; expected YYYY-MM-DDTHH:mm.`);
+  }
+  return dateTime;
 }
 
 function normalizeTimeZone(timeZone: string): string {
