@@ -7,7 +7,7 @@ interface OpenAppOptions {
   path?: string;
   /** Without a sample, a new browser context shows the first launch. */
   sample?: 'design' | 'five-years' | 'long-names' | 'largest-cycle' | 'empty';
-  /** The local date-time that the clock starts at. */
+  /** The local date-time at which the clock is stopped. */
   now?: string;
   zone?: string;
   locale?: string;
