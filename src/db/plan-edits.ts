@@ -1,5 +1,6 @@
 import { isStopped, type NamedComponent } from '@/domain/component';
 import {
+  assertStartEditable,
   createAddEdit,
   createRemoveEdit,
   createUpdateEdit,
@@ -8,7 +9,8 @@ import {
   type ComponentEdit,
   type SavedComponent,
 } from '@/domain/component-edit';
-import type { CyclePlan } from '@/domain/cycle';
+import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
+import { assertNoPauseOverlap } from '@/domain/edit-guards';
 import type { Now } from '@/domain/time';
 
 import { deleteComponentRow, upsertComponentRow } from './components';
@@ -34,7 +36,10 @@ function isSameComponent(first: NamedComponent, second: NamedComponent): boolean
   return keys.every((key) => JSON.stringify(first[key]) === JSON.stringify(second[key]));
 }
 
-/** Returns what saving `plan` would do to each component that it adds, changes or removes. */
+/**
+ * Returns what saving `plan` would do to each component that it adds, changes or removes. Throws a
+ * `UserFacingError` if a rule refuses the edit, which can start to apply as `now` advances.
+ */
 export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): ComponentEdit[] {
   const { startDate } = plan;
   const savedPlan = findCyclePlan(database, plan.id) ?? { ...plan, components: [] };
@@ -45,15 +50,21 @@ export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): Co
     if (!savedComponent) {
       edits.push(createAddEdit(startDate, component));
     } else if (startDate !== savedPlan.startDate || !isSameComponent(savedComponent, component)) {
+      assertNoPauseOverlap(savedComponent, component, listActiveComponents(plan));
       const saved = loadSavedComponent(database, savedPlan, savedComponent);
       edits.push(createUpdateEdit(saved, { startDate, component }, now));
     }
   }
 
-  for (const savedComponent of savedPlan.components) {
-    const isRemoved = plan.components.every(({ id }) => id !== savedComponent.id);
-    if (isRemoved && !isStopped(savedComponent)) {
-      edits.push(createRemoveEdit(loadSavedComponent(database, savedPlan, savedComponent), now));
+  const componentIds = plan.components.map(({ id }) => id);
+  const removedComponents = savedPlan.components.filter(({ id }) => !componentIds.includes(id));
+  for (const component of removedComponents) {
+    const saved = loadSavedComponent(database, savedPlan, component);
+    if (startDate !== savedPlan.startDate) {
+      assertStartEditable(saved);
+    }
+    if (!isStopped(component)) {
+      edits.push(createRemoveEdit(saved, now));
     }
   }
   return edits;

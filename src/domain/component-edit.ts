@@ -1,6 +1,6 @@
 import { isStopped, type CycleComponent, type NamedComponent } from './component';
 import type { LocalDate } from './dates';
-import { getDoseDate, isRecorded, type Dose } from './dose';
+import { isRecorded, type Dose } from './dose';
 import type { DatedComponent } from './dose-actions';
 import {
   applyPlannedAmounts,
@@ -8,8 +8,8 @@ import {
   reconcileSchedule,
   type ReconciledDoses,
 } from './dose-reconciliation';
-import { findFrequencyChangeBlocker, isSamePattern } from './frequency-change';
-import { findPauseBlocker } from './pause';
+import { assertChangeAllowed } from './edit-guards';
+import { getDefaultAnchorDate, isRunning, isSamePattern } from './frequency-change';
 import { generateDoses } from './schedule';
 import type { Now } from './time';
 import { UserFacingError } from './user-facing-error';
@@ -51,30 +51,34 @@ function hasSameSchedule(first: CycleComponent, second: CycleComponent): boolean
   return isSamePattern(first, second) && getTimingKey(first) === getTimingKey(second);
 }
 
-function assertEditAllowed(saved: SavedComponent, edited: DatedComponent, now: Now): void {
-  const componentId = saved.component.id;
-  if (requiresRebuild(saved, edited) && saved.doses.some(isRecorded)) {
+/** Guards a change of the cycle's start date, or of the offset or item of `saved`. */
+export function assertStartEditable(saved: SavedComponent): void {
+  if (saved.doses.some(isRecorded)) {
     throw new UserFacingError(
-      `Component ${componentId} has recorded doses; its start date, offset and item are fixed.`,
+      `Component ${saved.component.id} has recorded doses; its start date, offset and item are fixed.`,
       'The start is fixed once a dose is logged',
     );
   }
+}
 
-  const frequencyBlocker = findFrequencyChangeBlocker(saved.doses, now);
-  if (frequencyBlocker && !isSamePattern(saved.component, edited.component)) {
-    throw new UserFacingError(
-      `Dose ${frequencyBlocker.id} blocks a frequency change of component ${componentId}.`,
-      'A later dose is already logged or moved',
-    );
+/**
+ * An `anchorDate` that is null, or the saved one and past, was not chosen for this edit. A new
+ * frequency then gets the default as of `now`, which counts doses that fell due during the edit.
+ */
+function resolveAnchorDate(
+  saved: SavedComponent,
+  edited: CycleComponent,
+  now: Now,
+): LocalDate | null {
+  const { anchorDate, timesOfDay } = edited;
+  const { component, doses } = saved;
+  if (anchorDate !== null && (anchorDate !== component.anchorDate || anchorDate >= now.date)) {
+    return anchorDate;
   }
-
-  const pauseBlocker = findPauseBlocker(saved, edited.component.pauses, now);
-  if (pauseBlocker) {
-    throw new UserFacingError(
-      `A new pause covers retained dose ${pauseBlocker.id} on ${getDoseDate(pauseBlocker)}.`,
-      'That pause covers a past or logged dose',
-    );
+  if (isSamePattern(component, edited) || !isRunning(doses, now)) {
+    return component.anchorDate;
   }
+  return getDefaultAnchorDate({ previous: saved, pattern: edited, timesOfDay, doses, now });
 }
 
 export function createAddEdit(startDate: LocalDate, component: NamedComponent): ComponentEdit {
@@ -93,22 +97,32 @@ export function createUpdateEdit(
   edited: { startDate: LocalDate; component: NamedComponent },
   now: Now,
 ): ComponentEdit {
-  assertEditAllowed(saved, edited, now);
-  const previous = { previousComponent: saved.component, previousDoses: saved.doses };
+  const isRebuild = requiresRebuild(saved, edited);
+  if (isRebuild) {
+    assertStartEditable(saved);
+  }
+  const component = {
+    ...edited.component,
+    anchorDate: isRebuild ? null : resolveAnchorDate(saved, edited.component, now),
+    // A draft that was opened before a stop must not restart the component.
+    stoppedAt: saved.component.stoppedAt,
+  };
+  assertChangeAllowed({ previous: saved.component, edited: component, doses: saved.doses, now });
 
-  if (requiresRebuild(saved, edited)) {
-    const component = { ...edited.component, anchorDate: null };
+  const previous = { previousComponent: saved.component, previousDoses: saved.doses };
+  if (isRebuild) {
     return { ...createAddEdit(edited.startDate, component), ...previous, kind: 'update' };
   }
 
-  const { keptDoses, addedDoses } = hasSameSchedule(saved.component, edited.component)
+  const plan = { startDate: edited.startDate, component };
+  const { keptDoses, addedDoses } = hasSameSchedule(saved.component, component)
     ? { keptDoses: saved.doses, addedDoses: [] }
-    : reconcileSchedule(edited, saved.doses, now);
+    : reconcileSchedule(plan, saved.doses, now);
   return {
     ...previous,
     kind: 'update',
-    component: edited.component,
-    keptDoses: applyPlannedAmounts(edited, keptDoses, now.date),
+    component,
+    keptDoses: applyPlannedAmounts(plan, keptDoses, now.date),
     addedDoses,
   };
 }

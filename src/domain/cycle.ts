@@ -14,6 +14,7 @@ import {
   noteSchema,
   timestampSchema,
 } from './field-schemas';
+import { getItemKey } from './item';
 
 export const MAX_COMPONENT_COUNT = 20;
 export const ENDING_NOTICE_DAYS = 3;
@@ -93,6 +94,30 @@ export function upsertComponent(plan: CyclePlan, component: NamedComponent): Cyc
   return { ...plan, components };
 }
 
+/** Whether `other` plans the same item and continued after `component` was stopped. */
+function isReplacedBy(component: NamedComponent, other: NamedComponent): boolean {
+  if (component.stoppedAt === null || getItemKey(component) !== getItemKey(other)) {
+    return false;
+  }
+  const endsAfterStart = other.startOffsetDays + other.durationDays > component.startOffsetDays;
+  const hasContinued =
+    other.stoppedAt === null || Date.parse(other.stoppedAt) > Date.parse(component.stoppedAt);
+  return endsAfterStart && hasContinued;
+}
+
+/** Ends each stopped component where its replacement starts; running both would double the item. */
+function truncateReplacedComponents(components: NamedComponent[]): NamedComponent[] {
+  return components
+    .map((component) => {
+      const daysUntilReplacements = components
+        .filter((other) => isReplacedBy(component, other))
+        .map((other) => other.startOffsetDays - component.startOffsetDays);
+      const durationDays = Math.min(component.durationDays, ...daysUntilReplacements);
+      return { ...component, durationDays };
+    })
+    .filter(({ durationDays }) => durationDays > 0);
+}
+
 /** Copies a plan under new ids, without its pauses, anchors or stops. */
 export function copyCyclePlan(
   plan: CyclePlan,
@@ -100,7 +125,7 @@ export function copyCyclePlan(
   generateId: () => string,
 ): CyclePlan {
   const cycleId = generateId();
-  const components = plan.components.map((component) => ({
+  const components = truncateReplacedComponents(plan.components).map((component) => ({
     ...component,
     id: generateId(),
     cycleId,

@@ -89,6 +89,10 @@ export function countWallClockMinutes(start: LocalDateTime, end: LocalDateTime):
   return (convertToUtcDate(end).getTime() - convertToUtcDate(start).getTime()) / MINUTE_MS;
 }
 
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first < second ? first : second;
+}
+
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }

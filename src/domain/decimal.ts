@@ -7,12 +7,14 @@ const EXPONENT_PATTERN = /^[\d.,]+e[+-]?\d+$/i;
 const COMMA_GROUPING_PATTERN = /^[1-9]\d{0,2}([, '’]\d{3})+(\.\d+)?$/;
 const POINT_GROUPING_PATTERN = /^[1-9]\d{0,2}([. '’]\d{3})+(,\d+)?$/;
 
-// Arabic and Persian keypads type their own digits, whose code points end in the digit's value.
+// Arabic, Persian and full-width keypads type their own digits, whose code points end in the
+// digit's value. Unicode normalization is too broad: it would turn "10³" into "103".
 function convertToAscii(text: string): string {
   return text
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('٫', '.');
+    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/g, '.')
+    .replace(/，/g, ',')
+    .replace(/\s/g, ' ');
 }
 
 function getGroupingError(text: string, decimalSeparator: string): string {

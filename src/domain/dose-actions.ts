@@ -1,8 +1,10 @@
 import type { CycleComponent } from './component';
 import { MINUTES_PER_HOUR, type LocalDate, type LocalDateTime, type Timestamp } from './dates';
 import { getDoseDate, isRecorded, PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from './dose';
+import { noteSchema } from './field-schemas';
 import { getAmountForDay, getPlanDayIndex } from './schedule';
 import { convertToTimestamp, hasPassed, isInFuture, type Now } from './time';
+import { UserFacingError } from './user-facing-error';
 
 /** A dose this recent is recorded at the current time, even after midnight. */
 export const RECENT_DOSE_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -36,6 +38,21 @@ export function canUndoDose(dose: DoseDetail, now: Now): boolean {
   return dose.componentStoppedAt === null || hasPassed(dose.scheduledAt, now);
 }
 
+/** Undo deletes a moved dose, so its note is appended to that of its original. */
+export function joinNotes(originalNote: string | null, movedNote: string | null): string | null {
+  if (originalNote === null || movedNote === null) {
+    return originalNote ?? movedNote;
+  }
+  const note = `${originalNote}\n${movedNote}`;
+  if (noteSchema.validate(note).error) {
+    throw new UserFacingError(
+      `originalNote and movedNote have ${note.length} characters and exceed the length limit.`,
+      'Shorten the note on this dose first',
+    );
+  }
+  return note;
+}
+
 export function canRescheduleDose(dose: DoseDetail): boolean {
   return dose.state === 'pending' && dose.componentStoppedAt === null;
 }
@@ -54,10 +71,15 @@ export function getPlannedAmount(
   return { plannedAmount: getAmountForDay(component, dayIndex), unit: component.unit };
 }
 
+/** Whether a change of the plan's amount or unit applies to `dose`. */
+export function followsPlanAmount(dose: Dose, today: LocalDate): boolean {
+  return dose.state === 'pending' && getDoseDate(dose) >= today;
+}
+
 /** Returns `dose` as Undo leaves it: pending, and with the plan's amount unless its day is over. */
 export function resetDose(dose: DoseDetail, plan: DatedComponent, today: LocalDate): DoseDetail {
   const pendingDose = { ...dose, ...PENDING_DOSE_FIELDS, movedDose: null };
-  if (getDoseDate(dose) < today) {
+  if (!followsPlanAmount(pendingDose, today)) {
     return pendingDose;
   }
   return { ...pendingDose, ...getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose)) };

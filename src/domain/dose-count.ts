@@ -14,12 +14,15 @@ interface ScheduleShift {
 }
 
 /**
- * Moves the end and the amount steps of `edited`, each only if needed, so that each follows as
- * many dose days as it does in `previous`. The resulting duration can exceed the limit.
+ * Moves the end and the amount steps of `edited` so that each follows as many dose days as it does
+ * in `previous`. The resulting duration can exceed the limit.
  */
 export function preserveDoseCount(shift: ScheduleShift): NamedComponent {
   const { startDate, previous, edited, fromDate } = shift;
-  const fromIndex = getPlanDayIndex(startDate, previous, fromDate);
+  const fromIndex = Math.max(0, getPlanDayIndex(startDate, previous, fromDate));
+  if (fromIndex >= previous.durationDays) {
+    return edited;
+  }
 
   function listRemainingDays(plan: Plan): number[] {
     const dayIndexes = listDoseDayIndexes(startDate, { ...plan, durationDays: SEARCH_DAY_COUNT });
@@ -28,28 +31,33 @@ export function preserveDoseCount(shift: ScheduleShift): NamedComponent {
   const previousDays = listRemainingDays(previous);
   const editedDays = listRemainingDays(edited);
 
-  /** Returns the indexes in `edited` that follow as many dose days as `dayIndex` did. */
-  function getEquivalentRange(dayIndex: number): { minimum: number; maximum: number } {
-    const doseDayCount = previousDays.filter((index) => index < dayIndex).length;
-    const precedingDay = doseDayCount === 0 ? 0 : editedDays[doseDayCount - 1];
-    return {
-      minimum: (precedingDay ?? SEARCH_DAY_COUNT) + 1,
-      maximum: editedDays[doseDayCount] ?? SEARCH_DAY_COUNT,
-    };
+  function countPreviousDaysBefore(dayIndex: number): number {
+    return previousDays.filter((index) => index < dayIndex).length;
   }
 
+  /** Returns the index nearest to `dayIndex` that follows `doseDayCount` dose days of `edited`. */
+  function clampDayIndex(dayIndex: number, doseDayCount: number): number {
+    const precedingDay = doseDayCount === 0 ? fromIndex - 1 : editedDays[doseDayCount - 1];
+    const minimum = (precedingDay ?? SEARCH_DAY_COUNT) + 1;
+    const maximum = editedDays[doseDayCount] ?? SEARCH_DAY_COUNT;
+    return Math.min(Math.max(dayIndex, minimum), maximum);
+  }
+
+  /** Moves `step` as far as its first dose moves, which keeps the steps in order. */
   function moveStep(step: AmountStep): AmountStep {
-    const { minimum, maximum } = getEquivalentRange(step.startDayIndex);
-    const isInRange = step.startDayIndex >= minimum && step.startDayIndex <= maximum;
-    return isInRange ? step : { ...step, startDayIndex: maximum };
+    const doseDayCount = countPreviousDaysBefore(step.startDayIndex);
+    const previousDoseDay = previousDays[doseDayCount] ?? SEARCH_DAY_COUNT;
+    const editedDoseDay = editedDays[doseDayCount] ?? SEARCH_DAY_COUNT;
+    const movedIndex = step.startDayIndex + editedDoseDay - previousDoseDay;
+    return { ...step, startDayIndex: clampDayIndex(movedIndex, doseDayCount) };
   }
 
-  const endRange = getEquivalentRange(previous.durationDays);
-  const durationDays = Math.min(
-    Math.max(previous.durationDays, endRange.minimum),
-    endRange.maximum,
+  const steps = edited.amountSteps.map((step) =>
+    step.startDayIndex < fromIndex ? step : moveStep(step),
   );
-  return setAmountSteps({ ...edited, durationDays }, edited.amountSteps.map(moveStep));
+  const remainingDayCount = countPreviousDaysBefore(previous.durationDays);
+  const durationDays = Math.max(1, clampDayIndex(previous.durationDays, remainingDayCount));
+  return setAmountSteps({ ...edited, durationDays }, steps);
 }
 
 /**

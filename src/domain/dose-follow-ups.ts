@@ -1,17 +1,25 @@
 import { isStopped, MAX_DURATION_DAYS, type NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
-import { addDays, countWallClockMinutes, getDatePart, getWallClockTime } from './dates';
+import {
+  addDays,
+  countWallClockMinutes,
+  getDatePart,
+  getEarlierDate,
+  getWallClockTime,
+} from './dates';
 import { getDoseDate, isUpcoming, type Dose, type DoseDetail } from './dose';
-import { RECENT_DOSE_MINUTES } from './dose-actions';
+import { followsPlanAmount, RECENT_DOSE_MINUTES } from './dose-actions';
 import { preserveDoseCount, setAmountSteps } from './dose-count';
 import { getFirstWholeDate } from './frequency-change';
 import { getPlanDayIndex } from './schedule';
 import type { Now } from './time';
 
-/** Returns the plan's doses after `dose`, which counts at its original time if it was moved. */
+/** Returns the doses after `dose`. A moved dose is represented by its original. */
 function listLaterDoses(saved: SavedComponent, dose: DoseDetail): Dose[] {
   const { scheduledAt } = dose.originalDose ?? dose;
-  return saved.doses.filter((other) => other.origin === 'plan' && other.scheduledAt > scheduledAt);
+  return saved.doses.filter(
+    (other) => other.origin !== 'reschedule' && other.scheduledAt > scheduledAt,
+  );
 }
 
 /**
@@ -42,10 +50,13 @@ export function shiftLaterDoses(
   );
   const isLate = takenDate > getDoseDate(originalDose) && delayMinutes >= RECENT_DOSE_MINUTES;
   const laterDoses = listLaterDoses(saved, dose);
-  const canMoveAll = laterDoses.length > 0 && laterDoses.every((later) => isUpcoming(later, now));
+  const [nextDose] = laterDoses;
+  if (!isLate || !nextDose || !laterDoses.every((later) => isUpcoming(later, now))) {
+    return null;
+  }
+
   const anchorDate = addDays(takenDate, everyN);
-  const isNewAnchor = anchorDate !== component.anchorDate;
-  if (!isLate || !canMoveAll || !isNewAnchor || anchorDate < getFirstWholeDate(timesOfDay, now)) {
+  if (anchorDate === component.anchorDate || anchorDate < getFirstWholeDate(timesOfDay, now)) {
     return null;
   }
 
@@ -53,7 +64,7 @@ export function shiftLaterDoses(
     startDate,
     previous: component,
     edited: { ...component, anchorDate },
-    fromDate: addDays(getDoseDate(originalDose), 1),
+    fromDate: getEarlierDate(getDoseDate(nextDose), anchorDate),
   });
   return shifted.durationDays <= MAX_DURATION_DAYS ? shifted : null;
 }
@@ -73,9 +84,13 @@ export function applyAmountToLaterDoses(
     return null;
   }
 
-  const laterDoses = listLaterDoses(saved, dose);
+  const dosesById = new Map(saved.doses.map((other) => [other.id, other]));
+  const laterDoses = listLaterDoses(saved, dose).map((original) => ({
+    ...(dosesById.get(original.rescheduledToDoseId ?? original.id) ?? original),
+    originalDate: getDoseDate(original),
+  }));
   const isLatest = laterDoses.every((later) => later.state !== 'taken');
-  const nextDose = laterDoses.find((later) => isUpcoming(later, now));
+  const nextDose = laterDoses.find((later) => followsPlanAmount(later, now.date));
   if (!isLatest || isStopped(component) || !nextDose || nextDose.plannedAmount === amount) {
     return null;
   }
@@ -83,6 +98,6 @@ export function applyAmountToLaterDoses(
   if (component.amountSteps.length === 0) {
     return { ...component, amount };
   }
-  const startDayIndex = getPlanDayIndex(startDate, component, getDoseDate(nextDose));
+  const startDayIndex = getPlanDayIndex(startDate, component, nextDose.originalDate);
   return setAmountSteps(component, [...component.amountSteps, { startDayIndex, amount }]);
 }

@@ -1,6 +1,7 @@
+import type { CycleComponent } from './component';
 import { countWallClockMinutes, type LocalDate } from './dates';
 import { getDoseDate, isUpcoming, type Dose } from './dose';
-import { getPlannedAmount, type DatedComponent } from './dose-actions';
+import { followsPlanAmount, getPlannedAmount, type DatedComponent } from './dose-actions';
 import { groupByKey } from './group-by';
 import { generateDoses, type GeneratedDose } from './schedule';
 import { hasPassed, type Now } from './time';
@@ -56,12 +57,13 @@ interface DayReconciliation {
   /** The day's doses of origin `plan`, in time order. */
   planDoses: Dose[];
   generatedDoses: GeneratedDose[];
-  anchorDate: LocalDate | null;
+  component: CycleComponent;
   now: Now;
 }
 
 function reconcileDay(day: DayReconciliation): ReconciledDoses {
-  const { date, planDoses, generatedDoses, anchorDate, now } = day;
+  const { date, planDoses, generatedDoses, component, now } = day;
+  const { anchorDate, timesOfDay } = component;
   const retainedDoses = planDoses.filter((dose) => isRetained(dose, now));
   const upcomingDoses = planDoses.filter((dose) => !retainedDoses.includes(dose));
   const unconsumedDoses = removeConsumedTimes(generatedDoses, retainedDoses);
@@ -71,7 +73,10 @@ function reconcileDay(day: DayReconciliation): ReconciledDoses {
   const isLastDayOfOldSchedule =
     date === now.date && anchorDate !== null && date < anchorDate && retainedDoses.length > 0;
   if (hasPassedTime || isLastDayOfOldSchedule) {
-    return { keptDoses: planDoses, addedDoses: [] };
+    // Kept doses take the new amount, so 2 x 250 changed to 1 x 500 must not leave 2 x 500.
+    const remainingCount = Math.max(0, timesOfDay.length - retainedDoses.length);
+    const remainingDoses = upcomingDoses.slice(0, remainingCount);
+    return { keptDoses: [...retainedDoses, ...remainingDoses], addedDoses: [] };
   }
 
   const { keptDoses, addedDoses } = assignTimes(upcomingDoses, unconsumedDoses);
@@ -91,7 +96,7 @@ export function reconcileSchedule(plan: DatedComponent, doses: Dose[], now: Now)
       date,
       planDoses: planDosesByDate.get(date) ?? [],
       generatedDoses: generatedByDate.get(date) ?? [],
-      anchorDate: plan.component.anchorDate,
+      component: plan.component,
       now,
     });
     keptDoses.push(...day.keptDoses);
@@ -108,7 +113,7 @@ export function applyPlannedAmounts(plan: DatedComponent, doses: Dose[], today: 
   const originalsByMovedId = new Map(doses.map((dose) => [dose.rescheduledToDoseId, dose]));
 
   return doses.map((dose) => {
-    if (dose.state !== 'pending' || getDoseDate(dose) < today) {
+    if (!followsPlanAmount(dose, today)) {
       return dose;
     }
     const originalDose = originalsByMovedId.get(dose.id) ?? dose;

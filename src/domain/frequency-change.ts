@@ -12,21 +12,26 @@ import type { DatedComponent } from './dose-actions';
 import { getPlanDayIndex, listDoseDayIndexes, type FrequencyPattern } from './schedule';
 import { hasPassed, type Now } from './time';
 
-function getPatternKey(pattern: FrequencyPattern): string {
-  const { frequency, everyN, timesPerWeek, activeDayCount, inactiveDayCount } = pattern;
-  const weekdays = [...(pattern.weekdays ?? [])].sort();
-  return JSON.stringify([
-    frequency,
-    everyN,
-    weekdays,
-    timesPerWeek,
-    activeDayCount,
-    inactiveDayCount,
-  ]);
+function getPatternParameters(pattern: FrequencyPattern): string {
+  switch (pattern.frequency) {
+    case 'daily':
+      return '';
+    case 'everyNDays':
+      return `${pattern.everyN}`;
+    case 'weekdays':
+      return [...(pattern.weekdays ?? [])].sort().join();
+    case 'timesPerWeek':
+      return `${pattern.timesPerWeek}`;
+    case 'intermittent':
+      return `${pattern.activeDayCount},${pattern.inactiveDayCount}`;
+  }
 }
 
 export function isSamePattern(first: FrequencyPattern, second: FrequencyPattern): boolean {
-  return getPatternKey(first) === getPatternKey(second);
+  return (
+    first.frequency === second.frequency &&
+    getPatternParameters(first) === getPatternParameters(second)
+  );
 }
 
 /** A component is running once one of its doses is recorded or past. */
@@ -61,6 +66,11 @@ function findLatestDoseDate(doses: Dose[], now: Now): LocalDate | undefined {
 
 /** Continues the pattern past the plan's end, since the same edit can extend it. */
 function getNextPatternDate({ startDate, component }: DatedComponent, date: LocalDate): LocalDate {
+  // Counting from the first dose of a schedule that has not begun would delay it on each edit.
+  if (component.anchorDate !== null && component.anchorDate > date) {
+    return component.anchorDate;
+  }
+
   const dayIndex = getPlanDayIndex(startDate, component, date);
   const extendedPlan = { ...component, pauses: [], durationDays: dayIndex + 2 * MAX_DURATION_DAYS };
   const nextDayIndex = listDoseDayIndexes(startDate, extendedPlan).find(
@@ -87,8 +97,9 @@ export function getDefaultAnchorDate(change: FrequencyChange): LocalDate {
   }
 
   const hasFixedInterval = pattern.frequency === 'daily' || pattern.frequency === 'everyNDays';
+  const everyN = pattern.frequency === 'everyNDays' ? pattern.everyN : null;
   const nextDate = hasFixedInterval
-    ? addDays(latestDoseDate, pattern.everyN ?? 1)
+    ? addDays(latestDoseDate, everyN ?? 1)
     : getNextPatternDate(previous, latestDoseDate);
   return getLaterDate(nextDate, earliestDate);
 }
