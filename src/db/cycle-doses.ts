@@ -13,9 +13,9 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import { addMinutes, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
+import { MINUTE_MS, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
 import { DUE_PERIOD_MINUTES, type Dose, type DoseStatus } from '@/domain/dose';
-import type { Now } from '@/domain/time';
+import { createNow, type Now } from '@/domain/time';
 
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
@@ -32,7 +32,7 @@ export function belongsToCycle(database: Database, cycleId: string): SQL {
 
 /** The latest `scheduledAt` that counts as missed, for queries that aggregate in SQL. */
 function getMissedCutoff(now: Now): LocalDateTime {
-  return addMinutes(now.dateTime, -DUE_PERIOD_MINUTES);
+  return createNow(now.instant - DUE_PERIOD_MINUTES * MINUTE_MS, now.timeZone).dateTime;
 }
 
 export type DoseCounts = Record<DoseStatus, number>;

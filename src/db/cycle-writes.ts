@@ -49,14 +49,8 @@ export function saveCycle(context: WriteContext, input: SaveCycleInput): void {
   const edits = listPlanEdits(database, plan, now);
   assertPlanComplete(plan, edits);
 
-  // An edited cycle leaves the archive, which must never hold upcoming doses.
-  const fields = {
-    name: plan.name,
-    startDate: plan.startDate,
-    notes: plan.notes,
-    archivedAt: null,
-  };
-  const cycle = { ...fields, id: plan.id, createdAt: now.timestamp };
+  const fields = { name: plan.name, startDate: plan.startDate, notes: plan.notes };
+  const cycle = { ...fields, id: plan.id, createdAt: now.timestamp, archivedAt: null };
   assertValid(cycleSchema, cycle);
   database
     .insert(cycles)
@@ -68,6 +62,7 @@ export function saveCycle(context: WriteContext, input: SaveCycleInput): void {
     const correctsUnit = unitCorrectionIds.includes(edit.component.id);
     applyComponentEdit(context, correctsUnit ? correctPastUnits(edit) : edit);
   }
+  unarchiveIfUpcoming(context, plan.id);
 }
 
 /** Stops every component. */
@@ -90,6 +85,13 @@ export function archiveCycle(context: WriteContext, cycleId: string): void {
 
 export function unarchiveCycle({ database }: WriteContext, cycleId: string): void {
   database.update(cycles).set({ archivedAt: null }).where(eq(cycles.id, cycleId)).run();
+}
+
+/** Follows each write that can add an upcoming dose, because an archived cycle has none. */
+export function unarchiveIfUpcoming(context: WriteContext, cycleId: string): void {
+  if (countUpcomingDoses(context.database, cycleId, context.now) > 0) {
+    unarchiveCycle(context, cycleId);
+  }
 }
 
 /** Deletes the cycle with its components and doses. */

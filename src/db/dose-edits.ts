@@ -1,7 +1,7 @@
 import { amountSchema, type Unit } from '@/domain/amount';
 import type { LocalDateTime, Timestamp } from '@/domain/dates';
 import { PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from '@/domain/dose';
-import { assertValid, noteSchema } from '@/domain/field-schemas';
+import { assertValid, localDateTimeSchema, noteSchema } from '@/domain/field-schemas';
 import { isInFuture, resolveEditedTimestamp, type Now } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
 
@@ -25,6 +25,7 @@ function resolveActualAt(
   takenAt: LocalDateTime,
   now: Now,
 ): Timestamp {
+  assertValid(localDateTimeSchema, takenAt);
   const actualAt = resolveEditedTimestamp(recordedAt, takenAt, now);
   if (isInFuture(actualAt, now)) {
     throw new UserFacingError(
@@ -37,7 +38,9 @@ function resolveActualAt(
 
 function applyTakenValues(context: WriteContext, dose: DoseDetail, values: TakenValues): Dose {
   const { takenAt, amount, unit } = values;
-  const baseDose = dose.state === 'skipped' ? getResetDose(context, dose) : dose;
+  const undoneDose = dose.state === 'skipped' ? getResetDose(context, dose) : dose;
+  // A dose that was skipped before a change of unit can be recorded in either unit.
+  const baseDose = unit === undoneDose.unit ? undoneDose : dose;
   if (unit !== baseDose.unit) {
     throw new Error(`Dose ${dose.id} has unit "${baseDose.unit}"; the form sent "${unit}".`);
   }

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { addDays, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
@@ -6,7 +6,7 @@ import type { DoseDetail, DoseTimeAndState } from '@/domain/dose';
 import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
-import { isScheduledIn } from './dose-rows';
+import { hasDoseIdIn, isScheduledIn } from './dose-rows';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
@@ -79,7 +79,7 @@ export function getDose(database: Database, doseId: string): DoseDetail {
 }
 
 export function listDosesById(database: Database, doseIds: string[]): DoseDetail[] {
-  return selectDoseDetails(database, inArray(doses.id, doseIds));
+  return selectDoseDetails(database, hasDoseIdIn(doseIds));
 }
 
 export function listDosesOnDate(database: Database, date: LocalDate): DoseDetail[] {

@@ -1,4 +1,4 @@
-import { asc, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { asc, between, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { CycleComponent } from '@/domain/component';
 import { combineDateAndTime, type DateRange } from '@/domain/dates';
@@ -14,6 +14,15 @@ export function isScheduledIn({ startDate, endDate }: DateRange): SQL {
     combineDateAndTime(startDate, '00:00'),
     combineDateAndTime(endDate, '23:59'),
   );
+}
+
+/** Binds the list as one JSON parameter, because SQLite allows at most 32,766 parameters. */
+export function hasDoseIdIn(doseIds: string[]): SQL {
+  return sql`${doses.id} in (select value from json_each(${JSON.stringify(doseIds)}))`;
+}
+
+export function listDoseRows(database: Database, doseIds: string[]): Dose[] {
+  return database.select().from(doses).where(hasDoseIdIn(doseIds)).all();
 }
 
 export function listComponentDoses(database: Database, componentId: string): Dose[] {
@@ -77,5 +86,5 @@ export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
 }
 
 export function deleteDoseRows(database: Database, doseIds: string[]): void {
-  database.delete(doses).where(inArray(doses.id, doseIds)).run();
+  database.delete(doses).where(hasDoseIdIn(doseIds)).run();
 }

@@ -11,17 +11,19 @@ import {
   canUndoDose,
   getPlannedAmount,
   getPlannedTimestamp,
+  joinNotes,
   resetDose,
 } from '@/domain/dose-actions';
-import { assertValid } from '@/domain/field-schemas';
+import { assertValid, localDateTimeSchema } from '@/domain/field-schemas';
 import { groupByKey } from '@/domain/group-by';
 import { hasPassed } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
 
 import { getComponent } from './components';
+import { unarchiveIfUpcoming } from './cycle-writes';
 import type { WriteContext } from './database';
-import { getDose, listDosesById } from './dose-queries';
-import { deleteDoseRows, updateDoseRows } from './dose-rows';
+import { getDose } from './dose-queries';
+import { deleteDoseRows, listDoseRows, updateDoseRows } from './dose-rows';
 import { doses } from './schema/doses';
 
 /** Returns `dose` as Undo would leave it, without writing it. */
@@ -37,8 +39,10 @@ interface TakeInput {
 /** Records the planned amount. Doses that are already taken or rescheduled stay as they are. */
 export function markDosesTaken(context: WriteContext, { doseIds, takenAt }: TakeInput): void {
   const { database, now } = context;
-  const pendingDoses = listDosesById(database, doseIds)
-    .map((dose) => (dose.state === 'skipped' ? getResetDose(context, dose) : dose))
+  const pendingDoses = listDoseRows(database, doseIds)
+    .map((dose) =>
+      dose.state === 'skipped' ? getResetDose(context, getDose(database, dose.id)) : dose,
+    )
     .filter((dose) => dose.state === 'pending');
 
   // Grouping converts each distinct time once; zone conversion is slow on Hermes.
@@ -54,7 +58,7 @@ export function markDosesTaken(context: WriteContext, { doseIds, takenAt }: Take
 
 /** Doses that are already recorded stay as they are. */
 export function markDosesSkipped({ database }: WriteContext, doseIds: string[]): void {
-  const skippedDoses = listDosesById(database, doseIds)
+  const skippedDoses = listDoseRows(database, doseIds)
     .filter((dose) => dose.state === 'pending')
     .map((dose): Dose => ({ ...dose, state: 'skipped' }));
   updateDoseRows(database, skippedDoses);
@@ -76,10 +80,12 @@ export function undoDose(context: WriteContext, doseId: string): void {
 
   const movedDoseId = dose.rescheduledToDoseId;
   const movedDoseNote = movedDoseId === null ? null : getDose(database, movedDoseId).note;
-  updateDoseRows(database, [{ ...getResetDose(context, dose), note: dose.note ?? movedDoseNote }]);
+  const note = joinNotes(dose.note, movedDoseNote);
+  updateDoseRows(database, [{ ...getResetDose(context, dose), note }]);
   if (movedDoseId !== null) {
     deleteDoseRows(database, [movedDoseId]);
   }
+  unarchiveIfUpcoming(context, dose.cycleId);
 }
 
 export function insertDose({ database }: WriteContext, dose: Dose): void {
@@ -98,6 +104,7 @@ export function rescheduleDose(
   { doseId, scheduledAt }: RescheduleInput,
 ): void {
   const { database, now, generateId } = context;
+  assertValid(localDateTimeSchema, scheduledAt);
   const dose = getDose(database, doseId);
   if (!canRescheduleDose(dose)) {
     throw new UserFacingError(
@@ -116,19 +123,19 @@ export function rescheduleDose(
   const amount = getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose));
   if (dose.origin === 'reschedule') {
     updateDoseRows(database, [{ ...dose, ...amount, scheduledAt }]);
-    return;
+  } else {
+    const movedDoseId = generateId();
+    insertDose(context, {
+      ...PENDING_DOSE_FIELDS,
+      ...amount,
+      id: movedDoseId,
+      componentId: dose.componentId,
+      scheduledAt,
+      origin: 'reschedule',
+      note: null,
+      editedAt: null,
+    });
+    updateDoseRows(database, [{ ...dose, state: 'rescheduled', rescheduledToDoseId: movedDoseId }]);
   }
-
-  const movedDoseId = generateId();
-  insertDose(context, {
-    ...PENDING_DOSE_FIELDS,
-    ...amount,
-    id: movedDoseId,
-    componentId: dose.componentId,
-    scheduledAt,
-    origin: 'reschedule',
-    note: null,
-    editedAt: null,
-  });
-  updateDoseRows(database, [{ ...dose, state: 'rescheduled', rescheduledToDoseId: movedDoseId }]);
+  unarchiveIfUpcoming(context, dose.cycleId);
 }

@@ -1,5 +1,11 @@
+import { assertValid } from '@/domain/field-schemas';
 import type { Locale } from '@/domain/locale';
-import { getDefaultSettings, type Preferences, type Settings } from '@/domain/settings';
+import {
+  getDefaultSettings,
+  preferencesSchema,
+  type Preferences,
+  type Settings,
+} from '@/domain/settings';
 
 import type { Database, WriteContext } from './database';
 import { settings } from './schema/settings';
@@ -21,6 +27,7 @@ export function insertDefaultSettings(database: Database, locale: Locale): void 
 }
 
 export function updatePreferences({ database }: WriteContext, changes: Partial<Preferences>): void {
+  assertValid(preferencesSchema.prefs({ presence: 'optional' }), changes);
   database.update(settings).set(changes).run();
 }
 

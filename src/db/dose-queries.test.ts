@@ -1,0 +1,132 @@
+import { createTestCycle } from '../../test/create-test-cycle';
+import { archiveCycle } from './cycle-writes';
+import {
+  findDose,
+  findNextPendingDose,
+  getDosePosition,
+  listDosesById,
+  listDosesOnDate,
+  listDoseStates,
+  listUnloggedDoseIds,
+} from './dose-queries';
+
+const STACK = {
+  components: [{}, { customName: 'Vitamin B12', timesOfDay: ['00:00', '08:00', '23:59'] }],
+};
+
+describe('listDosesOnDate', () => {
+  it("lists the whole day by time, then in the plan's order", async () => {
+    const { database } = await createTestCycle({}, STACK);
+
+    expect(listDosesOnDate(database, '2027-02-05')).toMatchObject([
+      { scheduledAt: '2027-02-05T00:00', itemName: 'Vitamin B12' },
+      { scheduledAt: '2027-02-05T08:00', itemName: 'BPC-157' },
+      { scheduledAt: '2027-02-05T08:00', itemName: 'Vitamin B12' },
+      { scheduledAt: '2027-02-05T23:59', itemName: 'Vitamin B12' },
+    ]);
+  });
+
+  it('links a rescheduled dose and its moved dose in both directions', async () => {
+    const cycle = await createTestCycle();
+    cycle.rescheduleDose('2027-02-05T08:00', '2027-02-05T20:00');
+
+    expect(listDosesOnDate(cycle.database, '2027-02-05')).toMatchObject([
+      { originalDose: null, movedDose: { scheduledAt: '2027-02-05T20:00', state: 'pending' } },
+      { originalDose: { scheduledAt: '2027-02-05T08:00' }, movedDose: null },
+    ]);
+  });
+});
+
+describe('lastTakenDose', () => {
+  it("has the actual amount of the component's last taken dose, extra doses excluded", async () => {
+    const cycle = await createTestCycle();
+    cycle.takeDosesUntil('2027-02-03T12:00');
+    cycle.recordAmount('2027-02-03T08:00', 200);
+    cycle.logExtraDose('2027-02-03T11:00');
+    cycle.skipDose('2027-02-04T08:00');
+
+    const { lastTakenDose } = cycle.getDoseAt('2027-02-05T08:00');
+
+    expect(lastTakenDose).toEqual({ amountTaken: 200, unit: 'mcg' });
+  });
+
+  it('is null if only another component has a taken dose', async () => {
+    const cycle = await createTestCycle({}, STACK);
+    cycle.takeDosesUntil('2027-02-03T12:00');
+
+    expect(listDosesOnDate(cycle.database, '2027-02-05')[0]?.lastTakenDose).toBeNull();
+  });
+});
+
+describe('findNextPendingDose', () => {
+  it('passes over recorded doses', async () => {
+    const cycle = await createTestCycle();
+    cycle.skipDose('2027-02-06T08:00');
+
+    const dose = findNextPendingDose(cycle.database, '2027-02-05T08:00');
+
+    expect(dose?.scheduledAt).toBe('2027-02-07T08:00');
+  });
+
+  it('can be limited to one component', async () => {
+    const { database, componentId } = await createTestCycle({}, STACK);
+
+    const dose = findNextPendingDose(database, '2027-02-05T12:00', componentId);
+
+    expect(dose?.scheduledAt).toBe('2027-02-06T08:00');
+  });
+});
+
+describe('listUnloggedDoseIds', () => {
+  it('covers the 14 days before today', async () => {
+    const { database } = await createTestCycle({ durationDays: 28 });
+
+    const doses = listDosesById(database, listUnloggedDoseIds(database, '2027-02-20'));
+
+    expect([doses[0]?.scheduledAt, doses.at(-1)?.scheduledAt]).toEqual([
+      '2027-02-06T08:00',
+      '2027-02-19T08:00',
+    ]);
+  });
+
+  it('omits recorded doses', async () => {
+    const cycle = await createTestCycle();
+    cycle.takeDosesUntil('2027-02-03T12:00');
+
+    expect(listUnloggedDoseIds(cycle.database, '2027-02-05')).toHaveLength(1);
+  });
+
+  it('omits archived cycles', async () => {
+    const cycle = await createTestCycle();
+    cycle.clock.setDateTime('2027-02-05T12:00');
+    cycle.commitWrite(archiveCycle, cycle.cycleId);
+
+    expect(listUnloggedDoseIds(cycle.database, '2027-02-05')).toEqual([]);
+  });
+});
+
+it('lists the state of each dose in an inclusive range', async () => {
+  const cycle = await createTestCycle();
+  cycle.takeDosesUntil('2027-02-03T12:00');
+  const range = { startDate: '2027-02-03', endDate: '2027-02-04' };
+
+  expect(listDoseStates(cycle.database, range)).toEqual([
+    { scheduledAt: '2027-02-03T08:00', state: 'taken' },
+    { scheduledAt: '2027-02-04T08:00', state: 'pending' },
+  ]);
+});
+
+it('numbers a dose without counting moved doses', async () => {
+  const cycle = await createTestCycle();
+  cycle.rescheduleDose('2027-02-01T08:00', '2027-02-01T20:00');
+
+  const position = getDosePosition(cycle.database, cycle.componentId, '2027-02-03T08:00');
+
+  expect(position).toEqual({ doseNumber: 3, doseCount: 10 });
+});
+
+it('finds no dose for an unknown id', async () => {
+  const { database } = await createTestCycle();
+
+  expect(findDose(database, 'unknown')).toBeUndefined();
+});
