@@ -40,7 +40,7 @@ module.exports = {
     {
       displayName: 'Node',
       testMatch: [
-        '<rootDir>/src/{domain,db,workflows,features}/**/*.test.ts',
+        '<rootDir>/src/{domain,db,services,workflows,features}/**/*.test.ts',
         '<rootDir>/{dev,test,plugins,scripts}/**/*.test.ts',
       ],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

@@ -19,18 +19,14 @@ SplashScreen.preventAutoHideAsync().catch((error: unknown) => {
   logError('preventAutoHideAsync failed.', error);
 });
 
-type ExpoRootProps = ComponentProps<typeof ExpoRoot>;
-
 interface AppProps {
   services: Services;
-  routeContext?: ExpoRootProps['context'];
-  wrapper?: ExpoRootProps['wrapper'];
+  routeContext?: ComponentProps<typeof ExpoRoot>['context'];
 }
 
 export function App({
   services,
   routeContext = require.context('./app'),
-  wrapper,
 }: AppProps): ReactElement | null {
   const areFontsReady = useAppFonts();
   const { launch, retryLaunch } = useLaunch(services);
@@ -56,7 +52,7 @@ export function App({
             <GestureHandlerRootView>
               <KeyboardProvider>
                 <StatusBar style="auto" />
-                <ExpoRoot context={routeContext} wrapper={wrapper} />
+                <ExpoRoot context={routeContext} />
               </KeyboardProvider>
             </GestureHandlerRootView>
           </FormatterProvider>

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-import { atom, useSetAtom } from 'jotai';
-import { useCallback } from 'react';
+import { atom } from 'jotai';
+
+import { useOpenWithRequest } from './screen-request';
 
 interface ConfirmationRequest {
   title: string;
@@ -16,13 +16,5 @@ export const confirmationRequestAtom = atom<ConfirmationRequest | null>(null);
 
 /** Returns a function that opens the confirmation sheet. */
 export function useConfirmation(): (request: ConfirmationRequest) => void {
-  const setRequest = useSetAtom(confirmationRequestAtom);
-
-  return useCallback(
-    (request) => {
-      setRequest(request);
-      router.navigate('/confirm');
-    },
-    [setRequest],
-  );
+  return useOpenWithRequest(confirmationRequestAtom, '/confirm');
 }

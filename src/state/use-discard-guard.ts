@@ -1,16 +1,23 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
+
+import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { useConfirmation } from './confirmation';
 
-/**
- * Asks before the screen closes with unsaved changes. Returns a function that turns the guard
- * off; call it after a successful save.
- */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+interface DiscardGuard {
+  /** For after a save or a delete. */
+  closeWithoutPrompt: () => void;
+  /** Lets the screen be left by other navigation, such as `router.replace`. */
+  disableGuard: () => void;
+}
+
+/** Asks before the screen closes with unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const closeScreen = useCloseScreen();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -28,7 +35,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     });
   });
 
-  return useCallback(() => {
+  function disableGuard(): void {
     isDisabledRef.current = true;
-  }, []);
+  }
+
+  function closeWithoutPrompt(): void {
+    disableGuard();
+    closeScreen();
+  }
+
+  return { closeWithoutPrompt, disableGuard };
 }

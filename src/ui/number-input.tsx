@@ -6,7 +6,7 @@ import { TextInput, type Focusable, type TextInputProps } from './text-input';
 import { createThemedStyles } from './theme';
 import { radius, sizes, spacing } from './tokens';
 
-interface NumberInputProps extends Omit<TextInputProps, 'variant' | 'style'> {
+export interface NumberInputProps extends Omit<TextInputProps, 'variant' | 'style'> {
   value: string;
   prefix?: string;
   suffix?: string;

@@ -6,10 +6,19 @@ import { createThemedStyles } from './theme';
 import { radius } from './tokens';
 
 /** A card of rows with a divider between each two. */
-export function RowGroup({ role, children }: { role?: Role; children: ReactNode }): ReactElement {
+export function RowGroup({
+  role,
+  children,
+}: {
+  role?: Role;
+  children: ReactNode;
+}): ReactElement | null {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
 
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <View role={role} style={[styles.surface, styles.first, styles.last]}>
       {rows.map((row, index) => (

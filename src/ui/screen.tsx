@@ -24,6 +24,28 @@ export function useListContentStyle(): ViewStyle {
   return { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg };
 }
 
+interface ScreenFooterProps {
+  onChangeHeight?: (height: number) => void;
+  children: ReactNode;
+}
+
+/** The last child of a `ScreenFrame`: it clears the home indicator and rises with the keyboard. */
+export function ScreenFooter({ onChangeHeight, children }: ScreenFooterProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[styles.footer, { marginBottom: insets.bottom }]}
+        onLayout={(event) => onChangeHeight?.(event.nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
 interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -57,16 +79,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
           <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>
       </KeyboardAwareScrollView>
-      {hasFooter && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            style={[styles.footer, { marginBottom: insets.bottom }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      {hasFooter && <ScreenFooter onChangeHeight={setFooterHeight}>{footer}</ScreenFooter>}
     </ScreenFrame>
   );
 }

@@ -33,6 +33,15 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
   );
 }
 
+/** A `SectionHeader` for a virtualized list, which has no gaps between its rows. */
+export function ListSectionHeader(props: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.listHeader}>
+      <SectionHeader {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // The negative margins take over the gaps between cards, so the action is a full touch target.
   header: {
@@ -47,5 +56,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  listHeader: { paddingVertical: spacing.md },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

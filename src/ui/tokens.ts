@@ -76,6 +76,7 @@ export const typography = {
   secondaryStrong: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  tiny: { fontFamily: fontFamilies.semibold, fontSize: 10, lineHeight: 13 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,18 +1,17 @@
 import { useNavigation } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { confirmationRequestAtom } from '@/state/confirmation';
+import { useScreenRequest } from '@/state/screen-request';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { MissingScreen } from '@/ui/missing-screen';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
-import { MissingScreen } from './missing-screen';
-
 export function ConfirmationSheet(): ReactElement {
-  const request = useAtomValue(confirmationRequestAtom);
+  const request = useScreenRequest(confirmationRequestAtom);
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
 

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
-import { useCloseScreen } from '@/ui/use-close-screen';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Screen } from './screen';
+import { useCloseScreen } from './use-close-screen';
 
 /** Stands in for a route or a record that does not exist. */
 export function MissingScreen(): ReactElement {

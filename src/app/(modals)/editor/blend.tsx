@@ -1,0 +1,1 @@
+export { BlendEditorScreen as default } from '@/features/blends/blend-editor-screen';

@@ -1,0 +1,1 @@
+export { ComponentEditorScreen as default } from '@/features/component-editor/component-editor-screen';

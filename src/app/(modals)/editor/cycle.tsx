@@ -1,0 +1,1 @@
+export { CycleEditorScreen as default } from '@/features/cycle-editor/cycle-editor-screen';

@@ -1,0 +1,1 @@
+export { ItemPickerScreen as default } from '@/features/item-picker/item-picker-screen';

@@ -1,0 +1,1 @@
+export { CycleMenuSheet as default } from '@/features/timeline/cycle-menu-sheet';

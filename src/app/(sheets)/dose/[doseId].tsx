@@ -1,0 +1,1 @@
+export { DoseEditSheet as default } from '@/features/dose-edit/dose-edit-sheet';

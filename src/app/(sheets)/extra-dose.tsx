@@ -1,0 +1,1 @@
+export { ExtraDoseSheet as default } from '@/features/dose-edit/extra-dose-sheet';

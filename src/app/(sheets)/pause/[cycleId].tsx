@@ -1,0 +1,1 @@
+export { PauseSheet as default } from '@/features/pause/pause-sheet';

@@ -1,0 +1,1 @@
+export { PlanPreviewSheet as default } from '@/features/plan-preview/plan-preview-sheet';

@@ -1,0 +1,1 @@
+export { RescheduleSheet as default } from '@/features/doses/reschedule-sheet';

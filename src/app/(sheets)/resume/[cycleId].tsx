@@ -1,0 +1,1 @@
+export { ResumeSheet as default } from '@/features/pause/resume-sheet';

@@ -1,0 +1,1 @@
+export { TakenTimeSheet as default } from '@/features/doses/taken-time-sheet';

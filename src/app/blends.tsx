@@ -1,0 +1,1 @@
+export { BlendsScreen as default } from '@/features/blends/blends-screen';

@@ -1,0 +1,1 @@
+export { CycleListScreen as default } from '@/features/cycles/cycle-list-screen';

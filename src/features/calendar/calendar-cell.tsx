@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import Pause from 'lucide-react-native/icons/pause';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { LocalDate } from '@/domain/dates';
+import type { DoseStatus } from '@/domain/dose';
+import { isJsonEqual } from '@/domain/equality';
+import { DoseMark } from '@/features/doses/dose-mark';
+import { countByStatus, formatStatusCounts } from '@/features/doses/dose-text';
+import { useFormatter } from '@/state/formatter-context';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing, type ColorName } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const MAX_MARK_COUNT = 5;
+const MARK_SIZE = 7;
+const CROWDED_MARK_SIZE = 5.5;
+const CELL_HEIGHT = 55;
+const CELL_ICON_SIZE = 11;
+
+function DoseMarks({ statuses }: { statuses: DoseStatus[] }): ReactElement {
+  const isSummarized = statuses.length > MAX_MARK_COUNT;
+  const marks = isSummarized ? countByStatus(statuses).map(({ status }) => status) : statuses;
+  const size =
+    marks.length + (isSummarized ? 2 : 0) >= MAX_MARK_COUNT ? CROWDED_MARK_SIZE : MARK_SIZE;
+
+  return (
+    <>
+      {marks.map((status, index) => (
+        <DoseMark key={index} status={status} size={size} />
+      ))}
+      {isSummarized && (
+        <Text variant="tiny" color="textSecondary" allowFontScaling={false}>
+          {statuses.length}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function getDateColor(date: LocalDate, today: LocalDate): ColorName {
+  if (date === today) {
+    return 'accent';
+  }
+  return date < today ? 'textSecondary' : 'text';
+}
+
+export interface CalendarDay {
+  date: LocalDate;
+  /** One for each dose, in time order. */
+  statuses: DoseStatus[];
+  isPaused: boolean;
+}
+
+function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDate }): ReactElement {
+  const { date, statuses, isPaused } = day;
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const isToday = date === today;
+  const dayOfMonth = Number(date.slice(-2));
+  const summary = formatStatusCounts(statuses) + (isPaused ? ', paused' : '');
+
+  return (
+    <Touchable
+      label={`${formatter.formatDate(date, 'long')}: ${summary}`}
+      accessibilityHint={isToday ? 'Today' : undefined}
+      style={[styles.cell, isToday && styles.today]}
+      onPress={() => router.navigate(`/day/${date}`)}
+    >
+      <Text
+        variant={isToday || dayOfMonth === 1 ? 'bodyStrong' : 'body'}
+        color={getDateColor(date, today)}
+        numberOfLines={1}
+        adjustsFontSizeToFit={dayOfMonth === 1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={dayOfMonth === 1 && styles.monthStart}
+      >
+        {dayOfMonth === 1 ? formatter.formatDate(date, 'monthDay') : dayOfMonth}
+      </Text>
+      <View style={styles.symbols}>
+        <DoseMarks statuses={statuses} />
+        {isPaused && <Icon source={Pause} color="textSecondary" size={CELL_ICON_SIZE} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Every query returns new objects, so a cell compares by value and renders only if its day changed. */
+export const CalendarCell = memo(CalendarCellContent, isJsonEqual);
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: {
+    flex: 1,
+    minHeight: CELL_HEIGHT,
+    alignItems: 'center',
+    paddingTop: spacing.xxs,
+    borderRadius: radius.control + spacing.xxs,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  monthStart: { fontSize: 13, letterSpacing: -0.4 },
+  symbols: { height: 13, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+}));

@@ -1,0 +1,34 @@
+import { listUnfinishedComponents } from '@/db/components';
+import { listDoseStates } from '@/db/dose-queries';
+import { getCalendarDates } from '@/domain/calendar';
+import { isDateInRange, type LocalDate, type Weekday } from '@/domain/dates';
+import { getDoseDate, getDoseStatus } from '@/domain/dose';
+import { groupByKey } from '@/domain/group-by';
+import { isDatePaused } from '@/domain/pause';
+import { getPlanRange } from '@/domain/schedule';
+import type { Now } from '@/domain/time';
+import { useDatabaseQuery } from '@/state/use-database-query';
+
+import type { CalendarDay } from './calendar-cell';
+
+/** Returns the 35 days around `centerDate`, with what each cell shows. */
+export function useCalendarDays(
+  centerDate: LocalDate,
+  weekStart: Weekday,
+  now: Now,
+): CalendarDay[] {
+  const dates = getCalendarDates(centerDate, weekStart);
+  const range = { startDate: dates[0] ?? centerDate, endDate: dates.at(-1) ?? centerDate };
+  const dosesByDate = groupByKey(useDatabaseQuery(listDoseStates, range), getDoseDate);
+  const components = useDatabaseQuery(listUnfinishedComponents, range.startDate);
+
+  return dates.map((date) => ({
+    date,
+    statuses: (dosesByDate.get(date) ?? []).map((dose) => getDoseStatus(dose, now)),
+    isPaused: components.some(
+      ({ startDate, component }) =>
+        isDatePaused(component.pauses, date) &&
+        isDateInRange(date, getPlanRange(startDate, component)),
+    ),
+  }));
+}

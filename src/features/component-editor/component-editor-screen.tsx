@@ -1,0 +1,151 @@
+import { useNavigation } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { findSavedComponent } from '@/db/components';
+import { isRecorded } from '@/domain/dose';
+import { getPlanRange } from '@/domain/schedule';
+import { useFormatter } from '@/state/formatter-context';
+import { useScreenRequest } from '@/state/screen-request';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useNow } from '@/state/use-now';
+import { useSchemaForm } from '@/state/use-schema-form';
+import { Button } from '@/ui/button';
+import { FieldRow } from '@/ui/field-row';
+import { MissingScreen } from '@/ui/missing-screen';
+import { RowGroup } from '@/ui/row-group';
+import { Screen } from '@/ui/screen';
+import { StackHeader } from '@/ui/screen-header';
+import { SectionHeader } from '@/ui/section-header';
+import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
+
+import { AmountStepFields } from './amount-step-fields';
+import {
+  componentFormSchema,
+  getComponentFormValues,
+  type ComponentFormOutput,
+  type ComponentFormValues,
+} from './component-form';
+import { CountRow } from './count-row';
+import { FrequencyFields } from './frequency-fields';
+import { AmountField, ChangeItemRow, CustomNameField } from './item-fields';
+import { TimeFields } from './time-fields';
+import { componentEditorRequestAtom, type ComponentEditorRequest } from './use-component-editor';
+import { useSchedulePreview } from './use-schedule-preview';
+
+function ComponentEditor({
+  draft,
+  startDate,
+  onSubmit,
+  onRemove,
+}: ComponentEditorRequest): ReactElement {
+  const now = useNow();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const saved = useDatabaseQuery(findSavedComponent, draft.id);
+  const isNew = draft.amount === null;
+  const hasRecordedDoses = saved?.doses.some(isRecorded) ?? false;
+
+  const { control, formState, handleSubmit, setError, setFocus, setValue } = useSchemaForm<
+    ComponentFormValues,
+    ComponentFormOutput
+  >(componentFormSchema, getComponentFormValues(draft, formatter));
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const [item, reminderOn] = useWatch({ control, name: ['item', 'reminderOn'] });
+  const { preview, summary, chooseAnchorDate } = useSchedulePreview({
+    control,
+    draft,
+    startDate,
+    saved,
+    now,
+  });
+  const range = preview && getPlanRange(startDate, preview.component);
+
+  /** Also closes the picker, which lies between this screen and the cycle for a new component. */
+  function returnToCycle(): void {
+    if (navigation.isFocused()) {
+      disableGuard();
+      navigation.dispatch(StackActions.popToTop());
+    }
+  }
+
+  function submitComponent(): void {
+    if (!preview || preview.doses.length === 0) {
+      setError('durationDays', { message: 'No dose falls in these days' }, { shouldFocus: true });
+    } else if (preview.blocker) {
+      setFocus('frequencyChoice');
+    } else {
+      onSubmit(preview.component);
+      returnToCycle();
+    }
+  }
+
+  function removeComponent(): void {
+    onRemove(draft.id);
+    returnToCycle();
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={item.customName === null ? item.itemName : 'Custom name'} />}
+      footer={
+        <>
+          <Text variant="secondary" color="textSecondary" align="center">
+            {summary}
+          </Text>
+          <Button
+            title={isNew ? 'Add to cycle' : 'Done'}
+            onPress={() => void handleSubmit(submitComponent)()}
+          />
+        </>
+      }
+    >
+      {item.customName !== null && <CustomNameField control={control} />}
+      <AmountField control={control} />
+      <SectionHeader title="How often" />
+      <FrequencyFields
+        control={control}
+        preview={preview}
+        startDate={startDate}
+        now={now}
+        onChooseAnchorDate={chooseAnchorDate}
+      />
+      <RowGroup>
+        <TimeFields control={control} />
+        <CountRow control={control} name="durationDays" title="Lasts" noun="day" />
+        {hasRecordedDoses ? (
+          <FieldRow
+            title="Starts on"
+            hint="The item and its start are fixed, because doses are logged."
+          >
+            <Text color="textSecondary">Day {draft.startOffsetDays + 1}</Text>
+          </FieldRow>
+        ) : (
+          <CountRow control={control} name="startDay" title="Starts on" prefix="Day" />
+        )}
+        <SwitchRow
+          title="Remind me"
+          value={reminderOn}
+          onChange={(value) => setValue('reminderOn', value, { shouldDirty: true })}
+        />
+        {!hasRecordedDoses && <ChangeItemRow control={control} setValue={setValue} />}
+      </RowGroup>
+      <AmountStepFields control={control} range={range} today={now.date} />
+      {!isNew && (
+        <Button
+          title={hasRecordedDoses ? 'Stop and keep its history' : 'Remove from cycle'}
+          variant="plainDanger"
+          onPress={removeComponent}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ComponentEditorScreen(): ReactElement {
+  const request = useScreenRequest(componentEditorRequestAtom);
+  return request ? <ComponentEditor {...request} /> : <MissingScreen />;
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { SavedComponent } from '@/domain/component-edit';
+import type { LocalDate } from '@/domain/dates';
+import type { Now } from '@/domain/time';
+import { useFormatter } from '@/state/formatter-context';
+
+import {
+  applyItemFields,
+  applyScheduleFields,
+  componentFormSchema,
+  scheduleFormSchema,
+  type ComponentFormControl,
+  type ComponentFormOutput,
+} from './component-form';
+import { previewSchedule, type AnchorChoice, type SchedulePreview } from './schedule-preview';
+import { formatScheduleSummary } from './schedule-summary';
+import type { ComponentDraft } from './use-component-editor';
+
+interface SchedulePreviewOptions {
+  control: ComponentFormControl;
+  draft: ComponentDraft;
+  startDate: LocalDate;
+  saved: SavedComponent | undefined;
+  now: Now;
+}
+
+interface LiveSchedule {
+  /** Null while a schedule field is invalid. */
+  preview: SchedulePreview | null;
+  summary: string;
+  chooseAnchorDate: (date: LocalDate) => void;
+}
+
+function getInitialAnchorChoice({ draft, saved }: SchedulePreviewOptions): AnchorChoice | null {
+  const date = draft.anchorDate;
+  return date === null || date === saved?.component.anchorDate ? null : { pattern: draft, date };
+}
+
+/** Follows the form, and returns the component and doses that its current values give. */
+export function useSchedulePreview(options: SchedulePreviewOptions): LiveSchedule {
+  const { control, draft, startDate, saved, now } = options;
+  const formatter = useFormatter();
+  const values = useWatch({ control });
+  const [anchorChoice, setAnchorChoice] = useState(getInitialAnchorChoice(options));
+
+  const validationOptions = { context: { decimalSeparator: formatter.locale.decimalSeparator } };
+  const schedule = scheduleFormSchema.validate(values, validationOptions);
+  const form = componentFormSchema.validate(values, validationOptions);
+
+  let preview: SchedulePreview | null = null;
+  if (!schedule.error) {
+    const scheduled = applyScheduleFields({ ...draft, amount: draft.amount ?? 0 }, schedule.value);
+    const component = form.error
+      ? scheduled
+      : applyItemFields(scheduled, form.value as ComponentFormOutput);
+    preview = previewSchedule({ component, startDate, saved, anchorChoice, now });
+  }
+
+  // The doses of a saved component can differ in unit, so only a new one shows a total.
+  const totalUnit = preview && !saved && !form.error ? preview.component.unit : null;
+  const summary = formatScheduleSummary({
+    doses: preview?.doses ?? [],
+    totalUnit,
+    formatter,
+    today: now.date,
+  });
+  const pattern = preview?.component ?? draft;
+
+  return { preview, summary, chooseAnchorDate: (date) => setAnchorChoice({ pattern, date }) };
+}

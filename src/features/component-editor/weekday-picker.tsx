@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { listWeekdays, type Weekday } from '@/domain/dates';
+import { useFormatter } from '@/state/formatter-context';
+import { useSettings } from '@/state/use-settings';
+import { FieldError } from '@/ui/field-error';
+import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
+import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import type { ComponentFormControl } from './component-form';
+
+export function WeekdayPicker({ control }: { control: ComponentFormControl }): ReactElement {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { weekStart } = useSettings();
+  const { field, fieldState } = useController({ control, name: 'weekdays' });
+  const { value: weekdays, onChange: setWeekdays, ref: errorRef } = field;
+
+  function toggleWeekday(weekday: Weekday): void {
+    const otherWeekdays = weekdays.filter((other) => other !== weekday);
+    setWeekdays(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday]);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.row}>
+        {listWeekdays(weekStart).map((weekday) => {
+          const isSelected = weekdays.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              label={formatter.formatWeekday(weekday, 'weekday')}
+              aria-checked={isSelected}
+              style={styles.touchTarget}
+              onPress={() => toggleWeekday(weekday)}
+            >
+              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+                <Text
+                  variant="bodyStrong"
+                  color={isSelected ? 'onAccent' : 'textSecondary'}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
+                  {formatter.formatWeekday(weekday, 'narrowWeekday')}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError ref={errorRef} message={fieldState.error?.message} style={styles.error} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  picker: { padding: spacing.md },
+  row: { flexDirection: 'row' },
+  touchTarget: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  circle: {
+    width: '92%',
+    maxWidth: sizes.touchTarget,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  selectedCircle: { backgroundColor: colors.accent },
+  error: { padding: spacing.xs },
+}));

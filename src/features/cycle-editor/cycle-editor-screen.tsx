@@ -1,0 +1,143 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { NamedComponent } from '@/domain/component';
+import { upsertComponent, type CyclePlan } from '@/domain/cycle';
+import { isJsonEqual } from '@/domain/equality';
+import {
+  useComponentEditor,
+  type ComponentDraft,
+} from '@/features/component-editor/use-component-editor';
+import { ItemPicker } from '@/features/item-picker/item-picker';
+import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-item-picker';
+import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
+import { useSaveCycle } from '@/features/plan-preview/use-save-cycle';
+import { useServices } from '@/services/services-context';
+import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useNow } from '@/state/use-now';
+import { useSchemaForm } from '@/state/use-schema-form';
+import { Button } from '@/ui/button';
+import { MissingScreen } from '@/ui/missing-screen';
+import { NoteField } from '@/ui/note-field';
+import { Screen } from '@/ui/screen';
+import { StackHeader } from '@/ui/screen-header';
+import { useTextField } from '@/ui/use-text-field';
+
+import { ComponentRows } from './component-rows';
+import { CycleFields } from './cycle-fields';
+import {
+  createComponentDraft,
+  cycleFormSchema,
+  type CycleFormControl,
+  type CycleFormValues,
+} from './cycle-form';
+import { OverlapNotices } from './overlap-notices';
+import { PlanOverview } from './plan-overview';
+import { useInitialPlan } from './use-initial-plan';
+
+function NotesField({ control }: { control: CycleFormControl }): ReactElement {
+  return <NoteField label="Notes" placeholder="Notes" {...useTextField(control, 'notes')} />;
+}
+
+function CycleEditor({
+  initialPlan,
+  isNew,
+}: {
+  initialPlan: CyclePlan;
+  isNew: boolean;
+}): ReactElement {
+  const now = useNow();
+  const { generateId } = useServices();
+  const openItemPicker = useItemPicker();
+  const openComponentEditor = useComponentEditor();
+  const openPreview = usePlanPreview();
+  const { isSaving, commitCycle } = useSaveCycle();
+  const [isChoosingFirstItem, setIsChoosingFirstItem] = useState(
+    initialPlan.components.length === 0,
+  );
+
+  const { control, formState, handleSubmit, setValue } = useSchemaForm<CycleFormValues, CyclePlan>(
+    cycleFormSchema,
+    {
+      ...initialPlan,
+      notes: initialPlan.notes ?? '',
+    },
+  );
+  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(formState.isDirty);
+  const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
+  const draftPlan = { ...initialPlan, startDate, components };
+
+  function setComponents(newComponents: NamedComponent[]): void {
+    setValue('components', newComponents, {
+      shouldDirty: true,
+      shouldValidate: formState.isSubmitted,
+    });
+    setIsChoosingFirstItem(false);
+  }
+
+  function editComponent(draft: ComponentDraft): void {
+    openComponentEditor({
+      draft,
+      startDate,
+      onSubmit: (component) => setComponents(upsertComponent(draftPlan, component).components),
+      onRemove: (componentId) => setComponents(components.filter(({ id }) => id !== componentId)),
+    });
+  }
+
+  function addComponent(selection: ItemSelection): void {
+    // An item added to a running cycle starts today, so that it brings no missed doses.
+    const firstDate = isNew ? startDate : now.date;
+    editComponent(
+      createComponentDraft({ id: generateId(), plan: draftPlan, selection, firstDate }),
+    );
+  }
+
+  async function submitPlan(plan: CyclePlan): Promise<void> {
+    if (!isNew && !isJsonEqual(draftPlan, initialPlan)) {
+      openPreview({ plan, onSaved: closeWithoutPrompt });
+      return;
+    }
+    if (!(await commitCycle({ plan }))) {
+      return;
+    }
+    if (isNew) {
+      disableGuard();
+      router.replace(`/cycle/${plan.id}`);
+    } else {
+      closeWithoutPrompt();
+    }
+  }
+
+  const pickerRequest = { title: 'Add to cycle', includesBlends: true, onSelect: addComponent };
+  if (isChoosingFirstItem) {
+    return <ItemPicker {...pickerRequest} leading="close" />;
+  }
+  return (
+    <Screen
+      header={<StackHeader leading="close" title={isNew ? 'New cycle' : 'Edit cycle'} />}
+      footer={
+        <Button
+          title={isSaving ? 'Saving…' : 'Save cycle'}
+          disabled={isSaving}
+          onPress={() => void handleSubmit(submitPlan)()}
+        />
+      }
+    >
+      <CycleFields control={control} cycleId={initialPlan.id} today={now.date} />
+      <ComponentRows
+        control={control}
+        onAdd={() => openItemPicker(pickerRequest)}
+        onEdit={editComponent}
+      />
+      <OverlapNotices plan={draftPlan} today={now.date} />
+      {components.length > 0 && <PlanOverview plan={draftPlan} now={now} />}
+      <NotesField control={control} />
+    </Screen>
+  );
+}
+
+export function CycleEditorScreen(): ReactElement {
+  const { plan, isNew } = useInitialPlan();
+  return plan ? <CycleEditor initialPlan={plan} isNew={isNew} /> : <MissingScreen />;
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { listBlends } from '@/db/blends';
+import { listCycles } from '@/db/cycle-queries';
+import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
+import { groupByKey } from '@/domain/group-by';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useNow } from '@/state/use-now';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/icon-button';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+import { Screen } from '@/ui/screen';
+import { TabHeader } from '@/ui/screen-header';
+import { SectionHeader } from '@/ui/section-header';
+
+import { ActiveCycleCard } from './active-cycle-card';
+import { CycleRow } from './cycle-row';
+import { CyclesIllustration } from './cycles-illustration';
+import { LibraryTiles } from './library-tiles';
+
+const RECENT_CYCLE_COUNT = 3;
+
+function openNewCycle(): void {
+  router.navigate('/editor/cycle');
+}
+
+function NoCycles(): ReactElement {
+  const hasBlends = useDatabaseQuery(listBlends).length > 0;
+
+  return (
+    <>
+      <EmptyState
+        illustration={<CyclesIllustration />}
+        title="No cycles yet"
+        message="Add what you take, how often and for how long."
+      >
+        <Button title="Plan a cycle" onPress={openNewCycle} />
+        <Button
+          title="Create a blend"
+          variant="plain"
+          onPress={() => router.navigate('/editor/blend')}
+        />
+      </EmptyState>
+      {hasBlends && <LibraryTiles />}
+    </>
+  );
+}
+
+function CycleSections({ cycles }: { cycles: CycleWithDates[] }): ReactElement {
+  const now = useNow();
+  const cyclesByStatus = groupByKey(cycles, (cycle) => getCycleStatus(cycle, now.date));
+  const plannedCycles = [...(cyclesByStatus.get('planned') ?? [])].reverse();
+  const completedCycles = cyclesByStatus.get('completed') ?? [];
+  const archivedCount = cyclesByStatus.get('archived')?.length ?? 0;
+
+  return (
+    <>
+      {cyclesByStatus.get('active')?.map((cycle) => (
+        <ActiveCycleCard key={cycle.id} cycle={cycle} now={now} />
+      ))}
+      <LibraryTiles />
+      {plannedCycles.length > 0 && <SectionHeader title="Coming up" />}
+      <RowGroup>
+        {plannedCycles.map((cycle) => (
+          <CycleRow key={cycle.id} cycle={cycle} today={now.date} />
+        ))}
+      </RowGroup>
+      {completedCycles.length + archivedCount > 0 && <SectionHeader title="Past" />}
+      <RowGroup>
+        {completedCycles.slice(0, RECENT_CYCLE_COUNT).map((cycle) => (
+          <CycleRow key={cycle.id} cycle={cycle} today={now.date} />
+        ))}
+        {completedCycles.length > RECENT_CYCLE_COUNT && (
+          <ListRow
+            title="All completed"
+            value={String(completedCycles.length)}
+            onPress={() => router.navigate('/cycle-list/completed')}
+          />
+        )}
+        {archivedCount > 0 && (
+          <ListRow
+            title="Archived"
+            value={String(archivedCount)}
+            onPress={() => router.navigate('/cycle-list/archived')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+export function CyclesScreen(): ReactElement {
+  const cycles = useDatabaseQuery(listCycles);
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Cycles">
+          <IconButton icon={Plus} label="New cycle" variant="primary" onPress={openNewCycle} />
+        </TabHeader>
+      }
+    >
+      {cycles.length === 0 ? <NoCycles /> : <CycleSections cycles={cycles} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import type { DoseStatus } from '@/domain/dose';
+import { groupByKey } from '@/domain/group-by';
+import { STATUS_TONES } from '@/features/doses/dose-status-style';
+import { useColors } from '@/ui/theme';
+
+import type { StripTick } from './strip-ticks';
+
+const TICK_HEIGHT = 8;
+const TICK_WIDTH_RATIO = 0.64;
+const OUTLINE_WIDTH = 1;
+
+/** Returns the shape of `DoseMark` as relative path commands that start at its centre. */
+function getShapePath(status: DoseStatus, width: number, height: number): string {
+  const halfWidth = width / 2;
+  const halfHeight = height / 2;
+  switch (status) {
+    case 'taken':
+    case 'planned': {
+      const arc = `a${halfWidth} ${halfWidth} 0 0 1`;
+      return `m${-halfWidth} ${halfWidth - halfHeight} ${arc} ${width} 0 v${height - width} ${arc} ${-width} 0z`;
+    }
+    case 'missed':
+      return `m0 ${-halfHeight - 1} l${halfWidth + 1} ${halfHeight + 1} l${-halfWidth - 1} ${halfHeight + 1} l${-halfWidth - 1} ${-halfHeight - 1}z`;
+    case 'skipped':
+      return `m${-halfWidth} -1 h${width} v2 h${-width}z`;
+    case 'rescheduled':
+      return `m${-halfWidth} ${-halfHeight} l${width + 1} ${halfHeight} l${-width - 1} ${halfHeight}z`;
+  }
+}
+
+interface TickStripProps {
+  ticks: StripTick[];
+  bucketWidth: number;
+  width: number;
+  height: number;
+}
+
+/** Draws a component's whole cycle with one path for each status, instead of a view for each dose. */
+export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps): ReactElement {
+  const colors = useColors();
+  const tickWidth = Math.min(TICK_HEIGHT, bucketWidth * TICK_WIDTH_RATIO);
+
+  function getCenterX(bucketIndex: number): number {
+    return Math.min((bucketIndex + 0.5) * bucketWidth, width - tickWidth / 2);
+  }
+
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        {[...groupByKey(ticks, (tick) => tick.status)].map(([status, statusTicks]) => {
+          const color = colors[STATUS_TONES[status]];
+          const strokeWidth = status === 'planned' ? OUTLINE_WIDTH : 0;
+          const shape = getShapePath(status, tickWidth - strokeWidth, TICK_HEIGHT - strokeWidth);
+          const shapes = statusTicks.map(
+            (tick) => `M${getCenterX(tick.bucketIndex)} ${height / 2} ${shape}`,
+          );
+          return (
+            <Path
+              key={status}
+              d={shapes.join(' ')}
+              fill={status === 'planned' ? 'none' : color}
+              stroke={color}
+              strokeWidth={strokeWidth}
+            />
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { listCyclesWithDosesIn } from '@/db/cycle-queries';
+import { listDosesOnDate } from '@/db/dose-queries';
+import { isSameYear } from '@/domain/formatter';
+import { formatCycleProgress } from '@/features/cycles/cycle-text';
+import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
+import { DoseCard } from '@/features/doses/dose-card';
+import { isDatePaused } from '@/domain/pause';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useNow } from '@/state/use-now';
+import { useRouteDate } from '@/state/use-route-date';
+import { AddRow } from '@/ui/add-row';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+import { Screen } from '@/ui/screen';
+import { PageTitle, StackHeader } from '@/ui/screen-header';
+
+export function DayScreen(): ReactElement {
+  const date = useRouteDate();
+  const now = useNow();
+  const formatter = useFormatter();
+  const doses = useDatabaseQuery(listDosesOnDate, date);
+  const cycles = useDatabaseQuery(listCyclesWithDosesIn, { startDate: date, endDate: date });
+  const components = useDatabaseQuery(listExtraDoseTargets, date).map(({ component }) => component);
+  const pausedComponents = components.filter(({ pauses }) => isDatePaused(pauses, date));
+  const cycleLines = cycles.map((cycle) =>
+    [cycle.name, formatCycleProgress(cycle, date)].filter(Boolean).join(' · '),
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={isSameYear(date, now.date) ? undefined : date.slice(0, 4)} />}
+    >
+      <PageTitle
+        title={formatter.formatDate(date, 'medium')}
+        subtitle={cycleLines.length > 0 ? cycleLines.join('\n') : undefined}
+      />
+      {doses.map((dose) => (
+        <DoseCard key={dose.id} dose={dose} now={now} />
+      ))}
+      <RowGroup>
+        {doses.length === 0 && <ListRow title="No doses on this day" />}
+        {pausedComponents.map(({ id, itemName }) => (
+          <ListRow key={id} title={itemName} value="Paused" />
+        ))}
+        {date <= now.date && components.length > 0 && (
+          <AddRow
+            title="Log an extra dose"
+            onPress={() => router.navigate(`/extra-dose?date=${date}`)}
+          />
+        )}
+      </RowGroup>
+    </Screen>
+  );
+}

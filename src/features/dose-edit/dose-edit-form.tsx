@@ -1,0 +1,139 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { getComponent } from '@/db/components';
+import { editDose, type DoseOutcome } from '@/db/dose-edits';
+import { parseDecimal } from '@/domain/decimal';
+import type { DoseDetail, DoseState } from '@/domain/dose';
+import { canUndoDose, resetDose } from '@/domain/dose-actions';
+import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseMutation } from '@/state/use-database-mutation';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useNow } from '@/state/use-now';
+import { useSchemaForm } from '@/state/use-schema-form';
+import { Button } from '@/ui/button';
+import { Footnote } from '@/ui/footnote';
+import { NoteField } from '@/ui/note-field';
+import { RowGroup } from '@/ui/row-group';
+import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
+import { Sheet } from '@/ui/sheet';
+import { SwitchRow } from '@/ui/switch-row';
+import { useTextField } from '@/ui/use-text-field';
+
+import {
+  doseFormSchema,
+  getInitialTakenAt,
+  type DoseFormOutput,
+  type DoseFormValues,
+} from './dose-form';
+import { DoseOptions } from './dose-options';
+import { PlanComparison } from './plan-comparison';
+import { PlannedRows } from './planned-rows';
+import { useDoseSubtitle } from './use-dose-subtitle';
+
+const RECORDED_OPTIONS: SegmentOption<DoseState>[] = [
+  { value: 'taken', title: 'Taken' },
+  { value: 'skipped', title: 'Skipped' },
+];
+const ALL_OPTIONS: SegmentOption<DoseState>[] = [
+  ...RECORDED_OPTIONS,
+  { value: 'pending', title: 'Not logged' },
+];
+
+interface DoseEditFormProps {
+  dose: DoseDetail;
+  initialState: DoseState;
+}
+
+export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactElement {
+  const now = useNow();
+  const formatter = useFormatter();
+  const subtitle = useDoseSubtitle(dose);
+  const { offerShift, offerAmount } = useFollowUpOffers();
+  const writeEdit = useDatabaseMutation(editDose, {
+    successMessage: 'Dose saved',
+    isSingleUse: true,
+  });
+
+  // Taking a skipped dose undoes the skip first, which can give it a newer amount and unit.
+  const plan = useDatabaseQuery(getComponent, dose.componentId);
+  const doseToTake = dose.state === 'skipped' ? resetDose(dose, plan, now.date) : dose;
+
+  const { control, formState, handleSubmit } = useSchemaForm<DoseFormValues, DoseFormOutput>(
+    doseFormSchema,
+    {
+      state: initialState,
+      amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
+      takenAt: getInitialTakenAt(dose, now),
+      note: dose.note ?? '',
+    },
+  );
+  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
+  const { value: state, onChange: setState } = useController({ control, name: 'state' }).field;
+  const noteField = useTextField(control, 'note');
+
+  const typedAmount = parseDecimal(
+    useWatch({ control, name: 'amount' }),
+    formatter.locale.decimalSeparator,
+  );
+  const amountTaken = state === 'taken' && 'value' in typedAmount ? typedAmount.value : null;
+  const canReuseAmount =
+    useDatabaseQuery(findComponentWithAmount, { ...doseToTake, amountTaken }, now) !== null;
+  const [isReuseSelected, setIsReuseSelected] = useState(false);
+  const reusesAmount = canReuseAmount && isReuseSelected;
+
+  const hasFixedState = dose.state === 'rescheduled' || dose.origin === 'unplanned';
+  const canBePending = dose.state === 'pending' || canUndoDose(dose, now);
+
+  function saveDose({ amount, takenAt, note }: DoseFormOutput): void {
+    const outcome: DoseOutcome =
+      state === 'taken' ? { state, amount, takenAt, unit: doseToTake.unit } : { state };
+    if (!writeEdit({ doseId: dose.id, outcome, note }).isSuccess) {
+      return;
+    }
+    closeWithoutPrompt();
+    if (reusesAmount) {
+      offerAmount(dose.id);
+    } else if (dose.state !== 'taken') {
+      offerShift(dose.id);
+    }
+  }
+
+  return (
+    <Sheet
+      title={dose.itemName}
+      subtitle={subtitle}
+      footer={<Button title="Save" onPress={() => void handleSubmit(saveDose)()} />}
+    >
+      {!hasFixedState && (
+        <SegmentedControl
+          label="State"
+          options={canBePending ? ALL_OPTIONS : RECORDED_OPTIONS}
+          value={state}
+          onChange={setState}
+        />
+      )}
+      {state === 'taken' ? (
+        <PlanComparison dose={doseToTake} now={now} control={control} />
+      ) : (
+        <PlannedRows dose={dose} today={now.date} />
+      )}
+      {canReuseAmount && (
+        <RowGroup>
+          <SwitchRow
+            title="Use for later doses too"
+            value={isReuseSelected}
+            onChange={setIsReuseSelected}
+          />
+        </RowGroup>
+      )}
+      <NoteField label="Note" {...noteField} />
+      <DoseOptions dose={dose} now={now} onDone={closeWithoutPrompt} />
+      <Footnote>
+        {reusesAmount ? 'You will see the change to your plan first.' : 'Your plan stays as it is.'}
+      </Footnote>
+    </Sheet>
+  );
+}

@@ -1,0 +1,116 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { ComponentInCycle } from '@/db/components';
+import { logExtraDose } from '@/db/dose-edits';
+import { combineDateAndTime, getTimePart, type LocalDate } from '@/domain/dates';
+import { DateTimeRows } from '@/features/date-time/date-time-rows';
+import { useDatabaseMutation } from '@/state/use-database-mutation';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useNow } from '@/state/use-now';
+import { useRouteDate } from '@/state/use-route-date';
+import { useSchemaForm } from '@/state/use-schema-form';
+import { Button } from '@/ui/button';
+import { HeroNumberField } from '@/ui/hero-number-field';
+import { ListRow } from '@/ui/list-row';
+import { MissingScreen } from '@/ui/missing-screen';
+import { NoteField } from '@/ui/note-field';
+import { RowGroup } from '@/ui/row-group';
+import { Sheet } from '@/ui/sheet';
+import { useTextField } from '@/ui/use-text-field';
+
+import {
+  doseFormSchema,
+  getTakenAtError,
+  type DoseFormOutput,
+  type DoseFormValues,
+} from './dose-form';
+import { listExtraDoseTargets } from './extra-dose-targets';
+
+function ExtraDoseForm({
+  target,
+  date,
+}: {
+  target: ComponentInCycle;
+  date: LocalDate;
+}): ReactElement {
+  const { id: componentId, itemName, unit } = target.component;
+  const now = useNow();
+  const writeDose = useDatabaseMutation(logExtraDose, {
+    successMessage: 'Extra dose logged',
+    isSingleUse: true,
+  });
+  const { control, formState, handleSubmit } = useSchemaForm<DoseFormValues, DoseFormOutput>(
+    doseFormSchema,
+    {
+      state: 'taken',
+      amount: '',
+      takenAt: combineDateAndTime(date, getTimePart(now.dateTime)),
+      note: '',
+    },
+  );
+  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
+  const amountField = useTextField(control, 'amount');
+  const noteField = useTextField(control, 'note');
+  const { value: takenAt, onChange: setTakenAt } = useController({
+    control,
+    name: 'takenAt',
+  }).field;
+
+  function saveDose({ amount, note }: DoseFormOutput): void {
+    if (writeDose({ componentId, amount, unit, takenAt, note }).isSuccess) {
+      closeWithoutPrompt();
+    }
+  }
+
+  return (
+    <Sheet
+      title="Extra dose"
+      subtitle={`${itemName} · ${target.cycleName}`}
+      footer={<Button title="Log dose" onPress={() => void handleSubmit(saveDose)()} />}
+    >
+      <HeroNumberField label="Amount taken" suffix={unit} autoFocus {...amountField} />
+      <DateTimeRows
+        value={takenAt}
+        maximumDate={now.date}
+        error={getTakenAtError(null, takenAt, now)}
+        onChange={setTakenAt}
+      />
+      <NoteField label="Note" {...noteField} />
+    </Sheet>
+  );
+}
+
+export function ExtraDoseSheet(): ReactElement {
+  const { cycleId } = useLocalSearchParams<{ cycleId?: string }>();
+  const date = useRouteDate();
+  const targets = useDatabaseQuery(listExtraDoseTargets, date).filter(
+    ({ component }) => cycleId === undefined || component.cycleId === cycleId,
+  );
+  const [selectedTarget, setSelectedTarget] = useState(
+    targets.length === 1 ? targets[0] : undefined,
+  );
+
+  if (selectedTarget) {
+    return <ExtraDoseForm target={selectedTarget} date={date} />;
+  }
+  if (targets.length === 0) {
+    return <MissingScreen />;
+  }
+  return (
+    <Sheet title="Extra dose" subtitle="What did you take?">
+      <RowGroup>
+        {targets.map((target) => (
+          <ListRow
+            key={target.component.id}
+            title={target.component.itemName}
+            subtitle={target.cycleName}
+            onPress={() => setSelectedTarget(target)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { combineDateAndTime, getDatePart, getLaterDate, getTimePart } from '@/domain/dates';
+import { getDoseDate, type DoseDetail } from '@/domain/dose';
+import type { Now } from '@/domain/time';
+import { DateField, TimeField } from '@/features/date-time/date-time-fields';
+import { useFormatter } from '@/state/formatter-context';
+import { FieldError } from '@/ui/field-error';
+import { NumberInput } from '@/ui/number-input';
+import { RowGroup } from '@/ui/row-group';
+import { Text } from '@/ui/text';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/ui/tokens';
+import { useTextField } from '@/ui/use-text-field';
+
+import { getTakenAtError, type DoseFormOutput, type DoseFormValues } from './dose-form';
+
+const TITLE_COLUMN_WIDTH = '25%';
+
+interface ComparisonRowProps {
+  title: string;
+  plannedText: string | null;
+  error?: string;
+  children: ReactNode;
+}
+
+function ComparisonRow({ title, plannedText, error, children }: ComparisonRowProps): ReactElement {
+  return (
+    <View style={styles.rowFrame}>
+      <View style={styles.row}>
+        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.title}>
+          {title}
+        </Text>
+        <Text
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.planned}
+        >
+          {plannedText}
+        </Text>
+        <View style={styles.actual}>{children}</View>
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+interface PlanComparisonProps {
+  dose: DoseDetail;
+  now: Now;
+  control: Control<DoseFormValues, unknown, DoseFormOutput>;
+}
+
+/** The fields of a taken dose, each beside its planned value. */
+export function PlanComparison({ dose, now, control }: PlanComparisonProps): ReactElement {
+  const formatter = useFormatter();
+  const { error: amountError, ...amountField } = useTextField(control, 'amount');
+  const { value: takenAt, onChange: setTakenAt } = useController({
+    control,
+    name: 'takenAt',
+  }).field;
+  const date = getDatePart(takenAt);
+  const time = getTimePart(takenAt);
+  const hasPlan = dose.origin !== 'unplanned';
+
+  return (
+    <RowGroup>
+      <View>
+        {hasPlan && (
+          <View style={styles.columnTitles}>
+            <View style={styles.title} />
+            <Text variant="caption" color="textSecondary" style={styles.planned}>
+              Planned
+            </Text>
+            <Text variant="caption" color="textSecondary" style={styles.actualTitle}>
+              Actual
+            </Text>
+          </View>
+        )}
+        <ComparisonRow
+          title="Amount"
+          plannedText={hasPlan ? formatter.formatAmount(dose.plannedAmount, dose.unit) : null}
+          error={amountError}
+        >
+          <NumberInput label="Amount taken" suffix={dose.unit} {...amountField} />
+        </ComparisonRow>
+      </View>
+      <ComparisonRow
+        title="Date"
+        plannedText={hasPlan ? formatter.formatUnambiguousDate(getDoseDate(dose), now.date) : null}
+      >
+        <DateField
+          label="Date taken"
+          value={date}
+          maximumDate={getLaterDate(now.date, date)}
+          onChange={(newDate) => setTakenAt(combineDateAndTime(newDate, time))}
+        />
+      </ComparisonRow>
+      <ComparisonRow
+        title="Time"
+        plannedText={hasPlan ? formatter.formatTime(getTimePart(dose.scheduledAt)) : null}
+        error={getTakenAtError(dose.actualAt, takenAt, now)}
+      >
+        <TimeField
+          label="Time taken"
+          value={time}
+          onChange={(newTime) => setTakenAt(combineDateAndTime(date, newTime))}
+        />
+      </ComparisonRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  columnTitles: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  actualTitle: { paddingRight: spacing.md },
+  rowFrame: { paddingHorizontal: spacing.lg },
+  row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { minWidth: TITLE_COLUMN_WIDTH },
+  planned: { flex: 1 },
+  actual: { maxWidth: '60%' },
+  error: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,78 @@
+import { getDatePart, getTimePart, getWallClockTime } from '@/domain/dates';
+import {
+  DOSE_STATUSES,
+  getDoseDate,
+  getDoseStatus,
+  type DoseDetail,
+  type DoseStatus,
+} from '@/domain/dose';
+import type { Formatter } from '@/domain/formatter';
+import { countMinutesUntil, hasPassed, type Now } from '@/domain/time';
+import type { Tone } from '@/ui/tone';
+
+import { STATUS_TITLES, STATUS_TONES } from './dose-status-style';
+
+const COUNTDOWN_MINUTES = 59;
+
+/** Whether a pending dose is within the hour before its time, due, or missed. */
+export function isDueSoon(dose: DoseDetail, now: Now): boolean {
+  return dose.state === 'pending' && hasPassed(dose.scheduledAt, now, -COUNTDOWN_MINUTES);
+}
+
+function formatStatus(dose: DoseDetail, formatter: Formatter, now: Now): string {
+  const status = getDoseStatus(dose, now);
+  if (dose.actualAt !== null) {
+    const isSameDay = getDatePart(dose.actualAt) === getDoseDate(dose);
+    return isSameDay
+      ? `Taken ${formatter.formatTime(getTimePart(dose.actualAt))}`
+      : `Taken ${formatter.formatInlineDateTime(getWallClockTime(dose.actualAt), now.date)}`;
+  }
+  if (dose.movedDose !== null) {
+    return `Rescheduled to ${formatter.formatInlineDateTime(dose.movedDose.scheduledAt, now.date)}`;
+  }
+  if (status === 'planned' && isDueSoon(dose, now)) {
+    const minuteCount = countMinutesUntil(dose.scheduledAt, now);
+    return minuteCount > 0 ? `In ${minuteCount} min` : 'Due now';
+  }
+  return STATUS_TITLES[status];
+}
+
+export function describeStatus(
+  dose: DoseDetail,
+  formatter: Formatter,
+  now: Now,
+): { title: string; tone: Tone } {
+  const isLater = dose.state === 'pending' && !isDueSoon(dose, now);
+  return {
+    title: formatStatus(dose, formatter, now),
+    tone: isLater ? 'neutral' : STATUS_TONES[getDoseStatus(dose, now)],
+  };
+}
+
+/** Returns the amount taken, or else the amount planned. */
+export function formatDoseAmount(dose: DoseDetail, formatter: Formatter): string {
+  return formatter.formatAmount(dose.amountTaken ?? dose.plannedAmount, dose.unit);
+}
+
+/** Identifies a dose within its day for a screen reader: "BPC-157, 8:00 AM". */
+export function formatDoseLabel(dose: DoseDetail, formatter: Formatter): string {
+  return `${dose.itemName}, ${formatter.formatTime(getTimePart(dose.scheduledAt))}`;
+}
+
+/** Returns "TB-500 · planned today, 10:00 AM". */
+export function formatDosePlan(dose: DoseDetail, formatter: Formatter, now: Now): string {
+  return `${dose.itemName} · planned ${formatter.formatInlineDateTime(dose.scheduledAt, now.date)}`;
+}
+
+export function countByStatus(statuses: DoseStatus[]): { status: DoseStatus; count: number }[] {
+  return DOSE_STATUSES.map((status) => ({
+    status,
+    count: statuses.filter((other) => other === status).length,
+  })).filter(({ count }) => count > 0);
+}
+
+/** Returns "1 taken, 2 planned". */
+export function formatStatusCounts(statuses: DoseStatus[]): string {
+  const parts = countByStatus(statuses).map(({ status, count }) => `${count} ${status}`);
+  return parts.length === 0 ? 'no doses' : parts.join(', ');
+}

@@ -1,0 +1,72 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { getComponent } from '@/db/components';
+import type { Database } from '@/db/database';
+import { findNextPendingDose, listDosesOnDate } from '@/db/dose-queries';
+import { combineDateAndTime, countDaysBetween, getTimePart, type LocalDate } from '@/domain/dates';
+import { getDoseDate, type DoseDetail } from '@/domain/dose';
+import { getPlannedAmount } from '@/domain/dose-actions';
+import { formatCount } from '@/domain/plural';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { Banner } from '@/ui/banner';
+import { Footnote } from '@/ui/footnote';
+
+function findFollowingDose(
+  database: Database,
+  dose: DoseDetail,
+  date: LocalDate,
+): DoseDetail | undefined {
+  const nextDose = findNextPendingDose(
+    database,
+    combineDateAndTime(date, '23:59'),
+    dose.componentId,
+  );
+  return nextDose?.id === dose.id
+    ? findNextPendingDose(database, dose.scheduledAt, dose.componentId)
+    : nextDose;
+}
+
+/** Says how `dose`, moved to `date`, would sit among the other doses of its item. */
+export function RescheduleNotices({
+  dose,
+  date,
+}: {
+  dose: DoseDetail;
+  date: LocalDate;
+}): ReactElement {
+  const formatter = useFormatter();
+  const followingDose = useDatabaseQuery(findFollowingDose, dose, date);
+  const plan = useDatabaseQuery(getComponent, dose.componentId);
+  const sameDayTimes = useDatabaseQuery(listDosesOnDate, date)
+    .filter((other) => other.itemKey === dose.itemKey && other.id !== dose.id)
+    .filter((other) => other.state === 'pending' || other.state === 'taken')
+    .map((other) => formatter.formatTime(getTimePart(other.scheduledAt)));
+  const { plannedAmount, unit } = getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose));
+
+  return (
+    <>
+      {sameDayTimes.length > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message={`That day already has ${dose.itemName} at ${sameDayTimes.join(', ')}`}
+        />
+      )}
+      {(plannedAmount !== dose.plannedAmount || unit !== dose.unit) && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message={`Your plan has changed, so the moved dose is ${formatter.formatAmount(plannedAmount, unit)}`}
+        />
+      )}
+      {followingDose && sameDayTimes.length === 0 && (
+        <Footnote>
+          The dose after it is on {formatter.formatDate(getDoseDate(followingDose), 'short')},{' '}
+          {formatCount(countDaysBetween(date, getDoseDate(followingDose)), 'day')} later.
+        </Footnote>
+      )}
+    </>
+  );
+}

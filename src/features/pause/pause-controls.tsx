@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import type { NamedComponent } from '@/domain/component';
+import { Chip, ChipGroup } from '@/ui/chip';
+import { RowGroup } from '@/ui/row-group';
+import { SwitchRow } from '@/ui/switch-row';
+
+interface ScopeChipsProps {
+  components: NamedComponent[];
+  /** Null selects every component. */
+  selectedId: string | null;
+  onSelect: (componentId: string | null) => void;
+}
+
+export function ScopeChips({
+  components,
+  selectedId,
+  onSelect,
+}: ScopeChipsProps): ReactElement | null {
+  if (components.length < 2) {
+    return null;
+  }
+  return (
+    <ChipGroup>
+      <Chip title="Whole cycle" isSelected={selectedId === null} onPress={() => onSelect(null)} />
+      {components.map(({ id, itemName }) => (
+        <Chip
+          key={id}
+          title={itemName}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+interface KeepCountSwitchProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function KeepCountSwitch({ value, onChange }: KeepCountSwitchProps): ReactElement {
+  return (
+    <RowGroup>
+      <SwitchRow
+        title="Keep the number of doses"
+        subtitle={value ? 'The end date moves to fit them.' : 'The end date stays.'}
+        value={value}
+        onChange={onChange}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,103 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listChangedDoses, listRemovedDoses, type ComponentEdit } from '@/domain/component-edit';
+import type { LocalDate } from '@/domain/dates';
+import {
+  findLastTakenTime,
+  findNextDose,
+  getUnitScaleChange,
+  listUnitCorrectableDoses,
+} from '@/domain/edit-preview';
+import { formatCount } from '@/domain/plural';
+import { getPlanRange } from '@/domain/schedule';
+import type { Now } from '@/domain/time';
+import { useFormatter } from '@/state/formatter-context';
+import { Banner } from '@/ui/banner';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+import { StatRow, type Stat } from '@/ui/stat-row';
+import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
+
+import { describeEdit } from './edit-descriptions';
+
+interface ComponentEditCardProps {
+  edit: ComponentEdit;
+  startDate: LocalDate;
+  now: Now;
+  correctsUnit: boolean;
+  onChangeCorrectsUnit: (correctsUnit: boolean) => void;
+}
+
+export function ComponentEditCard({
+  edit,
+  startDate,
+  now,
+  correctsUnit,
+  onChangeCorrectsUnit,
+}: ComponentEditCardProps): ReactElement {
+  const formatter = useFormatter();
+  const { component, previousComponent, addedDoses } = edit;
+  const amountText = formatter.formatAmount(component.amount, component.unit);
+  const scaleChange = getUnitScaleChange(edit);
+  const correctableCount = listUnitCorrectableDoses(edit).length;
+  const lastTakenTime = findLastTakenTime(edit);
+  const nextDose = findNextDose(edit, now);
+
+  const stats: Stat[] = [
+    { value: addedDoses.length, caption: addedDoses.length === 1 ? 'dose added' : 'doses added' },
+    { value: listRemovedDoses(edit).length, caption: 'removed' },
+    {
+      value: listChangedDoses(edit).length + (correctsUnit ? correctableCount : 0),
+      caption: 'changed',
+    },
+  ];
+  if (previousComponent && previousComponent.durationDays !== component.durationDays) {
+    const { endDate } = getPlanRange(startDate, component);
+    stats.push({ value: formatter.formatDate(endDate, 'monthDay'), caption: 'new end' });
+  }
+
+  return (
+    <RowGroup>
+      <Card>
+        <View>
+          <Text variant="bodyStrong">{component.itemName}</Text>
+          {describeEdit(edit, formatter, now.date).map((description) => (
+            <Text key={description} variant="secondary" color="textSecondary">
+              {description}
+            </Text>
+          ))}
+        </View>
+        {scaleChange !== null && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={`${amountText} is 1,000 times ${scaleChange} than before`}
+          />
+        )}
+        <StatRow stats={stats} />
+      </Card>
+      {correctableCount > 0 && (
+        <SwitchRow
+          title="Correct past doses too"
+          subtitle={`Changes the unit of ${formatCount(correctableCount, 'past dose')} to ${component.unit}.`}
+          value={correctsUnit}
+          onChange={onChangeCorrectsUnit}
+        />
+      )}
+      <ListRow
+        title="Last dose"
+        value={
+          lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None taken'
+        }
+      />
+      <ListRow
+        title="Next dose"
+        value={nextDose ? formatter.formatRelativeDateTime(nextDose.scheduledAt, now.date) : 'None'}
+      />
+    </RowGroup>
+  );
+}

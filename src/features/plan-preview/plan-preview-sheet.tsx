@@ -1,0 +1,82 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+
+import { useScreenRequest } from '@/state/screen-request';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useNow } from '@/state/use-now';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { MissingScreen } from '@/ui/missing-screen';
+import { Sheet } from '@/ui/sheet';
+import { useCloseScreen } from '@/ui/use-close-screen';
+
+import { ComponentEditCard } from './component-edit-card';
+import { getPlanPreview } from './plan-preview-query';
+import { planPreviewRequestAtom, type PlanPreviewRequest } from './use-plan-preview';
+import { useSaveCycle } from './use-save-cycle';
+
+function PlanPreviewContent({
+  plan,
+  title = 'Save these changes?',
+  confirmTitle = 'Save changes',
+  cancelTitle = 'Keep editing',
+  onSaved,
+}: PlanPreviewRequest): ReactElement {
+  const now = useNow();
+  const closeScreen = useCloseScreen();
+  const { edits, refusalMessage } = useDatabaseQuery(getPlanPreview, plan, now);
+  const { isSaving, commitCycle } = useSaveCycle();
+  const [unitCorrectionIds, setUnitCorrectionIds] = useState<string[]>([]);
+
+  function setCorrectsUnit(componentId: string, correctsUnit: boolean): void {
+    const otherIds = unitCorrectionIds.filter((id) => id !== componentId);
+    setUnitCorrectionIds(correctsUnit ? [...otherIds, componentId] : otherIds);
+  }
+
+  async function saveChanges(): Promise<void> {
+    if (await commitCycle({ plan, unitCorrectionIds })) {
+      closeScreen();
+      onSaved?.();
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={
+        unitCorrectionIds.length === 0
+          ? 'What you have logged stays as it is.'
+          : 'The unit of past doses changes too.'
+      }
+      footer={
+        <>
+          <Button
+            title={isSaving ? 'Saving…' : confirmTitle}
+            disabled={isSaving || refusalMessage !== undefined}
+            onPress={() => void saveChanges()}
+          />
+          <Button title={cancelTitle} variant="plain" onPress={closeScreen} />
+        </>
+      }
+    >
+      {refusalMessage !== undefined && (
+        <Banner icon={TriangleAlert} tone="danger" message={refusalMessage} />
+      )}
+      {edits.map((edit) => (
+        <ComponentEditCard
+          key={edit.component.id}
+          edit={edit}
+          startDate={plan.startDate}
+          now={now}
+          correctsUnit={unitCorrectionIds.includes(edit.component.id)}
+          onChangeCorrectsUnit={(correctsUnit) => setCorrectsUnit(edit.component.id, correctsUnit)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+export function PlanPreviewSheet(): ReactElement {
+  const request = useScreenRequest(planPreviewRequestAtom);
+  return request ? <PlanPreviewContent {...request} /> : <MissingScreen />;
+}
