@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Provider as AtomProvider } from 'jotai';
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { memo, useEffect, type ComponentProps, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -18,6 +18,9 @@ import { logError } from '@/workflows/log-error';
 SplashScreen.preventAutoHideAsync().catch((error: unknown) => {
   logError('preventAutoHideAsync failed.', error);
 });
+
+// Each render of ExpoRoot rebuilds the route tree, which remounts every screen and empties its forms.
+const StableExpoRoot = memo(ExpoRoot);
 
 interface AppProps {
   services: Services;
@@ -52,7 +55,7 @@ export function App({
             <GestureHandlerRootView>
               <KeyboardProvider>
                 <StatusBar style="auto" />
-                <ExpoRoot context={routeContext} />
+                <StableExpoRoot context={routeContext} />
               </KeyboardProvider>
             </GestureHandlerRootView>
           </FormatterProvider>

@@ -1,3 +1,5 @@
+// Registers the router's own mocks, which must precede the first import of expo-router.
+import 'expo-router/testing-library';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

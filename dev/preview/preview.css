@@ -148,3 +148,30 @@ body > div[style*='safe-area-inset-top'] {
     box-shadow: 0 0 0 8px #000;
   }
 }
+
+/* A phone shows a caret in the focused field, and no outline. */
+.phone-screen :is(input, textarea):focus {
+  outline: none;
+}
+
+/* react-native-web draws an old Android switch in fixed colours; this gives it a current shape. */
+.phone-screen div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}

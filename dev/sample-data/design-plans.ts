@@ -87,8 +87,9 @@ function writeActiveCycle(context: WriteContext): void {
   ]);
 
   const missedDoseId = getDoseAt(context, 'winter-0', 11).id;
-  const earlierDoseIds = listEarlierDoses(context, plan).map(({ id }) => id);
-  const doseIds = earlierDoseIds.filter((id) => id !== missedDoseId);
+  const doseIds = listEarlierDoses(context, plan)
+    .filter(({ id, state }) => state === 'pending' && id !== missedDoseId)
+    .map(({ id }) => id);
   markDosesTaken(context, { doseIds, takenAt: 'plannedTime' });
 
   const morningDose = getDoseAt(context, 'winter-0', TODAY_INDEX);

@@ -64,7 +64,7 @@ function CycleEditor({
       notes: initialPlan.notes ?? '',
     },
   );
-  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
   const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
   const draftPlan = { ...initialPlan, startDate, components };
 
@@ -101,11 +101,9 @@ function CycleEditor({
     if (!(await commitCycle({ plan }))) {
       return;
     }
+    closeWithoutPrompt();
     if (isNew) {
-      disableGuard();
-      router.replace(`/cycle/${plan.id}`);
-    } else {
-      closeWithoutPrompt();
+      router.navigate(`/cycle/${plan.id}`);
     }
   }
 

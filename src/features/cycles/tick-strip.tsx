@@ -10,8 +10,11 @@ import { useColors } from '@/ui/theme';
 import type { StripTick } from './strip-ticks';
 
 const TICK_HEIGHT = 8;
-const TICK_WIDTH_RATIO = 0.64;
-const OUTLINE_WIDTH = 1;
+const TICK_WIDTH_RATIO = 0.76;
+/** A narrower tick is an upright stroke, and too thin to be drawn as a ring. */
+const MIN_ROUND_TICK_WIDTH = 5.5;
+const RING_WIDTH = 1.25;
+const PLANNED_STROKE_OPACITY = 0.5;
 
 /** Returns the shape of `DoseMark` as relative path commands that start at its centre. */
 function getShapePath(status: DoseStatus, width: number, height: number): string {
@@ -43,6 +46,8 @@ interface TickStripProps {
 export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps): ReactElement {
   const colors = useColors();
   const tickWidth = Math.min(TICK_HEIGHT, bucketWidth * TICK_WIDTH_RATIO);
+  const isRound = tickWidth >= MIN_ROUND_TICK_WIDTH;
+  const tickHeight = isRound ? tickWidth : TICK_HEIGHT;
 
   function getCenterX(bucketIndex: number): number {
     return Math.min((bucketIndex + 0.5) * bucketWidth, width - tickWidth / 2);
@@ -53,8 +58,9 @@ export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps)
       <Svg width={width} height={height}>
         {[...groupByKey(ticks, (tick) => tick.status)].map(([status, statusTicks]) => {
           const color = colors[STATUS_TONES[status]];
-          const strokeWidth = status === 'planned' ? OUTLINE_WIDTH : 0;
-          const shape = getShapePath(status, tickWidth - strokeWidth, TICK_HEIGHT - strokeWidth);
+          const isRing = status === 'planned' && isRound;
+          const strokeWidth = isRing ? RING_WIDTH : 0;
+          const shape = getShapePath(status, tickWidth - strokeWidth, tickHeight - strokeWidth);
           const shapes = statusTicks.map(
             (tick) => `M${getCenterX(tick.bucketIndex)} ${height / 2} ${shape}`,
           );
@@ -62,7 +68,8 @@ export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps)
             <Path
               key={status}
               d={shapes.join(' ')}
-              fill={status === 'planned' ? 'none' : color}
+              fill={isRing ? 'none' : color}
+              fillOpacity={status === 'planned' ? PLANNED_STROKE_OPACITY : 1}
               stroke={color}
               strokeWidth={strokeWidth}
             />

@@ -1,0 +1,68 @@
+import { fillField, pressButton, selectOption } from '../support/actions';
+import { captureScreen } from '../support/capture-screen';
+import { test } from '../support/fixtures';
+import { openApp } from '../support/open-app';
+
+test('new back-dated cycle with amount steps', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycles' });
+  await pressButton(page, 'New cycle');
+  await captureScreen(page, 'item-picker');
+  await fillField(page, 'Search', 'no such item');
+  await captureScreen(page, 'item-picker-no-match');
+  await fillField(page, 'Search', 'ozempic');
+  await pressButton(page, /^Semaglutide/);
+  await captureScreen(page, 'component-new');
+  await selectOption(page, 'On and off');
+  await pressButton(page, 'Add to cycle');
+  await captureScreen(page, 'component-errors');
+  await fillField(page, 'Amount per dose', '0.25');
+  await selectOption(page, 'Weekly');
+  await fillField(page, 'Lasts', '84');
+  await pressButton(page, 'Change the amount later');
+  await fillField(page, 'First day of step 2', '15');
+  await fillField(page, 'Amount of step 2', '0.5');
+  await captureScreen(page, 'component-steps');
+  await pressButton(page, 'Add to cycle');
+  await fillField(page, 'Start date', '2026-12-28');
+  await captureScreen(page, 'cycle-editor-new');
+  await pressButton(page, 'Save cycle');
+  await captureScreen(page, 'timeline-backdated');
+});
+
+test('plan edit', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/winter' });
+  await pressButton(page, 'Edit plan');
+  await captureScreen(page, 'cycle-editor');
+  await pressButton(page, /^TB-500/);
+  await captureScreen(page, 'component');
+  await selectOption(page, 'Weekly');
+  await selectOption(page, 'mcg');
+  await captureScreen(page, 'component-new-schedule');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save cycle');
+  await captureScreen(page, 'plan-preview');
+});
+
+test('repeated cycle that overlaps its source', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/winter' });
+  await pressButton(page, 'Repeat cycle');
+  await fillField(page, 'Start date', '2027-01-28');
+  await captureScreen(page, 'cycle-editor-overlap');
+});
+
+test('blends', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/blends' });
+  await captureScreen(page, 'blends');
+  await pressButton(page, /^Night blend/);
+  await captureScreen(page, 'blend-editor');
+});
+
+test('no blends', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'I understand');
+  await openApp(page, { path: '/blends' });
+  await captureScreen(page, 'blends-empty');
+  await pressButton(page, 'New blend');
+  await pressButton(page, 'Save blend');
+  await captureScreen(page, 'blend-editor-errors');
+});
