@@ -15,7 +15,7 @@ import { useFormatter } from '@/state/formatter-context';
 import { useScreenRequest } from '@/state/screen-request';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { AddRow } from '@/ui/add-row';
 import { Banner } from '@/ui/banner';

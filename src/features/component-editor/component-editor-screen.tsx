@@ -9,7 +9,7 @@ import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
 import { useScreenRequest } from '@/state/screen-request';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';

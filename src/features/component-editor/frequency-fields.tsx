@@ -9,7 +9,7 @@ import { getFirstWholeDate } from '@/domain/frequency-change';
 import { formatWeekdays } from '@/domain/plan-text';
 import { getPlanRange, listWeekOffsets } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
-import { DateField } from '@/features/date-time/date-time-fields';
+import { DateField } from '@/features/forms/date-time-fields';
 import { useFormatter } from '@/state/formatter-context';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { FieldError } from '@/ui/field-error';

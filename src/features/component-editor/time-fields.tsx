@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 
 import { MAX_TIMES_PER_DAY } from '@/domain/component';
 import type { LocalTime } from '@/domain/dates';
-import { TimeField } from '@/features/date-time/date-time-fields';
+import { TimeField } from '@/features/forms/date-time-fields';
 import { Divider } from '@/ui/divider';
 import { FieldRow } from '@/ui/field-row';
 import { IconButton } from '@/ui/icon-button';

@@ -14,7 +14,7 @@ import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-it
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
 import { useSaveCycle } from '@/features/plan-preview/use-save-cycle';
 import { useServices } from '@/services/services-context';
-import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { countRecordedDoses } from '@/db/cycle-doses';
 import { getDayNumber } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
-import { DateField } from '@/features/date-time/date-time-fields';
+import { DateField } from '@/features/forms/date-time-fields';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { FieldRow } from '@/ui/field-row';

@@ -10,7 +10,7 @@ import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { useDiscardGuard } from '@/state/use-discard-guard';
+import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { combineDateAndTime, getDatePart, getLaterDate, getTimePart } from '@/domain/dates';
 import { getDoseDate, type DoseDetail } from '@/domain/dose';
 import type { Now } from '@/domain/time';
-import { DateField, TimeField } from '@/features/date-time/date-time-fields';
+import { DateField, TimeField } from '@/features/forms/date-time-fields';
 import { useFormatter } from '@/state/formatter-context';
 import { FieldError } from '@/ui/field-error';
 import { NumberInput } from '@/ui/number-input';

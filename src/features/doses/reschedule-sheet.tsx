@@ -5,7 +5,7 @@ import { MAX_DURATION_DAYS } from '@/domain/component';
 import { addDays, getDatePart } from '@/domain/dates';
 import type { DoseDetail } from '@/domain/dose';
 import { hasPassed } from '@/domain/time';
-import { DateTimeRows } from '@/features/date-time/date-time-rows';
+import { DateTimeRows } from '@/features/forms/date-time-rows';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useNow } from '@/state/use-now';

@@ -8,7 +8,7 @@ import { countDaysInRange, getLaterDate } from '@/domain/dates';
 import { isUpcoming } from '@/domain/dose';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
-import { DateField } from '@/features/date-time/date-time-fields';
+import { DateField } from '@/features/forms/date-time-fields';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { useCloseScreen } from '@/ui/use-close-screen';
 
-import { useConfirmation } from './confirmation';
+import { useConfirmation } from '@/state/confirmation';
 
 interface DiscardGuard {
   /** For after a save or a delete. */
