@@ -19,6 +19,7 @@ const previewUrl = process.env.PREVIEW_URL;
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 10_000 },
@@ -26,7 +27,7 @@ export default defineConfig({
   use: {
     baseURL: previewUrl || STATIC_SERVER_URL,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
-    actionTimeout: 15_000,
+    actionTimeout: 10_000,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     hasTouch: true,

@@ -14,7 +14,7 @@ export async function flushUpdates() {
 }
 
 async function pressControl(role: string, name: Name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} });
   await flushUpdates();
 }
 

@@ -79,6 +79,7 @@ export function writeLongNamePlans(context: WriteContext): void {
         timesOfDay: ['07:00', '22:00'],
         durationDays: 42,
       },
+      { catalogId: 'hgh-fragment-176-191', timesOfDay: ['07:00'], durationDays: 42 },
     ],
   });
 }

@@ -20,7 +20,7 @@ test('calendar', async ({ page }) => {
 });
 
 test('calendar on a day without doses, near the end of a cycle', async ({ page }) => {
-  await openApp(page, { sample: 'design' });
+  await openApp(page, { sample: 'design', account: 'purchased' });
   await openApp(page, { now: '2027-01-30T09:41' });
   await captureScreen(page, 'calendar-next-dose');
   await openApp(page, { now: '2027-01-28T21:45' });

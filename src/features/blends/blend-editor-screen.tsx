@@ -60,9 +60,11 @@ export function BlendEditorScreen(): ReactElement {
   const { fields: ingredients, append, remove } = useFieldArray({ control, name: 'ingredients' });
   const listError = formState.errors.ingredients?.root ?? formState.errors.ingredients;
 
-  function addIngredient({ item, defaultUnit = 'mg' }: ItemSelection): void {
+  function addIngredient({ item, defaultUnit }: ItemSelection): void {
+    // Vials are labelled in mg or IU, even where a dose is measured in mcg.
+    const unit = defaultUnit === 'IU' ? 'IU' : 'mg';
     append(
-      { catalogId: item.catalogId, customName: item.customName, amount: '', unit: defaultUnit },
+      { catalogId: item.catalogId, customName: item.customName, amount: '', unit },
       { shouldFocus: false },
     );
     router.back();

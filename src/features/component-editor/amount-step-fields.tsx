@@ -24,14 +24,16 @@ interface StepStatus {
   isCurrent: boolean;
 }
 
-function StepCaption({ dateText, isCurrent }: StepStatus): ReactElement {
+function StepCaption({ dateText, isCurrent }: StepStatus): ReactElement | null {
+  if (dateText === null) {
+    return null;
+  }
+  const label = isCurrent ? `${dateText}, current step` : dateText;
   return (
-    <View style={styles.caption}>
-      {dateText !== null && (
-        <Text variant="secondary" color="textSecondary">
-          {dateText}
-        </Text>
-      )}
+    <View accessible role="group" aria-label={label} style={styles.caption}>
+      <Text variant="secondary" color="textSecondary">
+        {dateText}
+      </Text>
       {isCurrent && <Badge title="Current" tone="accent" />}
     </View>
   );

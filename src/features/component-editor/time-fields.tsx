@@ -16,7 +16,7 @@ import type { ComponentFormControl } from './component-form';
 const INITIAL_TIMES: LocalTime[] = ['20:00', '12:00', '16:00', '08:00'];
 
 export function TimeFields({ control }: { control: ComponentFormControl }): ReactElement[] {
-  const { field, fieldState } = useController({ control, name: 'timesOfDay' });
+  const { field, formState } = useController({ control, name: 'timesOfDay' });
   const { value: times, onChange: setTimes, ref: errorRef } = field;
 
   function addTime(): void {
@@ -33,11 +33,14 @@ export function TimeFields({ control }: { control: ComponentFormControl }): Reac
 
   return times.map((time, index) => {
     const title = times.length === 1 ? 'Time' : `Time ${index + 1}`;
-    const errorProps = index === times.length - 1 && { error: fieldState.error?.message, errorRef };
     return (
       <Fragment key={index}>
         {index > 0 && <Divider isInset />}
-        <FieldRow title={title} {...errorProps}>
+        <FieldRow
+          title={title}
+          error={formState.errors.timesOfDay?.[index]?.message}
+          errorRef={index === 0 ? errorRef : undefined}
+        >
           <TimeField
             label={title}
             value={time}

@@ -1,0 +1,212 @@
+import { screen } from '@testing-library/react-native';
+
+import { startApp } from '../../../test/render-app';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '../../../test/screen-actions';
+import { startRunningCycle } from '../../../test/start-running-cycle';
+
+async function openNewComponent(options = {}) {
+  await startApp({ now: '2027-02-03T07:00', ...options, path: '/editor/cycle' });
+  await pressButton(/^BPC-157,/);
+}
+
+async function openRunningComponent(now: string, component: object) {
+  await startRunningCycle({ now, components: [component], path: '/editor/cycle?cycleId=cycle-1' });
+  await pressButton(/^BPC-157/);
+}
+
+describe('the amount', () => {
+  it('starts empty', async () => {
+    await openNewComponent();
+
+    expect(screen.getByLabelText('Amount per dose')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['', 'Enter a number'],
+    ['0', 'Enter an amount above 0'],
+    ['1,000', 'Type 1000 or 1'],
+    ['100001', 'Enter an amount up to 100000'],
+  ])('refuses "%s" with "%s"', async (text, expectedMessage) => {
+    await openNewComponent();
+
+    await fillField('Amount per dose', text);
+    await pressButton('Add to cycle');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it("is shown with the phone's decimal mark", async () => {
+    await openNewComponent({ locale: { decimalSeparator: ',' } });
+
+    await fillField('Amount per dose', '0.125');
+    await pressButton('Add to cycle');
+
+    expect(screen.getByText('0,125 mcg · daily · 28 days')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['250', 'mcg'],
+    ['', 'mg'],
+  ])(
+    'with "%s" typed is in %s after a change to an item listed in mg',
+    async (text, expectedUnit) => {
+      await openNewComponent();
+      await fillField('Amount per dose', text);
+
+      await pressButton('Change item');
+      await pressButton(/^ARA-290/);
+
+      expect(screen.getByRole('radio', { name: expectedUnit })).toBeChecked();
+    },
+  );
+});
+
+describe('a custom item', () => {
+  it('takes its name from the search text', async () => {
+    await startApp({ path: '/editor/cycle' });
+
+    await fillField('Search', ' Vitamin B12 ');
+    await pressButton(/^Custom name/);
+    await fillField('Amount per dose', '1');
+    await pressButton('Add to cycle');
+
+    expect(screen.getByRole('button', { name: /^Vitamin B12, 1 mcg/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the schedule', () => {
+  it('shows the weekdays that three times a week falls on', async () => {
+    await openNewComponent();
+
+    await selectOption('Times a week');
+    await fillField('Each week', '3');
+
+    expect(screen.getByText('Wed, Fri, Sun')).toBeOnTheScreen();
+  });
+
+  it('has a dose every 7 days when Weekly is chosen', async () => {
+    await openNewComponent();
+    await fillField('Amount per dose', '0.1');
+
+    await selectOption('Weekly');
+
+    expect(screen.getByText('4 doses · Feb 3 – Feb 24 · 0.4 mcg in total')).toBeOnTheScreen();
+  });
+
+  it('has 8 doses in 10 days at 5 on, 2 off', async () => {
+    await openNewComponent();
+
+    await selectOption('On and off');
+    await fillField('On for', '5');
+    await fillField('Then off for', '2');
+    await fillField('Lasts', '10');
+
+    expect(screen.getByText('8 doses · Feb 3 – Feb 12')).toBeOnTheScreen();
+  });
+
+  it('refuses two equal times', async () => {
+    await openNewComponent();
+    await fillField('Amount per dose', '250');
+    await pressButton('Add a time');
+
+    await fillField('Time 2', '08:00');
+    await pressButton('Add to cycle');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Each time must be different');
+  });
+
+  it('refuses a duration that holds no dose', async () => {
+    await openNewComponent();
+    await fillField('Amount per dose', '250');
+    await selectOption('Set days');
+    await toggleCheckbox('Monday');
+
+    await fillField('Lasts', '3');
+    await pressButton('Add to cycle');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('No dose falls in these days');
+  });
+});
+
+describe('a new frequency for a running component', () => {
+  it('starts one new interval after the last dose', async () => {
+    await openRunningComponent('2027-02-10T12:00', {
+      frequency: 'everyNDays',
+      everyN: 3,
+      durationDays: 28,
+    });
+
+    await fillField('Every', '2');
+
+    expect(screen.getByText('Fri, Feb 12')).toBeOnTheScreen();
+  });
+
+  it('starts on the date that the user chooses', async () => {
+    await openRunningComponent('2027-02-10T12:00', { durationDays: 28 });
+    await selectOption('Weekly');
+
+    await fillField('New schedule starts', '2027-02-20');
+    await pressButton('Done');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText('Sat, Feb 20, 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('names the moved dose that prevents it', async () => {
+    await startRunningCycle({ now: '2027-02-05T07:00', path: '/day/2027-02-05' });
+    await pressButton(/^Reschedule/);
+    await pressButton(/^Move to/);
+    await pressButton('Back');
+    await openTab('Cycles');
+    await pressButton(/^Winter recovery/);
+    await pressButton('Edit plan');
+    await pressButton(/^BPC-157/);
+
+    await selectOption('Weekly');
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^A dose was moved to tomorrow, 8:00 AM\./);
+  });
+});
+
+describe('amount steps', () => {
+  const STEPPED = { amountSteps: [{ startDayIndex: 3, amount: 500 }] };
+
+  it('fix the unit', async () => {
+    await openRunningComponent('2027-02-05T12:00', STEPPED);
+
+    expect(screen.getByRole('radio', { name: 'mg' })).toBeDisabled();
+  });
+
+  it('mark one step as current', async () => {
+    await openRunningComponent('2027-02-05T12:00', STEPPED);
+
+    expect(screen.getByLabelText('Thu, Feb 4, current step')).toBeOnTheScreen();
+  });
+
+  it('refuse a step after the last day', async () => {
+    await openRunningComponent('2027-02-05T12:00', STEPPED);
+
+    await fillField('First day of step 2', '11');
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The last day is day 10');
+  });
+
+  it('refuse two steps on one day', async () => {
+    await openRunningComponent('2027-02-05T12:00', STEPPED);
+    await pressButton('Change the amount later');
+    await fillField('Amount of step 3', '750');
+
+    await fillField('First day of step 3', '4');
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Another step starts on this day');
+  });
+});

@@ -1,0 +1,198 @@
+import { screen } from '@testing-library/react-native';
+
+import { getCyclePlan, listCycles } from '@/db/cycle-queries';
+import { listComponentDoses } from '@/db/dose-rows';
+
+import { startApp } from '../../../test/render-app';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  selectOption,
+  setSwitch,
+} from '../../../test/screen-actions';
+import { startRunningCycle } from '../../../test/start-running-cycle';
+
+const EDITOR_PATH = '/editor/cycle?cycleId=cycle-1';
+
+async function draftNewCycle(options = {}) {
+  const app = await startApp({ ...options, path: '/editor/cycle' });
+  await pressButton(/^BPC-157,/);
+  await fillField('Amount per dose', '250');
+  await pressButton('Add to cycle');
+  return app;
+}
+
+async function previewEdit(editComponent: () => Promise<void>) {
+  const app = await startRunningCycle({ path: EDITOR_PATH });
+  await pressButton(/^BPC-157/);
+  await editComponent();
+  await pressButton('Done');
+  await pressButton('Save cycle');
+  return app;
+}
+
+describe('a new cycle', () => {
+  it('is named after its month', async () => {
+    await draftNewCycle();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('January cycle');
+  });
+
+  it('previews its number of doses', async () => {
+    await draftNewCycle();
+
+    expect(screen.getByText('28 doses')).toBeOnTheScreen();
+  });
+
+  it('is saved once after a double tap', async () => {
+    const { database } = await draftNewCycle();
+
+    await doublePressButton('Save cycle');
+
+    expect(listCycles(database)).toHaveLength(1);
+  });
+
+  it('needs at least one component', async () => {
+    await draftNewCycle();
+    await pressButton(/^BPC-157/);
+    await pressButton('Remove from cycle');
+
+    await pressButton('Save cycle');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Add at least one peptide or blend');
+  });
+
+  it('is dropped when the user confirms Discard', async () => {
+    await draftNewCycle();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
+  });
+
+  it('says when another cycle has the same item over the same dates', async () => {
+    await draftNewCycle({ cycles: [{ startDate: '2027-01-10' }] });
+
+    expect(
+      screen.getByText('BPC-157 is already in Winter recovery over the same dates'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a back-dated cycle', () => {
+  it('says which day today is', async () => {
+    await draftNewCycle();
+
+    await fillField('Start date', '2026-12-28');
+
+    expect(screen.getByText('Today is day 12')).toBeOnTheScreen();
+  });
+
+  it('offers to mark its earlier doses as taken', async () => {
+    await draftNewCycle();
+    await fillField('Start date', '2026-12-28');
+    await pressButton('Save cycle');
+
+    await pressButton('Mark 11 earlier doses as taken');
+    await pressButton('Mark as taken');
+
+    expect(screen.getByLabelText('11 taken')).toBeOnTheScreen();
+  });
+});
+
+describe('an edit of a running cycle', () => {
+  it('says why the start date is fixed', async () => {
+    await startRunningCycle({ path: EDITOR_PATH });
+
+    expect(
+      screen.getByText('The start date is fixed, because doses are logged.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('previews the doses added, removed and changed', async () => {
+    await previewEdit(async () => {
+      await fillField('Lasts', '17');
+      await fillField('Amount per dose', '300');
+    });
+
+    expect(screen.getAllByLabelText(/^(7 doses added|0 removed|5 changed)$/)).toHaveLength(3);
+  });
+
+  it('previews the last and the next dose', async () => {
+    await previewEdit(() => fillField('Time', '10:00'));
+
+    expect(screen.getAllByText(/^(Today, 8:00 AM|Tomorrow, 10:00 AM)$/)).toHaveLength(2);
+  });
+
+  it('changes nothing until the preview is confirmed', async () => {
+    const { database } = await previewEdit(() => fillField('Lasts', '17'));
+
+    await pressButton('Keep editing');
+
+    expect(listComponentDoses(database, 'cycle-1-0')).toHaveLength(10);
+  });
+
+  it('says that the same number in mg is 1,000 times larger', async () => {
+    await previewEdit(() => selectOption('mg'));
+
+    expect(screen.getByText('250 mg is 1,000 times larger than before')).toBeOnTheScreen();
+  });
+
+  it('leaves the unit of past doses by default', async () => {
+    const { database } = await previewEdit(() => selectOption('mg'));
+
+    await pressButton('Save changes');
+
+    expect(listComponentDoses(database, 'cycle-1-0')[0].unit).toBe('mcg');
+  });
+
+  it('corrects the unit of past doses when asked to', async () => {
+    const { database } = await previewEdit(() => selectOption('mg'));
+
+    await setSwitch('Correct past doses too', true);
+    await pressButton('Save changes');
+
+    expect(listComponentDoses(database, 'cycle-1-0')[0].unit).toBe('mg');
+  });
+
+  it('starts an added component today', async () => {
+    await startRunningCycle({ path: EDITOR_PATH });
+
+    await pressButton('Add peptide or blend');
+    await pressButton(/^AOD-9604/);
+
+    expect(screen.getByLabelText('Starts on')).toHaveDisplayValue('5');
+  });
+
+  it('stops a removed component that has logged doses', async () => {
+    const { database } = await startRunningCycle({
+      path: EDITOR_PATH,
+      components: [{}, { catalogId: 'kpv' }],
+    });
+
+    await pressButton(/^BPC-157/);
+    await pressButton('Stop and keep its history');
+    await pressButton('Save cycle');
+    await pressButton('Save changes');
+
+    expect(getCyclePlan(database, 'cycle-1').components[0].stoppedAt).toBe(
+      '2027-02-05T12:00:00-05:00',
+    );
+  });
+});
+
+describe('a repeated cycle', () => {
+  it('is saved as a second cycle that starts after the first', async () => {
+    const { database } = await startRunningCycle({ path: '/cycle/cycle-1' });
+
+    await pressButton('Repeat cycle');
+    await pressButton('Save cycle');
+
+    expect(listCycles(database).map((cycle) => cycle.startDate)).toEqual([
+      '2027-02-11',
+      '2027-02-01',
+    ]);
+  });
+});
