@@ -8,6 +8,7 @@ import { sizes } from '@/ui/tokens';
 
 import type { PreviewServices } from './create-preview-services';
 import { ToastOverlay } from './toast-overlay';
+import { useDragClickGuard } from './use-drag-click-guard';
 
 interface PhoneFrameProps {
   services: PreviewServices;
@@ -16,11 +17,14 @@ interface PhoneFrameProps {
 
 export function PhoneFrame({ services, children }: PhoneFrameProps): ReactElement {
   const colors = useColors();
+  const dragClickGuard = useDragClickGuard();
   const now = useSyncExternalStore(services.clock.addListener, services.clock.getNow);
 
   return (
     <main className="phone">
-      <div className="phone-screen">{children}</div>
+      <div className="phone-screen" {...dragClickGuard}>
+        {children}
+      </div>
       {/* CSS draws the time, so that no text query of a test finds it. */}
       <div
         className="status-bar"

@@ -1,12 +1,15 @@
 import { router, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useFocusCheck } from './use-focus-check';
+
 /** Returns a function that closes the calling screen. A second call, from a double tap, is ignored. */
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();
+  const hasFocus = useFocusCheck();
 
   return useCallback(() => {
-    if (!navigation.isFocused()) {
+    if (!hasFocus()) {
       return;
     }
     if (navigation.canGoBack()) {
@@ -14,5 +17,5 @@ export function useCloseScreen(): () => void {
     } else {
       router.replace('/');
     }
-  }, [navigation]);
+  }, [hasFocus, navigation]);
 }

@@ -49,7 +49,8 @@ describe('a new blend', () => {
   });
 
   it('goes straight into the cycle when it is created from the picker', async () => {
-    await startApp({ path: '/editor/cycle' });
+    await startApp({ path: '/editor/cycle?cycleId=cycle-1', cycles: [{}] });
+    await pressButton('Add peptide or blend');
     await fillNewBlend();
 
     await pressButton('Save blend');

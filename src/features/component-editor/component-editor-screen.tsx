@@ -21,6 +21,7 @@ import { StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
+import { useFocusCheck } from '@/ui/use-focus-check';
 
 import { AmountStepFields } from './amount-step-fields';
 import {
@@ -45,6 +46,7 @@ function ComponentEditor({
   const now = useNow();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const hasFocus = useFocusCheck();
   const saved = useDatabaseQuery(findSavedComponent, draft.id);
   const isNew = draft.amount === null;
   const hasRecordedDoses = saved?.doses.some(isRecorded) ?? false;
@@ -66,7 +68,7 @@ function ComponentEditor({
 
   /** Also closes the picker, which lies between this screen and the cycle for a new component. */
   function returnToCycle(): void {
-    if (navigation.isFocused()) {
+    if (hasFocus()) {
       disableGuard();
       navigation.dispatch(StackActions.popToTop());
     }
