@@ -18,6 +18,16 @@ CREATE TABLE `blends` (
 	`deletedAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `checkIns` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`mood` integer,
+	`sleepHours` real,
+	`sleepQuality` integer,
+	`note` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `checkIns_date` ON `checkIns` (`date`);--> statement-breakpoint
 CREATE TABLE `cycleComponents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`cycleId` text NOT NULL,
@@ -77,6 +87,43 @@ CREATE TABLE `doses` (
 CREATE INDEX `doses_scheduledAt` ON `doses` (`scheduledAt`,`state`);--> statement-breakpoint
 CREATE INDEX `doses_componentId` ON `doses` (`componentId`,`scheduledAt`,`state`);--> statement-breakpoint
 CREATE UNIQUE INDEX `doses_rescheduledToDoseId` ON `doses` (`rescheduledToDoseId`) WHERE "doses"."rescheduledToDoseId" is not null;--> statement-breakpoint
+CREATE TABLE `journalEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`text` text NOT NULL,
+	`updatedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `journalEntries_date` ON `journalEntries` (`date`);--> statement-breakpoint
+CREATE TABLE `metricEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`typeId` text NOT NULL,
+	`date` text NOT NULL,
+	`valueSI` real NOT NULL,
+	`createdAt` text NOT NULL,
+	FOREIGN KEY (`typeId`) REFERENCES `metricTypes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `metricEntries_typeId` ON `metricEntries` (`typeId`,`date`);--> statement-breakpoint
+CREATE INDEX `metricEntries_date` ON `metricEntries` (`date`);--> statement-breakpoint
+CREATE TABLE `metricTypes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unitKind` text NOT NULL,
+	`builtIn` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`fileName` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `photos_date` ON `photos` (`date`);--> statement-breakpoint
+CREATE UNIQUE INDEX `photos_fileName` ON `photos` (`fileName`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`massUnit` text NOT NULL,
@@ -86,3 +133,16 @@ CREATE TABLE `settings` (
 	`disclaimerAcceptedAt` text,
 	`appLockOn` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `sideEffects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`startedAt` text NOT NULL,
+	`name` text NOT NULL,
+	`severity` integer NOT NULL,
+	`durationMinutes` integer,
+	`ongoing` integer NOT NULL,
+	`notes` text
+);
+--> statement-breakpoint
+CREATE INDEX `sideEffects_ongoing` ON `sideEffects` (`ongoing`,`startedAt`);--> statement-breakpoint
+CREATE INDEX `sideEffects_durationMinutes` ON `sideEffects` (`durationMinutes`);
