@@ -1,8 +1,8 @@
-import { and, asc, desc, eq, gte, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
-import { componentSchema, type NamedComponent } from '@/domain/component';
+import { componentSchema, MAX_DURATION_DAYS, type NamedComponent } from '@/domain/component';
 import type { SavedComponent } from '@/domain/component-edit';
-import type { LocalDate } from '@/domain/dates';
+import { addDays, type LocalDate } from '@/domain/dates';
 import { assertValid } from '@/domain/field-schemas';
 import { getItemKey, getItemName } from '@/domain/item';
 
@@ -12,6 +12,8 @@ import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 
 const RECENT_COMPONENT_COUNT = 12;
+/** The largest offset plus the longest duration. */
+const MAX_CYCLE_DAYS = 2 * MAX_DURATION_DAYS;
 
 /** A component's last day, in a query that joins its cycle. */
 export const componentEndDate = sql<LocalDate>`date(${cycles.startDate},
@@ -74,13 +76,24 @@ export function findSavedComponent(
 
 /** Returns the components that are not stopped and whose last day is `date` or later. */
 export function listUnfinishedComponents(database: Database, date: LocalDate): ComponentInCycle[] {
-  const isUnfinished = and(isNull(cycleComponents.stoppedAt), gte(componentEndDate, date));
+  const isUnfinished = and(
+    isNull(cycleComponents.stoppedAt),
+    gte(componentEndDate, date),
+    // The end date has no index, and this implied bound lets SQLite skip old cycles.
+    gte(cycles.startDate, addDays(date, -MAX_CYCLE_DAYS)),
+  );
   return selectComponents(database, isUnfinished);
 }
 
 /** Returns the latest component of each recently planned item, blends excluded. */
 export function listRecentComponents(database: Database): NamedComponent[] {
-  const rows = selectComponents(database, isNull(blends.id), RECENT_COMPONENT_COUNT);
+  const recentCycleIds = database
+    .select({ id: cycles.id })
+    .from(cycles)
+    .orderBy(desc(cycles.startDate))
+    .limit(RECENT_COMPONENT_COUNT);
+  const isRecent = and(inArray(cycles.id, recentCycleIds), isNull(blends.id));
+  const rows = selectComponents(database, isRecent, RECENT_COMPONENT_COUNT);
   const componentsByItemKey = new Map<string, NamedComponent>();
   for (const { component } of rows) {
     if (!componentsByItemKey.has(getItemKey(component))) {

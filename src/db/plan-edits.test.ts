@@ -1,3 +1,4 @@
+import { buildComponent, type ComponentOverrides } from '../../dev/sample-data/plan-builders';
 import { createTestCycle, type TestCycle } from '../../test/create-test-cycle';
 import { endCycle, saveCycle } from './cycle-writes';
 
@@ -157,6 +158,31 @@ describe('removing a component', () => {
 
     expect(cycle.getStatus()).toBe('completed');
   });
+});
+
+describe('replacing a component on its third day', () => {
+  async function createReplacement(overrides: ComponentOverrides) {
+    const cycle = await createTestCycle();
+    cycle.takeDosesUntil('2027-02-03T08:10');
+    return { cycle, components: [buildComponent({ id: 'replacement', ...overrides })] };
+  }
+
+  it("is refused if the new component repeats today's taken dose", async () => {
+    const { cycle, components } = await createReplacement({ startOffsetDays: 2 });
+
+    expect(() => cycle.editPlan({ components })).toThrow('has a dose on 2027-02-03');
+  });
+
+  it.each([{ startOffsetDays: 3 }, { startOffsetDays: 2, catalogId: 'kpv' }])(
+    'is allowed with %j',
+    async (overrides) => {
+      const { cycle, components } = await createReplacement(overrides);
+
+      cycle.editPlan({ components });
+
+      expect(cycle.getPlan().components).toHaveLength(2);
+    },
+  );
 });
 
 describe('a stopped component', () => {

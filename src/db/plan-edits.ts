@@ -10,7 +10,9 @@ import {
   type SavedComponent,
 } from '@/domain/component-edit';
 import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
-import { assertNoPauseOverlap } from '@/domain/edit-guards';
+import { assertChangeAllowed, assertNoRepeatedDay } from '@/domain/edit-guards';
+import { isJsonEqual } from '@/domain/equality';
+import { getItemKey } from '@/domain/item';
 import type { Now } from '@/domain/time';
 
 import { deleteComponentRow, upsertComponentRow } from './components';
@@ -33,7 +35,19 @@ export function loadSavedComponent(
 
 function isSameComponent(first: NamedComponent, second: NamedComponent): boolean {
   const keys = Object.keys(first) as (keyof NamedComponent)[];
-  return keys.every((key) => JSON.stringify(first[key]) === JSON.stringify(second[key]));
+  return keys.every((key) => isJsonEqual(first[key], second[key]));
+}
+
+/** Returns the saved components that have the item of `component` and are not active in `plan`. */
+function listReplacedComponents(
+  component: NamedComponent,
+  savedPlan: CyclePlan,
+  plan: CyclePlan,
+): NamedComponent[] {
+  const activeIds = listActiveComponents(plan).map(({ id }) => id);
+  return savedPlan.components.filter(
+    (other) => !activeIds.includes(other.id) && getItemKey(other) === getItemKey(component),
+  );
 }
 
 /**
@@ -48,11 +62,26 @@ export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): Co
   for (const component of plan.components) {
     const savedComponent = savedPlan.components.find(({ id }) => id === component.id);
     if (!savedComponent) {
-      edits.push(createAddEdit(startDate, component));
+      const edit = createAddEdit(startDate, component);
+      for (const replaced of listReplacedComponents(component, savedPlan, plan)) {
+        const { keptDoses } = createRemoveEdit(
+          loadSavedComponent(database, savedPlan, replaced),
+          now,
+        );
+        assertNoRepeatedDay(edit.addedDoses, keptDoses);
+      }
+      edits.push(edit);
     } else if (startDate !== savedPlan.startDate || !isSameComponent(savedComponent, component)) {
-      assertNoPauseOverlap(savedComponent, component, listActiveComponents(plan));
       const saved = loadSavedComponent(database, savedPlan, savedComponent);
-      edits.push(createUpdateEdit(saved, { startDate, component }, now));
+      const edit = createUpdateEdit(saved, { startDate, component }, now);
+      assertChangeAllowed({
+        previous: savedComponent,
+        edited: edit.component,
+        doses: saved.doses,
+        plan,
+        now,
+      });
+      edits.push(edit);
     }
   }
 

@@ -8,7 +8,6 @@ import {
   reconcileSchedule,
   type ReconciledDoses,
 } from './dose-reconciliation';
-import { assertChangeAllowed } from './edit-guards';
 import { getDefaultAnchorDate, isRunning, isSamePattern } from './frequency-change';
 import { generateDoses } from './schedule';
 import type { Now } from './time';
@@ -107,7 +106,6 @@ export function createUpdateEdit(
     // A draft that was opened before a stop must not restart the component.
     stoppedAt: saved.component.stoppedAt,
   };
-  assertChangeAllowed({ previous: saved.component, edited: component, doses: saved.doses, now });
 
   const previous = { previousComponent: saved.component, previousDoses: saved.doses };
   if (isRebuild) {

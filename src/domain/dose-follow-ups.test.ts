@@ -75,6 +75,14 @@ describe('shiftLaterDoses', () => {
     expect(cycle.listDoseDates()).toEqual(['02-01', '02-08', '02-17', '02-24', '03-03']);
   });
 
+  it('is refused if the next dose falls due before the save', async () => {
+    const cycle = await createLateCycle();
+    const shiftedComponent = requireValue(findShift(cycle));
+    cycle.clock.setDateTime('2027-02-15T08:00');
+
+    expect(() => cycle.editComponent(shiftedComponent)).toThrow('blocks the shift');
+  });
+
   it('is not offered twice', async () => {
     const cycle = await createLateCycle();
     cycle.editComponent(requireValue(findShift(cycle)));

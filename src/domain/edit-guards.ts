@@ -1,9 +1,12 @@
 import { MAX_DURATION_DAYS, type CycleComponent } from './component';
+import { listActiveComponents, type CyclePlan } from './cycle';
 import { addDays, getEarlierDate, type DateRange, type LocalDate } from './dates';
-import { getDoseDate, type Dose } from './dose';
+import { getDoseDate, isUpcoming, type Dose } from './dose';
+import { isJsonEqual } from './equality';
 import { findFrequencyChangeBlocker, getFirstWholeDate, isSamePattern } from './frequency-change';
 import { getItemKey } from './item';
 import { findPauseBlocker, isDatePaused } from './pause';
+import type { GeneratedDose } from './schedule';
 import type { Now } from './time';
 import { UserFacingError } from './user-facing-error';
 
@@ -12,6 +15,8 @@ interface ComponentChange {
   edited: CycleComponent;
   /** The saved doses. */
   doses: Dose[];
+  /** The edited cycle. */
+  plan: CyclePlan;
   now: Now;
 }
 
@@ -46,6 +51,25 @@ function assertFrequencyAllowed({ previous, edited, doses, now }: ComponentChang
     throw new UserFacingError(
       `Dose ${blocker.id} blocks a frequency change of component ${edited.id}.`,
       'A later dose is already logged or moved',
+    );
+  }
+}
+
+/** A dose that fell due after a shift was offered would stay beside its shifted copy. */
+function assertShiftAllowed({ previous, edited, doses, now }: ComponentChange): void {
+  const { anchorDate, everyN } = edited;
+  const isShift = anchorDate !== previous.anchorDate && isSamePattern(previous, edited);
+  if (!isShift || anchorDate === null || everyN === null) {
+    return;
+  }
+  const takenDate = addDays(anchorDate, -everyN);
+  const blocker = doses.find(
+    (dose) => dose.origin === 'plan' && getDoseDate(dose) >= takenDate && !isUpcoming(dose, now),
+  );
+  if (blocker) {
+    throw new UserFacingError(
+      `Dose ${blocker.id} is past or recorded and blocks the shift to ${anchorDate}.`,
+      'A later dose is already due or logged',
     );
   }
 }
@@ -96,25 +120,12 @@ function assertPausesAllowed({ previous, edited, doses, now }: ComponentChange):
   }
 }
 
-/** Throws a `UserFacingError` if the change could double, misstate or lose a dose. */
-export function assertChangeAllowed(change: ComponentChange): void {
-  assertDurationAllowed(change);
-  assertUnitAllowed(change);
-  assertFrequencyAllowed(change);
-  assertAnchorDateAllowed(change);
-  assertPausesAllowed(change);
-}
-
 /** A pause that moves the end of `edited` into a later component of its item would double it. */
-export function assertNoPauseOverlap(
-  previous: CycleComponent,
-  edited: CycleComponent,
-  activeComponents: CycleComponent[],
-): void {
-  if (JSON.stringify(previous.pauses) === JSON.stringify(edited.pauses)) {
+function assertNoPauseOverlap({ previous, edited, plan }: ComponentChange): void {
+  if (isJsonEqual(previous.pauses, edited.pauses)) {
     return;
   }
-  const overlappedComponent = activeComponents.find(
+  const overlappedComponent = listActiveComponents(plan).find(
     (other) =>
       other.id !== edited.id &&
       getItemKey(other) === getItemKey(edited) &&
@@ -124,7 +135,32 @@ export function assertNoPauseOverlap(
   if (overlappedComponent) {
     throw new UserFacingError(
       `A pause extends component ${edited.id} into ${overlappedComponent.id}, which has the same item.`,
-      'This would overlap the same item later in the cycle',
+      'This would overlap the same item later in the cycle. Move that one’s start first.',
+    );
+  }
+}
+
+/** Throws a `UserFacingError` if the change could double, misstate or lose a dose. */
+export function assertChangeAllowed(change: ComponentChange): void {
+  assertDurationAllowed(change);
+  assertUnitAllowed(change);
+  assertFrequencyAllowed(change);
+  assertShiftAllowed(change);
+  assertAnchorDateAllowed(change);
+  assertPausesAllowed(change);
+  assertNoPauseOverlap(change);
+}
+
+/** A component that replaces a stopped one of its item must not repeat a day of `stoppedDoses`. */
+export function assertNoRepeatedDay(addedDoses: GeneratedDose[], stoppedDoses: Dose[]): void {
+  const usedDates = new Set(
+    stoppedDoses.filter(({ state }) => state === 'taken' || state === 'pending').map(getDoseDate),
+  );
+  const repeatedDate = addedDoses.map(getDoseDate).findLast((date) => usedDates.has(date));
+  if (repeatedDate !== undefined) {
+    throw new UserFacingError(
+      `A stopped component with the same item has a dose on ${repeatedDate}.`,
+      'Start the new item after the last dose of the one that you stopped',
     );
   }
 }

@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+
+import { buildNow } from '../../test/build-now';
+import { createTestApp } from '../../test/create-test-app';
+import { isRecipeFixed } from './blends';
+import { listCycleComponents, listUnfinishedComponents } from './components';
+import {
+  countCycleDoses,
+  countUpcomingDoses,
+  findNextDoseTime,
+  listBackdatedDoseIds,
+  listDoseBuckets,
+  listDoseTicks,
+} from './cycle-doses';
+import { findCycle, findEndingCycle } from './cycle-queries';
+import {
+  findNextPendingDose,
+  getDosePosition,
+  listDosesById,
+  listDosesOnDate,
+  listDoseStates,
+  listUnloggedDoseIds,
+} from './dose-queries';
+import { deleteDoseRows, listComponentDoses } from './dose-rows';
+
+const NOW = buildNow('2027-02-05T12:00');
+const RANGE = { startDate: '2027-02-01', endDate: '2027-02-28' };
+
+it.each([
+  [listDoseStates, [RANGE]],
+  [listDosesOnDate, [NOW.date]],
+  [listDosesById, [['dose-1']]],
+  [listUnloggedDoseIds, [NOW.date]],
+  [findNextPendingDose, [NOW.dateTime]],
+  [getDosePosition, ['component-1', NOW.dateTime]],
+  [listComponentDoses, ['component-1']],
+  [deleteDoseRows, [['dose-1']]],
+  [listCycleComponents, ['cycle-1']],
+  [listUnfinishedComponents, [NOW.date]],
+  [findCycle, ['cycle-1']],
+  [findEndingCycle, [NOW.date]],
+  [countCycleDoses, ['cycle-1', NOW]],
+  [countUpcomingDoses, ['cycle-1', NOW]],
+  [findNextDoseTime, ['cycle-1', NOW]],
+  [listDoseTicks, ['cycle-1', RANGE]],
+  [listDoseBuckets, [{ cycleId: 'cycle-1', startDate: NOW.date, daysPerBucket: 7, now: NOW }]],
+  [listBackdatedDoseIds, ['cycle-1', NOW.date]],
+  [isRecipeFixed, ['blend-1']],
+])('%p scans no table', async (runQuery, parameters) => {
+  const { database, services } = await createTestApp();
+  const prepareSpy = jest.spyOn(services.database.client, 'prepareSync');
+  runQuery(database, ...parameters);
+  const [[query]] = prepareSpy.mock.calls;
+
+  const steps = database.all<{ detail: string }>(sql.raw(`EXPLAIN QUERY PLAN ${query}`));
+
+  expect(steps.filter(({ detail }) => /^SCAN (?!json_each)/.test(detail))).toEqual([]);
+});
