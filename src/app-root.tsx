@@ -11,6 +11,7 @@ import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
 import { DatabaseContext } from '@/state/database-context';
 import { FormatterProvider } from '@/state/formatter-context';
+import { RuntimeContext } from '@/state/runtime-context';
 import { useLaunch } from '@/state/use-launch';
 import { useAppFonts } from '@/ui/use-app-fonts';
 import { logError } from '@/workflows/log-error';
@@ -47,20 +48,23 @@ export function App({
   if (launch.status === 'failed') {
     return <LaunchErrorScreen isRetry={launch.isRetry} onRetry={retryLaunch} />;
   }
+  const { runtime } = launch;
   return (
-    <ServicesContext value={services}>
-      <DatabaseContext value={launch.database}>
-        <AtomProvider>
-          <FormatterProvider>
-            <GestureHandlerRootView>
-              <KeyboardProvider>
-                <StatusBar style="auto" />
-                <StableExpoRoot context={routeContext} />
-              </KeyboardProvider>
-            </GestureHandlerRootView>
-          </FormatterProvider>
-        </AtomProvider>
-      </DatabaseContext>
-    </ServicesContext>
+    <RuntimeContext value={runtime}>
+      <ServicesContext value={runtime.services}>
+        <DatabaseContext value={runtime.database}>
+          <AtomProvider store={runtime.store}>
+            <FormatterProvider>
+              <GestureHandlerRootView>
+                <KeyboardProvider>
+                  <StatusBar style="auto" />
+                  <StableExpoRoot context={routeContext} />
+                </KeyboardProvider>
+              </GestureHandlerRootView>
+            </FormatterProvider>
+          </AtomProvider>
+        </DatabaseContext>
+      </ServicesContext>
+    </RuntimeContext>
   );
 }

@@ -27,12 +27,21 @@ export async function renderApp(app: Pick<TestApp, 'services'>, path?: string) {
 
 interface OnboardedAppOptions extends TestServicesOptions {
   cycles?: CycleOverrides[];
+  /** Defaults to true, so that the clock can move freely. Otherwise the trial starts at launch. */
+  isPurchased?: boolean;
 }
 
 /** Returns an app that is past its first launch and holds `cycles`. It is not rendered yet. */
-export async function createOnboardedApp({ cycles = [], ...options }: OnboardedAppOptions = {}) {
+export async function createOnboardedApp({
+  cycles = [],
+  isPurchased = true,
+  ...options
+}: OnboardedAppOptions = {}) {
   const app = await createTestApp(options);
   app.commitWrite(acceptDisclaimer, undefined);
+  if (isPurchased) {
+    app.services.billing.setPurchaseState('purchased');
+  }
   for (const cycle of cycles) {
     app.commitWrite(saveCycle, { plan: buildCyclePlan(cycle) });
   }

@@ -17,6 +17,8 @@ export class FakeNotificationService implements NotificationService {
   promptResponse: NotificationPermission = 'granted';
   promptCount = 0;
   allowsExactAlarms = true;
+  /** While false, `scheduleNotification` rejects. */
+  canSchedule = true;
   /** In time order. A notification moves to `delivered` when the clock reaches it. */
   scheduled: ScheduledNotification[] = [];
   delivered: ScheduledNotification[] = [];
@@ -45,6 +47,9 @@ export class FakeNotificationService implements NotificationService {
   listScheduledIds = async (): Promise<string[]> => this.scheduled.map(({ id }) => id);
 
   scheduleNotification = async (notification: ScheduledNotification): Promise<void> => {
+    if (!this.canSchedule) {
+      throw new Error(`Cannot schedule notification "${notification.id}": canSchedule is false.`);
+    }
     if (this.isDue(notification)) {
       throw new Error(
         `Notification "${notification.id}" has past instant ${notification.instant}.`,

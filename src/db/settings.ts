@@ -34,3 +34,7 @@ export function updatePreferences({ database }: WriteContext, changes: Partial<P
 export function acceptDisclaimer({ database, now }: WriteContext): void {
   database.update(settings).set({ disclaimerAcceptedAt: now.timestamp }).run();
 }
+
+export function setAppLock({ database }: WriteContext, appLockOn: boolean): void {
+  database.update(settings).set({ appLockOn }).run();
+}

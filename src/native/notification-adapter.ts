@@ -2,7 +2,11 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates';
-import type { NotificationService, ScheduledNotification } from '@/services/notification-service';
+import type {
+  NotificationPermission,
+  NotificationService,
+  ScheduledNotification,
+} from '@/services/notification-service';
 
 import { canScheduleExactAlarms } from '../../modules/planner-native';
 
@@ -15,6 +19,17 @@ async function createChannel(): Promise<void> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
+}
+
+function convertPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  // Android 13 reports `denied` before its first prompt.
+  if (Platform.OS === 'android' && !response.granted && response.canAskAgain) {
+    return 'undetermined';
+  }
+  // On Android, `granted` can be true while notifications are disabled; `status` cannot.
+  return response.status;
 }
 
 async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
@@ -60,16 +75,11 @@ export function createNotificationAdapter(): NotificationService {
   });
 
   return {
-    getPermission: async () => {
-      // On Android, `granted` can be true while notifications are disabled; `status` cannot.
-      const { status } = await Notifications.getPermissionsAsync();
-      return status;
-    },
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => {
       // Android 13 shows no prompt until a channel exists.
       await createChannel();
-      const { status } = await Notifications.requestPermissionsAsync();
-      return status;
+      return convertPermission(await Notifications.requestPermissionsAsync());
     },
     canScheduleExactAlarms: () => Platform.OS === 'ios' || canScheduleExactAlarms(),
     listScheduledIds: async () => {

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/domain/dates';
 
+/** `undetermined` means that the system will still show its prompt; Android allows two refusals. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface ScheduledNotification {
@@ -12,7 +13,6 @@ export interface ScheduledNotification {
 }
 
 export interface NotificationService {
-  /** Android reports `denied`, not `undetermined`, before the first request. */
   getPermission: () => Promise<NotificationPermission>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission: () => Promise<NotificationPermission>;

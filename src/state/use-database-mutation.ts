@@ -1,13 +1,16 @@
-import { useSetAtom } from 'jotai';
+import { router } from 'expo-router';
+import { useStore } from 'jotai';
 import { useCallback, useRef } from 'react';
 
-import { runWrite, type Write } from '@/db/database';
+import type { Write } from '@/db/database';
 import { UserFacingError } from '@/domain/user-facing-error';
 import { useServices } from '@/services/services-context';
 import { logError } from '@/workflows/log-error';
+import { PurchaseRequiredError, runGuardedWrite } from '@/workflows/run-guarded-write';
 
 import { useDatabase } from './database-context';
 import { databaseRevisionAtom } from './database-revision-atom';
+import { entitlementAtom } from './runtime-atoms';
 
 const WRITE_FAILED_MESSAGE = 'Not saved. Try again.';
 
@@ -20,14 +23,17 @@ interface MutationOptions {
   isSingleUse?: boolean;
 }
 
-/** Returns a function that commits `write`. A failure changes nothing and shows a toast. */
+/**
+ * Returns a function that commits `write`. A failure changes nothing and shows a toast, or the
+ * paywall if the write requires a purchase.
+ */
 export function useDatabaseMutation<Input = void, Output = void>(
   write: Write<Input, Output>,
   { successMessage, isSingleUse = false }: MutationOptions = {},
 ): (input: Input) => MutationResult<Output> {
   const database = useDatabase();
   const { clock, generateId, toast } = useServices();
-  const setRevision = useSetAtom(databaseRevisionAtom);
+  const store = useStore();
   const hasSucceededRef = useRef(false);
 
   return useCallback(
@@ -38,9 +44,13 @@ export function useDatabaseMutation<Input = void, Output = void>(
 
       let output: Output;
       try {
-        output = runWrite({ database, now: clock.getNow(), generateId }, write, input);
+        const entitlement = store.get(entitlementAtom);
+        const context = { database, now: clock.getNow(), generateId, entitlement };
+        output = runGuardedWrite(context, write, input);
       } catch (error) {
-        if (error instanceof UserFacingError) {
+        if (error instanceof PurchaseRequiredError) {
+          router.navigate('/paywall');
+        } else if (error instanceof UserFacingError) {
           toast.showError(error.userMessage);
         } else {
           logError(`Write "${write.name}" failed.`, error);
@@ -50,12 +60,12 @@ export function useDatabaseMutation<Input = void, Output = void>(
       }
 
       hasSucceededRef.current = true;
-      setRevision((revision) => revision + 1);
+      store.set(databaseRevisionAtom, (revision) => revision + 1);
       if (successMessage !== undefined) {
         toast.showSuccess(successMessage);
       }
       return { isSuccess: true, output };
     },
-    [clock, database, generateId, isSingleUse, setRevision, successMessage, toast, write],
+    [clock, database, generateId, isSingleUse, store, successMessage, toast, write],
   );
 }

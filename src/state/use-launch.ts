@@ -1,29 +1,43 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { Database } from '@/db/database';
 import type { Services } from '@/services/services';
-import { launchApp } from '@/workflows/launch';
 import { logError } from '@/workflows/log-error';
+
+import { createRuntime, startRuntime, type Runtime } from './runtime';
 
 type LaunchState =
   | { status: 'loading' }
   | { status: 'failed'; isRetry: boolean }
-  | { status: 'ready'; database: Database };
+  | { status: 'ready'; runtime: Runtime };
 
 export function useLaunch(services: Services): { launch: LaunchState; retryLaunch: () => void } {
   const [launch, setLaunch] = useState<LaunchState>({ status: 'loading' });
+  const [retryCount, setRetryCount] = useState(0);
 
-  const startLaunch = useCallback(() => {
-    launchApp(services).then(
-      (database) => setLaunch({ status: 'ready', database }),
-      (error: unknown) => {
+  useEffect(() => {
+    let isCancelled = false;
+    let stopRuntime: (() => void) | undefined;
+
+    createRuntime(services)
+      .then((runtime) => {
+        // The runtime starts before the first screen renders, so that the app lock covers it.
+        if (!isCancelled) {
+          stopRuntime = startRuntime(runtime);
+          setLaunch({ status: 'ready', runtime });
+        }
+      })
+      .catch((error: unknown) => {
         logError('Launch failed.', error);
-        setLaunch((previous) => ({ status: 'failed', isRetry: previous.status === 'failed' }));
-      },
-    );
-  }, [services]);
+        if (!isCancelled) {
+          setLaunch({ status: 'failed', isRetry: retryCount > 0 });
+        }
+      });
 
-  useEffect(startLaunch, [startLaunch]);
+    return () => {
+      isCancelled = true;
+      stopRuntime?.();
+    };
+  }, [retryCount, services]);
 
-  return { launch, retryLaunch: startLaunch };
+  return { launch, retryLaunch: () => setRetryCount(retryCount + 1) };
 }

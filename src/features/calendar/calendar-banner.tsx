@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 
 import type { Now } from '@/domain/time';
+import { useTrialBanner } from '@/features/purchase/use-trial-banner';
+import { useReminderBanners } from '@/features/reminders/use-reminder-banners';
 import { Banner } from '@/ui/banner';
 
 import { useEndingBanner, usePauseBanner } from './plan-banners';
 
 /** Shows only the most urgent banner, so that today's doses stay in view. */
 export function CalendarBanner({ now }: { now: Now }): ReactElement | null {
-  const bannersByUrgency = [useEndingBanner(now), usePauseBanner(now)];
+  const { blockedBanner, lateBanner } = useReminderBanners(now);
+  const bannersByUrgency = [
+    useTrialBanner(now),
+    blockedBanner,
+    useEndingBanner(now),
+    usePauseBanner(now),
+    lateBanner,
+  ];
   const banner = bannersByUrgency.find((candidate) => candidate !== null);
   return banner ? <Banner {...banner} /> : null;
 }

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { acceptDisclaimer } from '@/db/settings';
+import { TrialTerms } from '@/features/purchase/trial-terms';
+import { useRuntime } from '@/state/runtime-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { AppIcon } from '@/ui/app-icon';
 import { Button } from '@/ui/button';
@@ -27,7 +29,14 @@ const FEATURES: Feature[] = [
 ];
 
 export function FirstLaunchScreen(): ReactElement {
+  const { entitlements } = useRuntime();
   const saveAcceptance = useDatabaseMutation(acceptDisclaimer, { isSingleUse: true });
+
+  function acceptAndStartTrial(): void {
+    if (saveAcceptance().isSuccess) {
+      void entitlements.startTrial();
+    }
+  }
 
   // The button scrolls with the content, so a small screen shows the disclaimer before it.
   return (
@@ -46,7 +55,8 @@ export function FirstLaunchScreen(): ReactElement {
         </Text>
       </Card>
       <View style={styles.action}>
-        <Button title="I understand" onPress={() => saveAcceptance()} />
+        <Button title="I understand" onPress={acceptAndStartTrial} />
+        <TrialTerms />
       </View>
     </Screen>
   );

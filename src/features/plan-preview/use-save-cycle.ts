@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { saveCycle, type SaveCycleInput } from '@/db/cycle-writes';
+import { listActiveComponents } from '@/domain/cycle';
+import { useRuntime } from '@/state/runtime-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { waitForPaint } from '@/state/wait-for-paint';
 
@@ -12,6 +14,7 @@ interface CycleSave {
 
 /** A save can write 29,200 doses, so `isSaving` is drawn before it starts. */
 export function useSaveCycle(): CycleSave {
+  const { reminders } = useRuntime();
   const [isSaving, setIsSaving] = useState(false);
   const writeCycle = useDatabaseMutation(saveCycle, {
     successMessage: 'Cycle saved',
@@ -23,6 +26,9 @@ export function useSaveCycle(): CycleSave {
     await waitForPaint();
     const { isSuccess } = writeCycle(input);
     setIsSaving(false);
+    if (isSuccess && listActiveComponents(input.plan).some(({ reminderOn }) => reminderOn)) {
+      void reminders.requestPermission();
+    }
     return isSuccess;
   }
 

@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
+import { AppLockRow } from '@/features/app-lock/app-lock-row';
+import { PurchaseCard } from '@/features/purchase/purchase-card';
+import { RemindersSection } from '@/features/reminders/reminders-section';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen';
@@ -12,10 +17,21 @@ import { PreferencesSection } from './preferences-section';
 export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title="Settings" />}>
+      <PurchaseCard />
       <PreferencesSection />
+      <RemindersSection />
+      <SectionHeader title="Your data" />
+      <RowGroup>
+        <AppLockRow />
+      </RowGroup>
       <SectionHeader title="About" />
       <RowGroup>
-        <ListRow title="Disclaimer" onPress={() => router.navigate('/disclaimer')} />
+        <ListRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />
+        <ListRow
+          icon={FileText}
+          title="Disclaimer"
+          onPress={() => router.navigate('/disclaimer')}
+        />
       </RowGroup>
     </Screen>
   );

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { MOTION_DURATION_MS } from '@/ui/tokens';
 
+import { EditorGate } from './editor-gate';
+
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -28,6 +30,7 @@ export function AppStack(): ReactElement {
   return (
     <Stack
       screenOptions={({ route }) => ({ headerShown: false, ...getPresentationOptions(route.name) })}
+      screenLayout={({ route, children }) => <EditorGate route={route}>{children}</EditorGate>}
     />
   );
 }

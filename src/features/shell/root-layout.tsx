@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router'
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { FirstLaunchScreen } from '@/features/first-launch/first-launch-screen';
 import { useSettings } from '@/state/use-settings';
 import { darkColors, lightColors, type Colors } from '@/ui/tokens';
@@ -28,7 +29,7 @@ export function RootLayout(): ReactElement {
 
   return (
     <ThemeProvider value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
-      {disclaimerAcceptedAt === null ? <FirstLaunchScreen /> : APP_STACK}
+      <AppLockGate>{disclaimerAcceptedAt === null ? <FirstLaunchScreen /> : APP_STACK}</AppLockGate>
     </ThemeProvider>
   );
 }

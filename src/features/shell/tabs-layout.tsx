@@ -10,6 +10,8 @@ import { Icon } from '@/ui/icon';
 import { useColors } from '@/ui/theme';
 import { typography } from '@/ui/tokens';
 
+import { AutomaticNavigation } from './automatic-navigation';
+
 const TAB_BAR_HEIGHT = 56;
 const TAB_ICON_SIZE = 24;
 
@@ -25,32 +27,35 @@ export function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
-        tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
-      }}
-    >
-      {TABS.map(({ name, title, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                source={icon}
-                size={TAB_ICON_SIZE}
-                color={focused ? 'accent' : 'textSecondary'}
-              />
-            ),
-          }}
-        />
-      ))}
-    </Tabs>
+    <>
+      <AutomaticNavigation />
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
+          tabBarAllowFontScaling: false,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+        }}
+      >
+        {TABS.map(({ name, title, icon }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarAccessibilityLabel: title,
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  source={icon}
+                  size={TAB_ICON_SIZE}
+                  color={focused ? 'accent' : 'textSecondary'}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Tabs>
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { LeadTimeSheet as default } from '@/features/reminders/lead-time-sheet';

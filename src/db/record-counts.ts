@@ -1,0 +1,22 @@
+import { count, eq, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from './database';
+import { cycles } from './schema/cycles';
+import { doses } from './schema/doses';
+
+interface RecordCounts {
+  takenDoseCount: number;
+  cycleCount: number;
+}
+
+function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
+}
+
+export function countRecords(database: Database): RecordCounts {
+  return {
+    takenDoseCount: countRows(database, doses, eq(doses.state, 'taken')),
+    cycleCount: countRows(database, cycles),
+  };
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { countRecords } from '@/db/record-counts';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { Card } from '@/ui/card';
+import { StatRow, type Stat } from '@/ui/stat-row';
+
+const MAX_STAT_COUNT = 3;
+
+function createStat(value: number, singular: string, plural: string): Stat {
+  return { value, caption: value === 1 ? singular : plural };
+}
+
+export function LoggedStats(): ReactElement | null {
+  const counts = useDatabaseQuery(countRecords);
+  const stats = [
+    createStat(counts.takenDoseCount, 'dose taken', 'doses taken'),
+    createStat(counts.cycleCount, 'cycle', 'cycles'),
+  ].filter(({ value }) => value !== 0);
+
+  if (stats.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <StatRow stats={stats.slice(0, MAX_STAT_COUNT)} />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Services } from '@/services/services';
+
+type SystemUiServices = Pick<
+  Services,
+  'billing' | 'documentPicker' | 'imagePicker' | 'notifications' | 'printer' | 'shareSheet'
+>;
+
+/** Calls `openSystemUi`, and treats the system UI as open until its promise settles. */
+export type SystemUiRunner = <Result>(openSystemUi: () => Promise<Result>) => Promise<Result>;
+
+/**
+ * Returns `services` with every call that can open system UI routed through `runSystemUi`. Android
+ * reports the app as backgrounded under such UI, which must not count as leaving the app.
+ */
+export function trackSystemUi<AllServices extends SystemUiServices>(
+  services: AllServices,
+  runSystemUi: SystemUiRunner,
+): AllServices {
+  const { billing, documentPicker, imagePicker, notifications, printer, shareSheet } = services;
+  const trackedServices: SystemUiServices = {
+    billing: {
+      ...billing,
+      requestPurchase: () => runSystemUi(billing.requestPurchase),
+      restorePurchases: () => runSystemUi(billing.restorePurchases),
+    },
+    documentPicker: { pickDocument: () => runSystemUi(documentPicker.pickDocument) },
+    imagePicker: {
+      ...imagePicker,
+      pickImage: (source) => runSystemUi(() => imagePicker.pickImage(source)),
+    },
+    notifications: {
+      ...notifications,
+      requestPermission: () => runSystemUi(notifications.requestPermission),
+    },
+    printer: { printToPdf: (job) => runSystemUi(() => printer.printToPdf(job)) },
+    shareSheet: {
+      shareFile: (path, mimeType) => runSystemUi(() => shareSheet.shareFile(path, mimeType)),
+    },
+  };
+  return { ...services, ...trackedServices };
+}
