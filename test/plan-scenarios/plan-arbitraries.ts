@@ -111,6 +111,7 @@ const nearbyDose = { doseOffset: fc.integer({ min: -3, max: 2 }) };
 const latestDose = { doseOffset: fc.constant(-1) };
 const minuteCountArbitrary = fc.noBias(fc.integer({ min: 1, max: 2 * MINUTES_PER_DAY }));
 const takenAtArbitrary = fc.constantFrom('now', 'plannedTime');
+const rescheduleFields = { ...nearbyDose, minutesFromNow: minuteCountArbitrary };
 const pauseFields = {
   daysFromToday: fc.nat(3),
   dayCount: shortDayCountArbitrary,
@@ -120,10 +121,7 @@ const pauseFields = {
 const doseActionArbitrary = fc.oneof(
   createComponentSequence(['takeDose', { ...nearbyDose, takenAt: takenAtArbitrary }]),
   createComponentSequence(['skipDose', nearbyDose]),
-  createComponentSequence([
-    'rescheduleDose',
-    { ...nearbyDose, minutesFromNow: minuteCountArbitrary },
-  ]),
+  createComponentSequence(['rescheduleDose', rescheduleFields]),
   createComponentSequence(['undoDose', { doseOffset: fc.integer({ min: -2, max: 0 }) }]),
 );
 
@@ -152,7 +150,13 @@ const rareEventArbitrary = fc.oneof(
   createSequence(['changeTimeZone', { timeZone: fc.constantFrom(...TIME_ZONES) }]),
   createSequence(['moveStartDate', { dayCount: fc.constantFrom(-2, 1, 3) }]),
   createComponentSequence(['removeComponent']),
-  fc.oneof(createSequence(['endCycle']), createSequence(['archiveCycle'])),
+  fc.oneof(
+    createSequence(
+      ['rescheduleDose', { ...rescheduleFields, componentIndex: fc.nat(1) }],
+      ['endCycle'],
+    ),
+    createSequence(['archiveCycle']),
+  ),
 );
 
 const sequenceArbitrary = fc.oneof(

@@ -14,7 +14,7 @@ export interface ScenarioTarget extends Pick<TestApp, 'database' | 'services'> {
 /** `unavailable` means that the command has nothing to act on, so no write was attempted. */
 export type CommandOutcome = 'applied' | 'refused' | 'unavailable';
 
-export async function runPlanCommand(
+async function runPlanCommand(
   target: ScenarioTarget,
   command: PlanCommand,
 ): Promise<CommandOutcome> {
