@@ -1,5 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
+import { DiskFullError } from '@/services/file-system-service';
+
 import { createImagePickerAdapter } from './image-picker-adapter';
 
 jest.mock('expo-image-picker', () => ({
@@ -7,6 +9,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
 }));
 
 const library = jest.mocked(ImagePicker);
@@ -40,4 +43,31 @@ it('returns the image of a pick that outlived the app', async () => {
   library.getPendingResultAsync.mockResolvedValue(PICKED_RESULT);
 
   await expect(imagePicker.getPendingImagePath()).resolves.toBe('/cache/a b.jpg');
+});
+
+it('requests the representation that iOS decodes before returning it', async () => {
+  library.launchImageLibraryAsync.mockResolvedValue(PICKED_RESULT);
+
+  await imagePicker.pickImage('library');
+
+  expect(library.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+});
+
+it('reports a storage permission that is refused as the camera opens', async () => {
+  library.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  library.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    }),
+  );
+
+  await expect(imagePicker.pickImage('camera')).resolves.toEqual({ status: 'denied' });
+});
+
+it('rejects with DiskFullError if the picker cannot write its copy', async () => {
+  library.launchImageLibraryAsync.mockRejectedValue(new Error('write failed: ENOSPC'));
+
+  await expect(imagePicker.pickImage('library')).rejects.toThrow(DiskFullError);
 });

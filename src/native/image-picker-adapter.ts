@@ -5,17 +5,26 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
+import { DiskFullError } from '@/services/file-system-service';
 import type {
   ImagePickerService,
   ImagePickResult,
   ImageSource,
 } from '@/services/image-picker-service';
 
+import { isDiskFullError } from './disk-full';
+import { getErrorCode } from './error-code';
 import { convertToPath } from './file-uri';
 
-const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 1,
+  // In its default mode iOS copies a damaged file without decoding it, which crashes the compressor.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 function getPickedPath(result: ImagePickerResult): string | null {
   const asset = result.assets?.[0];
@@ -31,8 +40,16 @@ async function pickImage(source: ImageSource): Promise<ImagePickResult> {
     }
   }
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const path = getPickedPath(await launchPicker(PICKER_OPTIONS));
-  return path === null ? { status: 'cancelled' } : { status: 'picked', path };
+  try {
+    const path = getPickedPath(await launchPicker(PICKER_OPTIONS));
+    return path === null ? { status: 'cancelled' } : { status: 'picked', path };
+  } catch (error) {
+    // Before Android 10, the camera also requests the storage permission as it opens.
+    if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') {
+      return { status: 'denied' };
+    }
+    throw isDiskFullError(error) ? new DiskFullError(`${source} image`, { cause: error }) : error;
+  }
 }
 
 async function getPendingImagePath(): Promise<string | null> {

@@ -4,6 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 
 import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
+import { QuickAddTiles } from '@/features/log-entries/quick-add-tiles';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
@@ -18,6 +19,7 @@ export function AddSheet(): ReactElement {
 
   return (
     <Sheet title="Add" subtitle={formatter.formatDate(today, 'medium')}>
+      <QuickAddTiles date={today} onSelect={(href) => router.replace(href)} />
       <RowGroup>
         {canLogExtraDose && (
           <ListRow

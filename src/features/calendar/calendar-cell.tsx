@@ -3,11 +3,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { LogMark } from '@/db/log-marks';
 import type { LocalDate } from '@/domain/dates';
 import type { DoseStatus } from '@/domain/dose';
 import { isJsonEqual } from '@/domain/equality';
 import { DoseMark } from '@/features/doses/dose-mark';
 import { countByStatus, formatStatusCounts } from '@/features/doses/dose-text';
+import { ENTRY_KINDS } from '@/features/log-entries/entry-kinds';
 import { useFormatter } from '@/state/formatter-context';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -20,6 +22,8 @@ const MARK_SIZE = 7;
 const CROWDED_MARK_SIZE = 5.5;
 const CELL_HEIGHT = 55;
 const CELL_ICON_SIZE = 11;
+/** Three fit in a cell on a phone 320 points wide. */
+const LOG_ICON_SIZE = 10;
 
 function DoseMarks({ statuses }: { statuses: DoseStatus[] }): ReactElement {
   const isSummarized = statuses.length > MAX_MARK_COUNT;
@@ -53,15 +57,18 @@ export interface CalendarDay {
   /** One for each dose, in time order. */
   statuses: DoseStatus[];
   isPaused: boolean;
+  logMarks: LogMark[];
 }
 
 function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDate }): ReactElement {
-  const { date, statuses, isPaused } = day;
+  const { date, statuses, isPaused, logMarks } = day;
   const styles = useStyles();
   const formatter = useFormatter();
   const isToday = date === today;
   const dayOfMonth = Number(date.slice(-2));
-  const summary = formatStatusCounts(statuses) + (isPaused ? ', paused' : '');
+  const doseSummary = formatStatusCounts(statuses) + (isPaused ? ', paused' : '');
+  const entryKinds = logMarks.map((mark) => ENTRY_KINDS[mark]);
+  const summary = [doseSummary, ...entryKinds.map(({ title }) => title.toLowerCase())].join(', ');
 
   return (
     <Touchable
@@ -84,6 +91,13 @@ function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDat
         <DoseMarks statuses={statuses} />
         {isPaused && <Icon source={Pause} color="textSecondary" size={CELL_ICON_SIZE} />}
       </View>
+      {entryKinds.length > 0 && (
+        <View style={styles.symbols}>
+          {entryKinds.map(({ title, icon }) => (
+            <Icon key={title} source={icon} color="textSecondary" size={LOG_ICON_SIZE} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

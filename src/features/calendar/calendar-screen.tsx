@@ -5,6 +5,8 @@ import { useCallback, type ReactElement } from 'react';
 
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/dates';
 import { isSameYear } from '@/domain/formatter';
+import { MoodCard } from '@/features/check-ins/mood-card';
+import { useInterruptedPickRecovery } from '@/features/photos/use-interrupted-pick-recovery';
 import { useServices } from '@/services/services-context';
 import { useFormatter } from '@/state/formatter-context';
 import { useNow } from '@/state/use-now';
@@ -28,6 +30,7 @@ export function CalendarScreen(): ReactElement {
   const [swipedDate, setSwipedDate] = useAtom(swipedDateAtom);
   const centerDate = swipedDate ?? today;
   const titleStyle = isSameYear(centerDate, today) ? 'month' : 'shortMonthYear';
+  useInterruptedPickRecovery();
 
   const moveWeeks = useCallback(
     (weekCount: number) => {
@@ -65,6 +68,7 @@ export function CalendarScreen(): ReactElement {
       <CalendarBanner now={now} />
       <CalendarGrid centerDate={centerDate} now={now} onMoveWeeks={moveWeeks} />
       <TodayDoses now={now} />
+      <MoodCard date={today} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { listUnfinishedComponents } from '@/db/components';
 import { listDoseStates } from '@/db/dose-queries';
+import { getLogMarksByDate } from '@/db/log-marks';
 import { getCalendarDates } from '@/domain/calendar';
 import { isDateInRange, type LocalDate, type Weekday } from '@/domain/dates';
 import { getDoseDate, getDoseStatus } from '@/domain/dose';
@@ -21,6 +22,8 @@ export function useCalendarDays(
   const range = { startDate: dates[0] ?? centerDate, endDate: dates.at(-1) ?? centerDate };
   const dosesByDate = groupByKey(useDatabaseQuery(listDoseStates, range), getDoseDate);
   const components = useDatabaseQuery(listUnfinishedComponents, range.startDate);
+  const currentDay = { date: now.date, timeZone: now.timeZone };
+  const logMarksByDate = useDatabaseQuery(getLogMarksByDate, range, currentDay);
 
   return dates.map((date) => ({
     date,
@@ -30,5 +33,6 @@ export function useCalendarDays(
         isDatePaused(component.pauses, date) &&
         isDateInRange(date, getPlanRange(startDate, component)),
     ),
+    logMarks: logMarksByDate.get(date) ?? [],
   }));
 }

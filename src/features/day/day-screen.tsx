@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { listCyclesWithDosesIn } from '@/db/cycle-queries';
 import { listDosesOnDate } from '@/db/dose-queries';
 import { isSameYear } from '@/domain/formatter';
+import { isDatePaused } from '@/domain/pause';
 import { formatCycleProgress } from '@/features/cycles/cycle-text';
 import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
 import { DoseCard } from '@/features/doses/dose-card';
-import { isDatePaused } from '@/domain/pause';
+import { QuickAddTiles } from '@/features/log-entries/quick-add-tiles';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useNow } from '@/state/use-now';
@@ -17,6 +18,9 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
+import { SectionHeader } from '@/ui/section-header';
+
+import { DayEntries } from './day-entries';
 
 export function DayScreen(): ReactElement {
   const date = useRouteDate();
@@ -53,6 +57,13 @@ export function DayScreen(): ReactElement {
           />
         )}
       </RowGroup>
+      <DayEntries date={date} now={now} />
+      {date <= now.date && (
+        <>
+          <SectionHeader title="Add to this day" />
+          <QuickAddTiles date={date} onSelect={(href) => router.navigate(href)} />
+        </>
+      )}
     </Screen>
   );
 }

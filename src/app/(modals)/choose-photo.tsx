@@ -1,0 +1,1 @@
+export { PhotoChooserScreen as default } from '@/features/photos/photo-chooser-screen';

@@ -1,0 +1,1 @@
+export { AddPhotoSheet as default } from '@/features/photos/add-photo-sheet';

@@ -1,0 +1,1 @@
+export { CheckInSheet as default } from '@/features/check-ins/check-in-sheet';

@@ -1,0 +1,1 @@
+export { CustomMetricSheet as default } from '@/features/metrics/custom-metric-sheet';

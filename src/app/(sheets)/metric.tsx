@@ -1,0 +1,1 @@
+export { MetricEntrySheet as default } from '@/features/metrics/metric-entry-sheet';

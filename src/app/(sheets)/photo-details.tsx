@@ -1,0 +1,1 @@
+export { PhotoDetailsSheet as default } from '@/features/photos/photo-details-sheet';

@@ -1,0 +1,1 @@
+export { SideEffectSheet as default } from '@/features/side-effects/side-effect-sheet';

@@ -1,0 +1,1 @@
+export { CustomMetricsScreen as default } from '@/features/metrics/custom-metrics-screen';

@@ -1,0 +1,90 @@
+import { and, desc, eq, lt, ne, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { Unit } from '@/domain/amount';
+import { getDatePart, type DateRange, type LocalDate } from '@/domain/dates';
+import { removeFloatingPointError } from '@/domain/decimal';
+import { getItemName } from '@/domain/item';
+
+import type { Database } from './database';
+import { isScheduledIn } from './dose-rows';
+import { blends } from './schema/blends';
+import { cycleComponents } from './schema/cycles';
+import { doses } from './schema/doses';
+
+const MCG_PER_MG = 1000;
+
+const previousDoses = alias(doses, 'previousDoses');
+const earlierDoses = alias(doses, 'earlierDoses');
+
+interface TakenAmount {
+  amount: number;
+  unit: Unit;
+}
+
+export interface AmountChange {
+  date: LocalDate;
+  itemName: string;
+  previous: TakenAmount;
+  current: TakenAmount;
+}
+
+/** 0.5 mg and 500 mcg have the same key. */
+function getAmountKey({ amount, unit }: TakenAmount): string {
+  return unit === 'mg'
+    ? `${removeFloatingPointError(amount * MCG_PER_MG)} mcg`
+    : `${amount} ${unit}`;
+}
+
+/**
+ * Returns, in time order, each taken dose in `range` whose amount differs from the previous taken
+ * dose of its component. Extra doses are ignored.
+ */
+export function listAmountChanges(database: Database, range: DateRange): AmountChange[] {
+  const previousDoseId = database
+    .select({ id: earlierDoses.id })
+    .from(earlierDoses)
+    .where(
+      and(
+        eq(earlierDoses.componentId, doses.componentId),
+        lt(earlierDoses.scheduledAt, doses.scheduledAt),
+        eq(earlierDoses.state, 'taken'),
+        ne(earlierDoses.origin, 'unplanned'),
+      ),
+    )
+    .orderBy(desc(earlierDoses.scheduledAt))
+    .limit(1);
+
+  // `amountTaken` is never null on a taken dose.
+  const rows = database
+    .select({
+      scheduledAt: doses.scheduledAt,
+      item: { catalogId: cycleComponents.catalogId, customName: cycleComponents.customName },
+      blendName: blends.name,
+      previous: { amount: sql<number>`${previousDoses.amountTaken}`, unit: previousDoses.unit },
+      current: { amount: sql<number>`${doses.amountTaken}`, unit: doses.unit },
+    })
+    .from(doses)
+    .innerJoin(previousDoses, eq(previousDoses.id, previousDoseId))
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .leftJoin(blends, eq(blends.id, cycleComponents.blendId))
+    .where(
+      and(
+        isScheduledIn(range),
+        eq(doses.state, 'taken'),
+        ne(doses.origin, 'unplanned'),
+        or(ne(doses.amountTaken, previousDoses.amountTaken), ne(doses.unit, previousDoses.unit)),
+      ),
+    )
+    .orderBy(doses.scheduledAt)
+    .all();
+
+  return rows
+    .filter(({ previous, current }) => getAmountKey(previous) !== getAmountKey(current))
+    .map(({ scheduledAt, item, blendName, previous, current }) => ({
+      date: getDatePart(scheduledAt),
+      itemName: getItemName(item, blendName),
+      previous,
+      current,
+    }));
+}

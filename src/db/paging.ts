@@ -1,0 +1,2 @@
+/** The rows that a long list reads first: more than a screen, and whole rows of the photo grid. */
+export const FIRST_PAGE_SIZE = 21;

@@ -1,0 +1,7 @@
+import type { MetricType } from '@/domain/metric';
+import { getMetricUnit, type MetricUnit } from '@/domain/metric-units';
+import { useSettings } from '@/state/use-settings';
+
+export function useMetricUnit(type: MetricType): MetricUnit {
+  return getMetricUnit(type.unitKind, useSettings());
+}

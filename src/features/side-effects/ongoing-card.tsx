@@ -1,0 +1,83 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { endSideEffect, saveSideEffect } from '@/db/side-effects';
+import type { LocalDate } from '@/domain/dates';
+import type { SideEffect } from '@/domain/side-effect';
+import { useServices } from '@/services/services-context';
+import { useDatabaseMutation } from '@/state/use-database-mutation';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+
+import { SideEffectRow } from './side-effect-row';
+
+const NOTE_LINE_COUNT = 3;
+
+interface OngoingCardProps {
+  sideEffect: SideEffect;
+  today: LocalDate;
+  onEnded: () => void;
+}
+
+/** Keeps its size once the side effect has ended, so a double tap cannot reach another card. */
+export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): ReactElement {
+  const { id, name, notes, ongoing } = sideEffect;
+  const { haptics } = useServices();
+  const writeEnd = useDatabaseMutation(endSideEffect, { successMessage: 'Marked as stopped' });
+  const writeSideEffect = useDatabaseMutation(saveSideEffect);
+
+  function markEnded(): void {
+    if (writeEnd(id).isSuccess) {
+      haptics.playSuccess();
+      onEnded();
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.row}>
+          <SideEffectRow sideEffect={sideEffect} today={today} />
+        </View>
+        {!ongoing && (
+          <IconButton
+            icon={Undo2}
+            label={`Undo: ${name}`}
+            variant="plainMuted"
+            onPress={() => writeSideEffect({ ...sideEffect, ongoing: true, durationMinutes: null })}
+          />
+        )}
+      </View>
+      <View style={styles.body}>
+        {notes !== null && <Text numberOfLines={NOTE_LINE_COUNT}>{notes}</Text>}
+        {ongoing ? (
+          <Button
+            title="It has stopped"
+            label={`It has stopped: ${name}`}
+            size="medium"
+            variant="tonal"
+            onPress={markEnded}
+          />
+        ) : (
+          <View style={styles.stopped}>
+            <Text variant="secondaryStrong" color="success" align="center">
+              Stopped just now
+            </Text>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingTop: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1 },
+  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xxs },
+  stopped: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
