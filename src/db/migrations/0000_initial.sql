@@ -77,16 +77,21 @@ CREATE TABLE `doses` (
 	`state` text NOT NULL,
 	`actualAt` text,
 	`amountTaken` real,
+	`site` text,
+	`vialId` text,
 	`rescheduledToDoseId` text,
 	`note` text,
 	`editedAt` text,
 	FOREIGN KEY (`componentId`) REFERENCES `cycleComponents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`vialId`) REFERENCES `vials`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`rescheduledToDoseId`) REFERENCES `doses`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE INDEX `doses_scheduledAt` ON `doses` (`scheduledAt`,`state`);--> statement-breakpoint
 CREATE INDEX `doses_componentId` ON `doses` (`componentId`,`scheduledAt`,`state`);--> statement-breakpoint
 CREATE UNIQUE INDEX `doses_rescheduledToDoseId` ON `doses` (`rescheduledToDoseId`) WHERE "doses"."rescheduledToDoseId" is not null;--> statement-breakpoint
+CREATE INDEX `doses_site` ON `doses` (`site`,`actualAt`) WHERE "doses"."site" is not null;--> statement-breakpoint
+CREATE INDEX `doses_vialId` ON `doses` (`vialId`) WHERE "doses"."vialId" is not null;--> statement-breakpoint
 CREATE TABLE `journalEntries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -145,4 +150,22 @@ CREATE TABLE `sideEffects` (
 );
 --> statement-breakpoint
 CREATE INDEX `sideEffects_ongoing` ON `sideEffects` (`ongoing`,`startedAt`);--> statement-breakpoint
-CREATE INDEX `sideEffects_durationMinutes` ON `sideEffects` (`durationMinutes`);
+CREATE INDEX `sideEffects_durationMinutes` ON `sideEffects` (`durationMinutes`);--> statement-breakpoint
+CREATE TABLE `vials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`catalogId` text,
+	`blendId` text,
+	`customName` text,
+	`amount` real,
+	`unit` text,
+	`volumeMl` real NOT NULL,
+	`syringeCapacity` integer NOT NULL,
+	`mixedDate` text NOT NULL,
+	`discardDate` text,
+	`createdAt` text NOT NULL,
+	`closedAt` text,
+	FOREIGN KEY (`blendId`) REFERENCES `blends`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `vials_closedAt` ON `vials` (`closedAt`);--> statement-breakpoint
+CREATE INDEX `vials_blendId` ON `vials` (`blendId`);
