@@ -44,6 +44,8 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 type WeekdayStyle = 'narrowWeekday' | 'shortWeekday' | 'weekday';
 
+/** A longer range across New Year needs its years: "Dec 9 – Dec 8" reads as a mistake. */
+const HALF_YEAR_DAYS = 183;
 const REFERENCE_SUNDAY = '2023-01-01';
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -100,6 +102,9 @@ export class Formatter {
 
   /** Returns "Dec 21 – Jan 31", with the year if the range ends outside the year of `today`. */
   formatDateRange({ startDate, endDate }: DateRange, today: LocalDate): string {
+    if (!isSameYear(startDate, endDate) && countDaysBetween(startDate, endDate) > HALF_YEAR_DAYS) {
+      return `${this.formatDate(startDate, 'monthDayYear')} – ${this.formatDate(endDate, 'monthDayYear')}`;
+    }
     const endText = this.formatUnambiguousDate(endDate, today, 'monthDay');
     if (startDate === endDate) {
       return endText;

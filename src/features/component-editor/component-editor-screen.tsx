@@ -111,7 +111,6 @@ function ComponentEditor({
       <FrequencyFields
         control={control}
         preview={preview}
-        startDate={startDate}
         now={now}
         onChooseAnchorDate={chooseAnchorDate}
       />
@@ -126,7 +125,13 @@ function ComponentEditor({
             <Text color="textSecondary">Day {draft.startOffsetDays + 1}</Text>
           </FieldRow>
         ) : (
-          <CountRow control={control} name="startDay" title="Starts on" prefix="Day" />
+          <CountRow
+            control={control}
+            name="startDay"
+            title="Starts on"
+            prefix="Day"
+            hint={range ? formatter.formatRelativeDate(range.startDate, now.date) : undefined}
+          />
         )}
         <SwitchRow
           title="Remind me"

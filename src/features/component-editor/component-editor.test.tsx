@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { startApp } from '../../../test/render-app';
 import {
   fillField,
+  moveClock,
   openTab,
   pressButton,
   selectOption,
@@ -16,8 +17,13 @@ async function openNewComponent(options = {}) {
 }
 
 async function openRunningComponent(now: string, component: object) {
-  await startRunningCycle({ now, components: [component], path: '/editor/cycle?cycleId=cycle-1' });
+  const app = await startRunningCycle({
+    now,
+    components: [component],
+    path: '/editor/cycle?cycleId=cycle-1',
+  });
   await pressButton(/^BPC-157/);
+  return app;
 }
 
 describe('the amount', () => {
@@ -156,6 +162,17 @@ describe('a new frequency for a running component', () => {
     await pressButton('Save cycle');
 
     expect(screen.getByText('Sat, Feb 20, 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('counts a dose that falls due before the plan is saved', async () => {
+    const app = await openRunningComponent('2027-02-10T07:55', { durationDays: 28 });
+    await selectOption('Weekly');
+    await pressButton('Done');
+
+    await moveClock(app, '2027-02-10T08:05');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText('Wed, Feb 17, 8:00 AM')).toBeOnTheScreen();
   });
 
   it('names the moved dose that prevents it', async () => {

@@ -7,7 +7,7 @@ import type { Dose } from '@/domain/dose';
 import type { Formatter } from '@/domain/formatter';
 import { getFirstWholeDate } from '@/domain/frequency-change';
 import { formatWeekdays } from '@/domain/plan-text';
-import { getPlanRange, listWeekOffsets } from '@/domain/schedule';
+import { listWeekOffsets } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 import { DateField } from '@/features/forms/date-time-fields';
 import { useFormatter } from '@/state/formatter-context';
@@ -42,11 +42,9 @@ function formatBlocker(blocker: Dose, formatter: Formatter, today: LocalDate): s
 }
 
 function formatResultingWeekdays(
-  { component }: SchedulePreview,
-  startDate: LocalDate,
+  { component, anchorDate }: SchedulePreview,
   formatter: Formatter,
 ): string {
-  const anchorDate = component.anchorDate ?? getPlanRange(startDate, component).startDate;
   const offsets = listWeekOffsets(component.timesPerWeek ?? 1);
   const weekdays = offsets.map((offset) => getWeekday(addDays(anchorDate, offset)));
   return formatWeekdays(weekdays, formatter);
@@ -55,7 +53,6 @@ function formatResultingWeekdays(
 interface FrequencyFieldsProps {
   control: ComponentFormControl;
   preview: SchedulePreview | null;
-  startDate: LocalDate;
   now: Now;
   onChooseAnchorDate: (date: LocalDate) => void;
 }
@@ -63,7 +60,6 @@ interface FrequencyFieldsProps {
 export function FrequencyFields({
   control,
   preview,
-  startDate,
   now,
   onChooseAnchorDate,
 }: FrequencyFieldsProps): ReactElement {
@@ -103,14 +99,14 @@ export function FrequencyFields({
       {selectedChoice === 'intermittent' && (
         <CountRow control={control} name="inactiveDayCount" title="Then off for" noun="day" />
       )}
-      {preview && repeatsWeekly && (
-        <ListRow title="Falls on" value={formatResultingWeekdays(preview, startDate, formatter)} />
+      {preview && !preview.blocker && repeatsWeekly && (
+        <ListRow title="Falls on" value={formatResultingWeekdays(preview, formatter)} />
       )}
-      {preview?.hasNewAnchor && preview.component.anchorDate !== null && (
+      {preview?.hasNewAnchor && (
         <FieldRow title="New schedule starts">
           <DateField
             label="New schedule starts"
-            value={preview.component.anchorDate}
+            value={preview.anchorDate}
             minimumDate={getFirstWholeDate(preview.component.timesOfDay, now)}
             onChange={onChooseAnchorDate}
           />

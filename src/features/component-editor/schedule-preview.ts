@@ -1,20 +1,19 @@
 import type { NamedComponent } from '@/domain/component';
-import {
-  createAddEdit,
-  createUpdateEdit,
-  requiresRebuild,
-  type SavedComponent,
-} from '@/domain/component-edit';
+import { createUpdateEdit, requiresRebuild, type SavedComponent } from '@/domain/component-edit';
 import { getLaterDate, type LocalDate } from '@/domain/dates';
 import type { Dose } from '@/domain/dose';
 import {
   findFrequencyChangeBlocker,
-  getDefaultAnchorDate,
   getFirstWholeDate,
   isRunning,
   isSamePattern,
 } from '@/domain/frequency-change';
-import type { FrequencyPattern, GeneratedDose } from '@/domain/schedule';
+import {
+  generateDoses,
+  getPlanRange,
+  type FrequencyPattern,
+  type GeneratedDose,
+} from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 
 /** A start date that the user chose. It applies only to the pattern that it was chosen for. */
@@ -32,8 +31,13 @@ interface ScheduleInput {
 }
 
 export interface SchedulePreview {
-  /** The edited component, with the `anchorDate` that saving would store. */
+  /**
+   * What the editor submits. A default start stays null here, so that saving computes it again and
+   * counts a dose that fell due in between.
+   */
   component: NamedComponent;
+  /** The day that the pattern would count from if the plan were saved now. */
+  anchorDate: LocalDate;
   /** Whether a running component gets a new frequency, whose start the user can choose. */
   hasNewAnchor: boolean;
   /** The dose that prevents the new frequency. */
@@ -42,43 +46,37 @@ export interface SchedulePreview {
   doses: GeneratedDose[];
 }
 
-function getNewAnchorDate(
-  { component, anchorChoice, now }: ScheduleInput,
-  saved: SavedComponent,
-): LocalDate {
-  const { timesOfDay } = component;
-  if (anchorChoice && isSamePattern(anchorChoice.pattern, component)) {
-    return getLaterDate(anchorChoice.date, getFirstWholeDate(timesOfDay, now));
+function getChosenAnchorDate({ component, anchorChoice, now }: ScheduleInput): LocalDate | null {
+  if (!anchorChoice || !isSamePattern(anchorChoice.pattern, component)) {
+    return null;
   }
-  return getDefaultAnchorDate({
-    previous: saved,
-    pattern: component,
-    timesOfDay,
-    doses: saved.doses,
-    now,
-  });
+  return getLaterDate(anchorChoice.date, getFirstWholeDate(component.timesOfDay, now));
 }
 
 export function previewSchedule(input: ScheduleInput): SchedulePreview {
   const { startDate, saved, now } = input;
+  const firstDate = getPlanRange(startDate, input.component).startDate;
+  const defaults = { component: input.component, anchorDate: firstDate, hasNewAnchor: false };
+
   if (!saved || requiresRebuild(saved, input)) {
-    const { component, addedDoses } = createAddEdit(startDate, {
-      ...input.component,
-      anchorDate: null,
-    });
-    return { component, hasNewAnchor: false, doses: addedDoses };
+    const component = { ...input.component, anchorDate: null };
+    return { ...defaults, component, doses: generateDoses(startDate, component) };
   }
 
   const hasNewAnchor =
     !isSamePattern(saved.component, input.component) && isRunning(saved.doses, now);
   const blocker = hasNewAnchor ? findFrequencyChangeBlocker(saved.doses, now) : undefined;
   if (blocker) {
-    return { component: input.component, hasNewAnchor: false, blocker, doses: saved.doses };
+    return { ...defaults, blocker, doses: saved.doses };
   }
 
-  const anchorDate = hasNewAnchor ? getNewAnchorDate(input, saved) : saved.component.anchorDate;
+  const anchorDate = hasNewAnchor ? getChosenAnchorDate(input) : saved.component.anchorDate;
   const component = { ...input.component, anchorDate };
-  const { keptDoses, addedDoses } = createUpdateEdit(saved, { startDate, component }, now);
-  const planDoses = keptDoses.filter((dose) => dose.origin === 'plan');
-  return { component, hasNewAnchor, doses: [...planDoses, ...addedDoses] };
+  const edit = createUpdateEdit(saved, { startDate, component }, now);
+  return {
+    component,
+    anchorDate: edit.component.anchorDate ?? firstDate,
+    hasNewAnchor,
+    doses: [...edit.keptDoses.filter((dose) => dose.origin === 'plan'), ...edit.addedDoses],
+  };
 }

@@ -1,5 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { listBackdatedDoseIds } from '@/db/cycle-doses';
 import type { LocalDate } from '@/domain/dates';
@@ -7,6 +7,7 @@ import { formatCount } from '@/domain/plural';
 import { useDoseActions } from '@/features/doses/use-dose-actions';
 import { useConfirmation } from '@/state/confirmation';
 import { useDatabaseQuery } from '@/state/use-database-query';
+import { waitForPaint } from '@/state/wait-for-paint';
 import { Button } from '@/ui/button';
 
 /** Offers to fill in the past of a plan that was entered after it began. */
@@ -20,7 +21,15 @@ export function BackdatedOffer({
   const doseIds = useDatabaseQuery(listBackdatedDoseIds, cycleId, today);
   const requestConfirmation = useConfirmation();
   const { takeDoses } = useDoseActions();
+  const [isSaving, setIsSaving] = useState(false);
   const title = `Mark ${formatCount(doseIds.length, 'earlier dose')} as taken`;
+
+  async function markDoses(): Promise<void> {
+    setIsSaving(true);
+    await waitForPaint();
+    takeDoses(doseIds, 'plannedTime');
+    setIsSaving(false);
+  }
 
   function confirmMarking(): void {
     requestConfirmation({
@@ -28,12 +37,20 @@ export function BackdatedOffer({
       message:
         'Each is logged at its planned time and amount. After that, the start date is fixed.',
       confirmTitle: 'Mark as taken',
-      onConfirm: () => takeDoses(doseIds, 'plannedTime'),
+      onConfirm: () => void markDoses(),
     });
   }
 
   if (doseIds.length === 0) {
     return null;
   }
-  return <Button icon={CheckCheck} title={title} variant="tonal" onPress={confirmMarking} />;
+  return (
+    <Button
+      icon={CheckCheck}
+      title={isSaving ? 'Saving…' : title}
+      disabled={isSaving}
+      variant="tonal"
+      onPress={confirmMarking}
+    />
+  );
 }

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   name: { flexShrink: 1 },
-  plan: { maxWidth: '65%', marginBottom: 1 },
+  plan: { flexShrink: 0, maxWidth: '65%', marginBottom: 1 },
 });
