@@ -73,6 +73,8 @@ export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
       state: bindField('state'),
       actualAt: bindField('actualAt'),
       amountTaken: bindField('amountTaken'),
+      site: bindField('site'),
+      vialId: bindField('vialId'),
       rescheduledToDoseId: bindField('rescheduledToDoseId'),
       note: bindField('note'),
       editedAt: bindField('editedAt'),

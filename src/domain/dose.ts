@@ -10,6 +10,7 @@ import {
   noteSchema,
   timestampSchema,
 } from './field-schemas';
+import { SITES, type Site } from './site';
 import { hasPassed, type Now } from './time';
 
 export const DOSE_STATES = ['pending', 'taken', 'skipped', 'rescheduled'] as const;
@@ -36,6 +37,10 @@ export interface Dose {
   state: DoseState;
   actualAt: Timestamp | null;
   amountTaken: number | null;
+  /** Of a taken dose, and optional. */
+  site: Site | null;
+  /** Of a taken dose: the vial that it was drawn from, if any. */
+  vialId: string | null;
   rescheduledToDoseId: string | null;
   note: string | null;
   editedAt: Timestamp | null;
@@ -67,6 +72,8 @@ export const doseSchema = createRecordSchema<Dose>({
   state: Joi.string().valid(...DOSE_STATES),
   actualAt: createConditionalSchema('state', 'taken', timestampSchema),
   amountTaken: createConditionalSchema('state', 'taken', amountSchema),
+  site: createConditionalSchema('state', 'taken', Joi.valid(...SITES, null)),
+  vialId: createConditionalSchema('state', 'taken', idSchema.allow(null)),
   rescheduledToDoseId: createConditionalSchema('state', 'rescheduled', idSchema),
   note: noteSchema,
   editedAt: timestampSchema.allow(null),
@@ -77,6 +84,8 @@ export const PENDING_DOSE_FIELDS = {
   state: 'pending',
   actualAt: null,
   amountTaken: null,
+  site: null,
+  vialId: null,
   rescheduledToDoseId: null,
 } satisfies Partial<Dose>;
 

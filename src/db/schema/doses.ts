@@ -10,8 +10,10 @@ import {
 
 import { UNITS } from '@/domain/amount';
 import { DOSE_ORIGINS, DOSE_STATES } from '@/domain/dose';
+import { SITES } from '@/domain/site';
 
 import { cycleComponents } from './cycles';
+import { vials } from './vials';
 
 export const doses = sqliteTable(
   'doses',
@@ -27,6 +29,8 @@ export const doses = sqliteTable(
     state: text({ enum: DOSE_STATES }).notNull(),
     actualAt: text(),
     amountTaken: real(),
+    site: text({ enum: SITES }),
+    vialId: text().references(() => vials.id, { onDelete: 'set null' }),
     rescheduledToDoseId: text().references((): AnySQLiteColumn => doses.id),
     note: text(),
     editedAt: text(),
@@ -37,5 +41,7 @@ export const doses = sqliteTable(
     uniqueIndex('doses_rescheduledToDoseId')
       .on(table.rescheduledToDoseId)
       .where(isNotNull(table.rescheduledToDoseId)),
+    index('doses_site').on(table.site, table.actualAt).where(isNotNull(table.site)),
+    index('doses_vialId').on(table.vialId).where(isNotNull(table.vialId)),
   ],
 );
