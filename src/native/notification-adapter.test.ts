@@ -5,13 +5,15 @@ import { createNotificationAdapter } from './notification-adapter';
 
 jest.mock('expo', () => ({ requireNativeModule: () => ({ canScheduleExactAlarms: () => false }) }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   scheduleNotificationAsync: jest.fn(),
@@ -56,6 +58,45 @@ it('reports denied when notifications are disabled although the permission is he
   library.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'denied' });
 
   await expect(createNotificationAdapter().getPermission()).resolves.toBe('denied');
+});
+
+it.each([
+  {
+    situation: 'before the first prompt',
+    granted: false,
+    canAskAgain: true,
+    expected: 'undetermined',
+  },
+  { situation: 'once prompts are blocked', granted: false, canAskAgain: false, expected: 'denied' },
+  { situation: 'when disabled in Settings', granted: true, canAskAgain: true, expected: 'denied' },
+])('on Android reports $expected $situation', async ({ granted, canAskAgain, expected }) => {
+  Platform.OS = 'android';
+  library.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted, canAskAgain });
+
+  await expect(createNotificationAdapter().getPermission()).resolves.toBe(expected);
+});
+
+it('reports denied when the Android channel is turned off', async () => {
+  Platform.OS = 'android';
+  library.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  library.getNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
+
+  await expect(createNotificationAdapter().getPermission()).resolves.toBe('denied');
+});
+
+it('lists the identifiers of the stored requests', async () => {
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'test' }]);
+
+  await expect(createNotificationAdapter().listScheduledIds()).resolves.toEqual(['test']);
+});
+
+it('rejects when iOS refuses a past instant', async () => {
+  library.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Invalid time interval.'));
+  const notification = { id: 'test', instant: 0, text: 'Scheduled reminder', date: null };
+
+  const result = createNotificationAdapter().scheduleNotification(notification);
+
+  await expect(result).rejects.toThrow('Invalid time interval.');
 });
 
 it('creates the Android channel before requesting permission', async () => {

@@ -21,14 +21,22 @@ async function createChannel(): Promise<void> {
   }
 }
 
-function convertPermission(
+async function resolvePermission(
   response: Notifications.NotificationPermissionsStatus,
-): NotificationPermission {
+): Promise<NotificationPermission> {
+  if (Platform.OS === 'ios') {
+    return response.status;
+  }
   // Android 13 reports `denied` before its first prompt.
-  if (Platform.OS === 'android' && !response.granted && response.canAskAgain) {
+  if (!response.granted && response.canAskAgain) {
     return 'undetermined';
   }
-  // On Android, `granted` can be true while notifications are disabled; `status` cannot.
+  // The user can turn off the channel and leave the permission granted.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  if (channel?.importance === Notifications.AndroidImportance.NONE) {
+    return 'denied';
+  }
+  // `granted` can be true while notifications are disabled; `status` cannot.
   return response.status;
 }
 
@@ -75,11 +83,11 @@ export function createNotificationAdapter(): NotificationService {
   });
 
   return {
-    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => {
       // Android 13 shows no prompt until a channel exists.
       await createChannel();
-      return convertPermission(await Notifications.requestPermissionsAsync());
+      return resolvePermission(await Notifications.requestPermissionsAsync());
     },
     canScheduleExactAlarms: () => Platform.OS === 'ios' || canScheduleExactAlarms(),
     listScheduledIds: async () => {

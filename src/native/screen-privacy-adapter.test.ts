@@ -28,3 +28,13 @@ it('prevents screen capture instead on Android, where the blur rejects', async (
   expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
   expect(enableAppSwitcherProtectionAsync).not.toHaveBeenCalled();
 });
+
+it('passes a new key on each call, so that a recreated Android activity is protected', async () => {
+  Platform.OS = 'android';
+  const screenPrivacy = createScreenPrivacyAdapter();
+
+  await screenPrivacy.enableProtection();
+  await screenPrivacy.enableProtection();
+
+  expect(jest.mocked(preventScreenCaptureAsync).mock.calls).toEqual([['window-1'], ['window-2']]);
+});

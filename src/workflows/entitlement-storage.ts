@@ -7,10 +7,9 @@ export type EntitlementKey = 'trialStartedAt' | 'purchaseToken';
 
 /** Never rejects: a failed read gives `isKeychainReadable` false. */
 export async function readEntitlement(secureStorage: SecureStorageService): Promise<Entitlement> {
-  const readEntry: (key: EntitlementKey) => Promise<string | null> = secureStorage.getItem;
   try {
-    const trialStartedAt = await readEntry('trialStartedAt');
-    const purchaseToken = await readEntry('purchaseToken');
+    const trialStartedAt = await secureStorage.getItem('trialStartedAt');
+    const purchaseToken = await secureStorage.getItem('purchaseToken');
     return { ...INITIAL_ENTITLEMENT, trialStartedAt, isPurchased: purchaseToken !== null };
   } catch (error) {
     logError('Reading the entitlement from the keychain failed.', error);

@@ -1,8 +1,14 @@
 import { deleteBlend } from '@/db/blends';
+import { deleteCheckIn } from '@/db/check-ins';
 import { deleteCycle, endCycle } from '@/db/cycle-writes';
 import { runWrite, type Write, type WriteContext } from '@/db/database';
 import { deleteExtraDose } from '@/db/dose-edits';
+import { deleteJournalEntry } from '@/db/journal-entries';
+import { deleteMetricEntry } from '@/db/metric-entries';
+import { deleteMetricType } from '@/db/metric-types';
+import { deletePhoto } from '@/db/photos';
 import { acceptDisclaimer, setAppLock, updatePreferences } from '@/db/settings';
+import { deleteSideEffect } from '@/db/side-effects';
 import { isPurchaseRequired, type Entitlement } from '@/domain/entitlement';
 
 /** Once the trial has ended without a purchase, every other write is refused. */
@@ -12,8 +18,14 @@ const WRITES_ALLOWED_WITHOUT_PURCHASE = new Set<Write<never, unknown>>([
   setAppLock,
   endCycle,
   deleteBlend,
+  deleteCheckIn,
   deleteCycle,
   deleteExtraDose,
+  deleteJournalEntry,
+  deleteMetricEntry,
+  deleteMetricType,
+  deletePhoto,
+  deleteSideEffect,
 ]);
 
 export class PurchaseRequiredError extends Error {

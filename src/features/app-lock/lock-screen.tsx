@@ -38,7 +38,7 @@ export function LockScreen(): ReactElement {
           </View>
         }
         title="Planner is locked"
-        message="Unlock it the way you unlock this phone."
+        message="Use your face, fingerprint or phone passcode to open it."
       />
       <Button icon={LockOpen} title="Unlock Planner" onPress={() => void appLock.unlockApp()} />
     </View>

@@ -15,6 +15,8 @@ export function LoggedStats(): ReactElement | null {
   const counts = useDatabaseQuery(countRecords);
   const stats = [
     createStat(counts.takenDoseCount, 'dose taken', 'doses taken'),
+    createStat(counts.checkInCount, 'check-in', 'check-ins'),
+    createStat(counts.photoCount, 'photo', 'photos'),
     createStat(counts.cycleCount, 'cycle', 'cycles'),
   ].filter(({ value }) => value !== 0);
 

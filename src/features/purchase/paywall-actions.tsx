@@ -53,7 +53,6 @@ export function PaywallActions(): ReactElement {
       <Button
         title={isPurchasePending ? 'Retry purchase' : 'Restore purchase'}
         variant="plain"
-        size="medium"
         disabled={activeRequest !== null}
         onPress={() => startRequest(isPurchasePending ? 'requestPurchase' : 'restorePurchases')}
       />

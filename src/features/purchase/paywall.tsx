@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TRIAL_DAY_COUNT, type Access } from '@/domain/entitlement';
 import type { Formatter } from '@/domain/formatter';
@@ -27,6 +27,9 @@ import { PaywallActions } from './paywall-actions';
 import { formatTrialEnd } from './trial-text';
 
 export const hasShownPaywallAtom = atom(false);
+
+/** On a shorter screen the icon would push the terms under the buttons. */
+const MIN_HEIGHT_FOR_ICON = 740;
 
 const FEATURES: Feature[] = [
   { icon: InfinityIcon, title: 'Pay once', description: 'No subscription and no account.' },
@@ -58,9 +61,14 @@ export function Paywall({ onContinue }: { onContinue: () => void }): ReactElemen
   const now = useNow();
   const access = useAccess(now);
   const formatter = useFormatter();
+  const { height: windowHeight } = useWindowDimensions();
   const setHasShownPaywall = useSetAtom(hasShownPaywallAtom);
 
-  useEffect(() => setHasShownPaywall(true), [setHasShownPaywall]);
+  useEffect(() => {
+    setHasShownPaywall(true);
+    // A refused save opens the paywall above a form whose field can still have focus.
+    Keyboard.dismiss();
+  }, [setHasShownPaywall]);
 
   if (access.status === 'purchased') {
     return (
@@ -76,14 +84,13 @@ export function Paywall({ onContinue }: { onContinue: () => void }): ReactElemen
   return (
     <Screen header={<StackHeader leading="close" />} footer={<PaywallActions />}>
       <View style={styles.introduction}>
-        <AppIcon />
-        <Text
-          role="heading"
-          variant="display"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
-          Keep Planner for good
+        {windowHeight >= MIN_HEIGHT_FOR_ICON && (
+          <View style={styles.icon}>
+            <AppIcon />
+          </View>
+        )}
+        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          Keep Planner for&nbsp;good
         </Text>
         <Text color="textSecondary">{describeAccess(access, formatter, now)}</Text>
       </View>
@@ -101,6 +108,6 @@ export function PaywallScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.xs },
-  title: { marginTop: spacing.md },
+  icon: { marginBottom: spacing.md },
   features: { padding: spacing.sm },
 });

@@ -25,22 +25,28 @@ import { useStoreRequest } from './use-store-request';
 interface AccessText {
   title: string;
   subtitle: string;
+  note?: string;
 }
 
 function getAccessText(access: Access, formatter: Formatter, now: Now): AccessText {
   switch (access.status) {
     case 'trial':
+      if (access.remainingDayCount > 1) {
+        return { title: 'Free trial', subtitle: `${access.remainingDayCount} days left` };
+      }
       return {
         title: 'Free trial',
-        subtitle:
-          access.remainingDayCount === 1
-            ? `Ends ${formatTrialEnd(access, formatter, now)}`
-            : `${access.remainingDayCount} days left`,
+        subtitle: 'Last day',
+        note: `It ends ${formatTrialEnd(access, formatter, now)}.`,
       };
     case 'expired':
-      return { title: 'Trial ended', subtitle: 'Logging is locked' };
+      return { title: 'Trial ended', subtitle: 'View only' };
     default:
-      return { title: 'Full access', subtitle: 'Your trial and purchase can’t be read right now' };
+      return {
+        title: 'Full access',
+        subtitle: 'For now',
+        note: 'Your trial and purchase couldn’t be read. Planner checks again when it next starts.',
+      };
   }
 }
 
@@ -55,15 +61,11 @@ export function PurchaseCard(): ReactElement {
   if (access.status === 'purchased') {
     return (
       <RowGroup>
-        <ListRow
-          icon={BadgeCheck}
-          title="Planner is unlocked"
-          subtitle="Paid once, yours for good"
-        />
+        <ListRow icon={BadgeCheck} title="Full version" subtitle="Unlocked for good" />
       </RowGroup>
     );
   }
-  const { title, subtitle } = getAccessText(access, formatter, now);
+  const { title, subtitle, note } = getAccessText(access, formatter, now);
   return (
     <>
       <Card>
@@ -97,6 +99,11 @@ export function PurchaseCard(): ReactElement {
             label="Trial used"
             fraction={1 - access.remainingDayCount / TRIAL_DAY_COUNT}
           />
+        )}
+        {note !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {note}
+          </Text>
         )}
       </Card>
       <StoreNotice outcome={outcome} />

@@ -12,7 +12,7 @@ const NOTICES: Record<StoreOutcome, BannerProps | null> = {
   pending: {
     icon: Hourglass,
     tone: 'warning',
-    message: 'Purchase pending. Planner unlocks when the store confirms it.',
+    message: 'Purchase pending. Waiting for the store to confirm it.',
   },
   cancelled: { icon: Info, tone: 'neutral', message: 'Cancelled. You weren’t charged.' },
   notFound: { icon: Info, tone: 'neutral', message: 'Nothing to restore for this store account' },

@@ -1,6 +1,8 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
+import { transitionCountAtom } from '@/features/app-lock/privacy-overlay';
 import { MOTION_DURATION_MS } from '@/ui/tokens';
 
 import { EditorGate } from './editor-gate';
@@ -27,9 +29,12 @@ function getPresentationOptions(routeName: string): NativeStackNavigationOptions
 
 /** A stack in which a route's group, `(sheets)` or `(modals)`, selects its presentation. */
 export function AppStack(): ReactElement {
+  const setTransitionCount = useSetAtom(transitionCountAtom);
+
   return (
     <Stack
       screenOptions={({ route }) => ({ headerShown: false, ...getPresentationOptions(route.name) })}
+      screenListeners={{ transitionStart: () => setTransitionCount((count) => count + 1) }}
       screenLayout={({ route, children }) => <EditorGate route={route}>{children}</EditorGate>}
     />
   );

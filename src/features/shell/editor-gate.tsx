@@ -15,12 +15,18 @@ interface EditorRoute {
 
 /** The routes that only create or edit. `runGuardedWrite` refuses the writes of all others. */
 const EDITOR_ROUTES: EditorRoute[] = [
+  { name: '(modals)/journal', idParameter: 'entryId' },
   { name: '(sheets)/add' },
+  { name: '(sheets)/add-photo' },
+  { name: '(sheets)/check-in', idParameter: 'entryId' },
+  { name: '(sheets)/custom-metric', idParameter: 'entryId' },
   { name: '(sheets)/extra-dose' },
+  { name: '(sheets)/metric', idParameter: 'entryId' },
   { name: '(sheets)/pause/[cycleId]' },
   { name: '(sheets)/plan-preview' },
   { name: '(sheets)/reschedule/[doseId]' },
   { name: '(sheets)/resume/[cycleId]' },
+  { name: '(sheets)/side-effect', idParameter: 'entryId' },
   { name: '(sheets)/taken-time/[doseId]' },
   // In `(modals)/editor`:
   { name: 'blend', idParameter: 'blendId' },

@@ -1,7 +1,4 @@
-/**
- * Ignores links from other apps. Planner publishes none, and iOS would present a linked modal above
- * the lock screen.
- */
+/** Ignores links from other apps, which could otherwise open any screen behind the app lock. */
 export function redirectSystemPath({ initial }: { initial: boolean }): string | null {
   return initial ? '/' : null;
 }

@@ -1,0 +1,268 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { saveBlend } from '@/db/blends';
+import { listCycles } from '@/db/cycle-queries';
+import { editDose } from '@/db/dose-edits';
+import { listDosesOnDate } from '@/db/dose-queries';
+import { settings } from '@/db/schema/settings';
+
+import { createTestApp, type TestApp } from '../../../test/create-test-app';
+import { leaveApp } from '../../../test/leave-app';
+import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
+import {
+  doublePressButton,
+  fillField,
+  flushUpdates,
+  moveClock,
+  pressButton,
+} from '../../../test/screen-actions';
+import { silenceConsole } from '../../../test/silence-console';
+
+const PAYWALL_TITLE = 'Keep Planner for good';
+const BUY = 'Buy for $14.99';
+const TRIAL_START = '2027-01-08T09:41:00-05:00';
+const TRIAL_END = '2027-01-22T09:41';
+
+/** The app opens on the paywall. `prepareApp` runs before the launch. */
+async function launchAfterTrial(prepareApp?: (app: TestApp) => void) {
+  const cycles = [{ startDate: '2027-01-20' }];
+  const app = await createOnboardedApp({ now: TRIAL_END, isPurchased: false, cycles });
+  await app.services.secureStorage.setItem('trialStartedAt', TRIAL_START);
+  prepareApp?.(app);
+  await renderApp(app);
+  return app;
+}
+
+async function closePaywallAndOpen(path: string) {
+  await pressButton('Close');
+  act(() => router.navigate(path));
+  await flushUpdates();
+}
+
+describe('the first launch', () => {
+  it.each([
+    ['purchased', /^Free for 14 days, then one \$14.99 purchase to keep planning and logging/],
+    ['unresponsive', /^Free for 14 days, then one purchase to keep planning and logging/],
+  ])('states the terms when the store response is "%s"', async (response, expectedText) => {
+    const app = await createTestApp();
+    app.services.billing.setResponse(response);
+
+    await renderApp(app);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('starts the trial at "I understand", not at launch', async () => {
+    const app = await createTestApp({ now: '2027-01-01T12:00' });
+    await renderApp(app);
+    await moveClock(app, '2027-01-08T09:41');
+
+    await pressButton('I understand');
+
+    await expect(app.services.secureStorage.getItem('trialStartedAt')).resolves.toBe(TRIAL_START);
+  });
+
+  it('does not restart the trial when the disclaimer is accepted again', async () => {
+    const app = await startApp({ isPurchased: false });
+    screen.unmount();
+    app.database.delete(settings).run();
+    app.services.clock.setDateTime('2027-01-20T09:41');
+    await renderApp(app);
+
+    await pressButton('I understand');
+    await moveClock(app, TRIAL_END);
+
+    expect(screen.getByText(PAYWALL_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('during the trial', () => {
+  it('shows the days left in Settings', async () => {
+    const app = await startApp({ isPurchased: false, path: '/settings' });
+
+    await moveClock(app, '2027-01-13T09:41');
+
+    expect(screen.getByText('9 days left')).toBeOnTheScreen();
+  });
+
+  it('does not mention it on the Calendar before its last three days', async () => {
+    const app = await startApp({ isPurchased: false });
+
+    await moveClock(app, '2027-01-19T09:40');
+
+    expect(screen.queryByText(/trial/i)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-19T09:41', '3 days left in your trial'],
+    ['2027-01-22T09:40', 'Trial ends today, 9:41 AM'],
+  ])('at %s says "%s" on the Calendar', async (now, expectedText) => {
+    const app = await startApp({ isPurchased: false });
+
+    await moveClock(app, now);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('restores a purchase from Settings', async () => {
+    const { services } = await startApp({ isPurchased: false, path: '/settings' });
+    services.billing.purchases = [{ purchaseToken: 'test-123', state: 'purchased' }];
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('Unlocked for good')).toBeOnTheScreen();
+  });
+});
+
+describe('the paywall', () => {
+  it('opens by itself only once per launch', async () => {
+    const app = await launchAfterTrial();
+
+    await pressButton('Close');
+    await leaveApp(app, 90);
+
+    expect(screen.getByText('Your trial has ended')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [14_000, 'Getting the price…'],
+    [15_000, 'Store unavailable, try again'],
+  ])('after %i ms without a price says "%s"', async (durationMs, expectedText) => {
+    silenceConsole('warn');
+    await launchAfterTrial(({ services }) => services.billing.setResponse('unresponsive'));
+
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('loads the price after "Try again"', async () => {
+    silenceConsole('warn');
+    const app = await launchAfterTrial(({ services }) =>
+      services.billing.setResponse('unavailable'),
+    );
+    app.services.billing.setResponse('purchased');
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: BUY })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['purchased', 'Planner is unlocked'],
+    ['unresponsive', 'Purchasing…'],
+    ['pending', /^Purchase pending/],
+    ['cancelled', 'Cancelled. You weren’t charged.'],
+    ['unavailable', 'Store unavailable, try again'],
+  ])('after Buy with store response "%s" says %s', async (response, expectedText) => {
+    silenceConsole('warn');
+    const { services } = await launchAfterTrial();
+    services.billing.setResponse(response);
+
+    await pressButton(BUY);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens one payment sheet after a double tap', async () => {
+    const { services } = await launchAfterTrial();
+    const requestSpy = jest.spyOn(services.billing, 'requestPurchase');
+
+    await doublePressButton(BUY);
+
+    expect(requestSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('unlocks when a pending purchase is approved', async () => {
+    const app = await launchAfterTrial(({ services }) => services.billing.setResponse('pending'));
+    await pressButton(BUY);
+
+    await act(async () => app.services.billing.setPurchaseState('purchased'));
+
+    expect(screen.getByText('Planner is unlocked')).toBeOnTheScreen();
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await launchAfterTrial();
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText(/^Nothing to restore/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the trial', () => {
+  it.each([
+    ...['/add', '/editor/blend', '/editor/cycle?cycleId=cycle-1', '/editor/item', '/extra-dose'],
+    ...['/pause/cycle-1', '/resume/cycle-1', '/plan-preview', '/reschedule/1', '/taken-time/1'],
+    ...['/add-photo', '/check-in', '/custom-metric', '/journal', '/metric', '/side-effect'],
+  ])('shows the paywall instead of %s', async (path) => {
+    await launchAfterTrial();
+
+    await closePaywallAndOpen(path);
+
+    expect(screen.getByText(PAYWALL_TITLE)).toBeOnTheScreen();
+  });
+
+  it('continues to the requested editor after a purchase', async () => {
+    await launchAfterTrial();
+    await closePaywallAndOpen('/editor/blend');
+
+    await pressButton(BUY);
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Save blend' })).toBeOnTheScreen();
+  });
+
+  it('keeps the input of a form that was open when the trial ended', async () => {
+    const path = '/editor/cycle?cycleId=cycle-1';
+    const app = await startApp({ isPurchased: false, cycles: [{}], path });
+    await fillField('Name', 'Spring');
+    await moveClock(app, TRIAL_END);
+
+    await pressButton('Save cycle');
+    await pressButton(BUY);
+    await pressButton('Continue');
+    await pressButton('Save cycle');
+
+    expect(listCycles(app.database)).toMatchObject([{ name: 'Spring' }]);
+  });
+
+  it("shows a blend's recipe", async () => {
+    const ingredients = [{ catalogId: 'kpv', customName: null, amount: 5, unit: 'mg' }];
+    const app = await launchAfterTrial();
+    app.commitWrite(saveBlend, { id: 'blend-1', name: 'Night blend', ingredients });
+
+    await closePaywallAndOpen('/editor/blend?blendId=blend-1');
+
+    expect(screen.getByLabelText('Amount of KPV')).toHaveDisplayValue('5');
+  });
+
+  it("shows a dose's note", async () => {
+    const app = await launchAfterTrial();
+    const [{ id }] = listDosesOnDate(app.database, '2027-01-21');
+    app.commitWrite(editDose, { doseId: id, outcome: { state: 'skipped' }, note: 'Travel day' });
+
+    await closePaywallAndOpen(`/dose/${id}`);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Travel day');
+  });
+
+  it('still schedules reminders', async () => {
+    const { services } = await launchAfterTrial();
+
+    expect(services.notifications.scheduled).toHaveLength(7);
+  });
+
+  it('gives full access for a launch that cannot read the keychain', async () => {
+    silenceConsole('error');
+    const app = await launchAfterTrial(({ services }) => {
+      services.secureStorage.isReadable = false;
+    });
+
+    await pressButton('Mark taken: BPC-157, 8:00 AM');
+
+    expect(listDosesOnDate(app.database, '2027-01-22')).toMatchObject([{ state: 'taken' }]);
+  });
+});
