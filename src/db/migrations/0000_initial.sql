@@ -136,7 +136,10 @@ CREATE TABLE `settings` (
 	`weekStart` integer NOT NULL,
 	`reminderLeadMin` integer NOT NULL,
 	`disclaimerAcceptedAt` text,
-	`appLockOn` integer NOT NULL
+	`appLockOn` integer NOT NULL,
+	`lastExportedAt` text,
+	`exportDueDate` text,
+	`isClearPending` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sideEffects` (
