@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import type { Timestamp, Weekday } from './dates';
+import type { LocalDate, Timestamp, Weekday } from './dates';
 import { createIntegerSchema, createRecordSchema, weekdaySchema } from './field-schemas';
 import type { Locale } from './locale';
 
@@ -20,6 +20,11 @@ export interface Preferences {
 export interface Settings extends Preferences {
   disclaimerAcceptedAt: Timestamp | null;
   appLockOn: boolean;
+  lastExportedAt: Timestamp | null;
+  /** The day from which the Calendar asks for an export. Null until data changes after one. */
+  exportDueDate: LocalDate | null;
+  /** Clear has deleted the rows, but not yet every file and notification. */
+  isClearPending: boolean;
 }
 
 export const preferencesSchema = createRecordSchema<Preferences>({
@@ -37,5 +42,8 @@ export function getDefaultSettings(locale: Locale): Settings {
     reminderLeadMin: 0,
     disclaimerAcceptedAt: null,
     appLockOn: false,
+    lastExportedAt: null,
+    exportDueDate: null,
+    isClearPending: false,
   };
 }

@@ -11,4 +11,7 @@ export const settings = sqliteTable('settings', {
   reminderLeadMin: integer().notNull(),
   disclaimerAcceptedAt: text(),
   appLockOn: integer({ mode: 'boolean' }).notNull(),
+  lastExportedAt: text(),
+  exportDueDate: text(),
+  isClearPending: integer({ mode: 'boolean' }).notNull(),
 });
