@@ -30,6 +30,9 @@ function createPlatformProject(preset, testMatch) {
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    // Skia's environment loads CanvasKit, on which its set-up file runs the real Skia API.
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     setupFilesAfterEnv: ['<rootDir>/test/set-up-ui-libraries.ts'],
   };
 }

@@ -87,3 +87,13 @@ test('entries with the longest names', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Journal entry' }).pressSequentially('More. ');
   await captureScreen(page, 'journal-editor-too-long');
 });
+
+test('journal after the trial', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/day/2027-01-07' });
+  await pressButton(page, /^Journal, /);
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-01-25T09:41' }));
+  await page.getByRole('textbox', { name: 'Journal entry' }).press('Space');
+  await page.getByRole('button', { name: /^Restore/ }).waitFor();
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'journal-editor-not-saved');
+});

@@ -10,10 +10,10 @@ test('first metrics', async ({ page }) => {
   await openTab(page, 'Log');
   await captureScreen(page, 'metrics-empty');
   await pressButton(page, 'Add an entry');
-  await fillField(page, 'Weight', '44');
+  await fillField(page, 'Weight value', '44');
   await pressButton(page, 'Save');
   await captureScreen(page, 'metric-entry-error');
-  await fillField(page, 'Weight', '233');
+  await fillField(page, 'Weight value', '233');
   await pressButton(page, 'Save');
   await captureScreen(page, 'metrics-1-point');
   await openTab(page, 'Settings');

@@ -29,6 +29,18 @@ test('first photo', async ({ page }) => {
   await captureScreen(page, 'add-photo-in-progress');
 });
 
+test('a picker that fails', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/add-photo' });
+  await page.evaluate(() => {
+    // The app logs this failure, and a logged error fails the test.
+    console.error = () => {};
+    window.preview.services.imagePicker.readSelection = () =>
+      Promise.reject(new Error('No camera.'));
+  });
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'add-photo-failed');
+});
+
 test('photos', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/log' });
   await openTab(page, 'Photos');

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Unit } from '@/domain/amount';
@@ -8,6 +8,7 @@ import { getItemName } from '@/domain/item';
 
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
+import { selectLastTakenDoseId } from './last-taken-dose';
 import { blends } from './schema/blends';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
@@ -15,7 +16,6 @@ import { doses } from './schema/doses';
 const MCG_PER_MG = 1000;
 
 const previousDoses = alias(doses, 'previousDoses');
-const earlierDoses = alias(doses, 'earlierDoses');
 
 interface TakenAmount {
   amount: number;
@@ -41,20 +41,6 @@ function getAmountKey({ amount, unit }: TakenAmount): string {
  * dose of its component. Extra doses are ignored.
  */
 export function listAmountChanges(database: Database, range: DateRange): AmountChange[] {
-  const previousDoseId = database
-    .select({ id: earlierDoses.id })
-    .from(earlierDoses)
-    .where(
-      and(
-        eq(earlierDoses.componentId, doses.componentId),
-        lt(earlierDoses.scheduledAt, doses.scheduledAt),
-        eq(earlierDoses.state, 'taken'),
-        ne(earlierDoses.origin, 'unplanned'),
-      ),
-    )
-    .orderBy(desc(earlierDoses.scheduledAt))
-    .limit(1);
-
   // `amountTaken` is never null on a taken dose.
   const rows = database
     .select({
@@ -65,7 +51,7 @@ export function listAmountChanges(database: Database, range: DateRange): AmountC
       current: { amount: sql<number>`${doses.amountTaken}`, unit: doses.unit },
     })
     .from(doses)
-    .innerJoin(previousDoses, eq(previousDoses.id, previousDoseId))
+    .innerJoin(previousDoses, eq(previousDoses.id, selectLastTakenDoseId(database)))
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
     .leftJoin(blends, eq(blends.id, cycleComponents.blendId))
     .where(

@@ -21,6 +21,7 @@ interface TabStripProps<Value> {
 export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Value>): ReactElement {
   const styles = useStyles();
   const { width, onLayout } = useLayoutWidth(0);
+  const isCompact = width < COMPACT_WIDTH;
 
   return (
     <View style={styles.strip} onLayout={onLayout}>
@@ -31,7 +32,7 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" style={[styles.tabs, isCompact && styles.compactTabs]}>
           {options.map((option) => {
             const isSelected = option.value === value;
             return (
@@ -44,7 +45,7 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
                 onPress={() => onChange(option.value)}
               >
                 <Text
-                  variant={width < COMPACT_WIDTH ? 'captionStrong' : 'secondaryStrong'}
+                  variant={isCompact ? 'captionStrong' : 'secondaryStrong'}
                   color={isSelected ? 'text' : 'textSecondary'}
                   maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
@@ -69,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.lg,
   },
+  compactTabs: { paddingHorizontal: spacing.sm + spacing.xxs },
   tab: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -27,7 +27,7 @@ import { spacing } from '@/ui/tokens';
 
 import { formatHours, MOOD_TITLES } from './check-in-text';
 
-const PLOT_HEIGHT = 84;
+const PLOT_HEIGHT = 92;
 /** Over a longer range daily values are too dense to read, so months are averaged. */
 const MAX_DAILY_RANGE_DAYS = 180;
 const MOOD_TICKS = [1, 3, 5];
@@ -124,7 +124,7 @@ export function CheckInTrendCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.md },
-  chart: { gap: spacing.xs },
+  chart: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

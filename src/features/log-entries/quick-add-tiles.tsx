@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates';
 import { Icon } from '@/ui/icon';
@@ -8,11 +8,13 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useLayoutWidth } from '@/ui/use-layout-width';
 
 import { ENTRY_KINDS } from './entry-kinds';
 
-/** Five tiles share a line on a phone 375 points wide, and wrap on a narrower one. */
-const MIN_TILE_WIDTH = 59;
+/** The width that five tiles need at the default text size. With less, a line holds three. */
+const SINGLE_LINE_WIDTH = 324;
+const MIN_TILE_WIDTH = 56;
 const TILE_ICON_SIZE = 22;
 
 interface QuickAddTilesProps {
@@ -22,15 +24,17 @@ interface QuickAddTilesProps {
 
 export function QuickAddTiles({ date, onSelect }: QuickAddTilesProps): ReactElement {
   const styles = useStyles();
+  const { width, onLayout } = useLayoutWidth(spacing.lg);
+  const isCompact = width < SINGLE_LINE_WIDTH * useWindowDimensions().fontScale;
 
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isCompact && styles.wrappingTiles]} onLayout={onLayout}>
       {Object.values(ENTRY_KINDS).map(({ title, icon, addPath }) => (
         <Touchable
           key={title}
           label={title}
           accessibilityHint="Adds an entry"
-          style={styles.tile}
+          style={[styles.tile, isCompact && styles.wrappingTile]}
           onPress={() => onSelect(`${addPath}?date=${date}`)}
         >
           <Icon source={icon} color="accent" size={TILE_ICON_SIZE} />
@@ -44,7 +48,8 @@ export function QuickAddTiles({ date, onSelect }: QuickAddTilesProps): ReactElem
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  wrappingTiles: { flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
     minWidth: MIN_TILE_WIDTH,
@@ -55,4 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control + spacing.xs,
     backgroundColor: colors.surface,
   },
+  wrappingTile: { flexBasis: '30%' },
 }));

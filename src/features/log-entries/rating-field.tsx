@@ -40,7 +40,9 @@ export function RatingField(props: RatingFieldProps): ReactElement {
     <View style={styles.field}>
       <View style={styles.header}>
         <Text variant="bodyStrong">{label}</Text>
-        {value !== null && <Text color="textSecondary">{titles[value]}</Text>}
+        <Text color="textSecondary">
+          {value === null ? `${titles[1]} to ${titles[5].toLowerCase()}` : titles[value]}
+        </Text>
       </View>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {RATINGS.map((rating) => {

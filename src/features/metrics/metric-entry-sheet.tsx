@@ -120,7 +120,13 @@ function MetricEntryForm({ entryId, entry, defaultDate }: RouteEntry<MetricEntry
       footer={<Button title="Save" onPress={() => void handleSubmit(submitEntry)()} />}
     >
       {!entry && <MetricTypeChips types={types} selectedType={type} onSelect={selectType} />}
-      <HeroNumberField label={type.name} suffix={unit.symbol} autoFocus={!entry} {...valueField}>
+      <HeroNumberField
+        label={type.name}
+        aria-label={`${type.name} value`}
+        suffix={unit.symbol}
+        autoFocus={!entry}
+        {...valueField}
+      >
         {!entry && <LastValue type={type} unit={unit} date={date} />}
       </HeroNumberField>
       <RowGroup>

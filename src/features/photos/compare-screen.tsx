@@ -63,6 +63,9 @@ function Comparison({ pair: [earlier, later], onChangePair }: ComparisonProps): 
 
   return (
     <Screen header={<StackHeader leading="close" title="Compare" />}>
+      <Card>
+        <StatRow stats={stats} />
+      </Card>
       <View style={styles.panes}>
         <ComparePane
           photo={earlier}
@@ -87,9 +90,6 @@ function Comparison({ pair: [earlier, later], onChangePair }: ComparisonProps): 
           }
         />
       </View>
-      <Card>
-        <StatRow stats={stats} />
-      </Card>
       {!hasWeightChange && dayCount > 0 && (
         <Footnote>
           The weight change shows when each photo has its own weight entry within{' '}

@@ -70,10 +70,10 @@ export function PhotoPager({ label, photos, pageIndex, onMove }: PhotoPagerProps
     .onChange(({ changeX }) => {
       position.set(position.get() - changeX / pageWidth);
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * FLING_SECONDS;
       const targetPhoto = distance < 0 ? nextPhoto : previousPhoto;
-      if (targetPhoto && Math.abs(distance) > PAGE_TURN_DISTANCE) {
+      if (isCompleted && targetPhoto && Math.abs(distance) > PAGE_TURN_DISTANCE) {
         scheduleOnRN(onMove, distance < 0 ? 1 : -1);
       } else {
         position.set(withTiming(pageIndex, SLIDE_TIMING));

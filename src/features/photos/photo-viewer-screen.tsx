@@ -56,7 +56,7 @@ export function PhotoViewerScreen(): ReactElement {
   function finishDeletion({ fileName }: Photo): void {
     void discardFile(fileSystem, getPhotoPath(fileSystem, fileName));
     if (otherPhoto) {
-      movePage(olderPhoto ? 1 : -1);
+      setPage({ index: page.index, photoId: otherPhoto.id });
     } else {
       closeScreen();
     }

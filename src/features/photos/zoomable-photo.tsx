@@ -10,6 +10,8 @@ import { MOTION_DURATION_MS } from '@/ui/tokens';
 import { PhotoImage } from './photo-image';
 
 const MAX_SCALE = 5;
+/** A smaller scale looks like no zoom but would block swiping, so it snaps back. */
+const MIN_ZOOMED_SCALE = 1.1;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 16;
 const ZOOM_TIMING = { duration: MOTION_DURATION_MS };
@@ -68,7 +70,11 @@ export function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
       zoom.set(zoomAroundPoint(scale, focalX, focalY));
     })
     .onEnd(() => {
-      scheduleOnRN(onChangeZoomed, zoom.get().scale > 1);
+      const staysZoomed = zoom.get().scale >= MIN_ZOOMED_SCALE;
+      if (!staysZoomed) {
+        zoom.set(withTiming(NO_ZOOM, ZOOM_TIMING));
+      }
+      scheduleOnRN(onChangeZoomed, staysZoomed);
     });
 
   const pan = Gesture.Pan()

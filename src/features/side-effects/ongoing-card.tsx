@@ -1,6 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { endSideEffect, saveSideEffect } from '@/db/side-effects';
 import type { LocalDate } from '@/domain/dates';
@@ -11,7 +11,8 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { sizes, spacing } from '@/ui/tokens';
+import { createThemedStyles } from '@/ui/theme';
+import { radius, sizes, spacing } from '@/ui/tokens';
 
 import { SideEffectRow } from './side-effect-row';
 
@@ -23,9 +24,10 @@ interface OngoingCardProps {
   onEnded: () => void;
 }
 
-/** Keeps its size once the side effect has ended, so a double tap cannot reach another card. */
+/** Stays in place once the side effect has ended, so a double tap cannot reach another card. */
 export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): ReactElement {
   const { id, name, notes, ongoing } = sideEffect;
+  const styles = useStyles();
   const { haptics } = useServices();
   const writeEnd = useDatabaseMutation(endSideEffect, { successMessage: 'Marked as stopped' });
   const writeSideEffect = useDatabaseMutation(saveSideEffect);
@@ -65,7 +67,7 @@ export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): R
         ) : (
           <View style={styles.stopped}>
             <Text variant="secondaryStrong" color="success" align="center">
-              Stopped just now
+              Stopped
             </Text>
           </View>
         )}
@@ -74,10 +76,15 @@ export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 0, paddingTop: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xxs },
-  stopped: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-});
+  stopped: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.successMuted,
+  },
+}));

@@ -40,7 +40,9 @@ export function SideEffectsTab(): ReactElement {
 
   const ongoingSection = (
     <View style={styles.ongoing}>
-      <SectionHeader title="Ongoing" />
+      <SectionHeader
+        title={cardEffects.some(({ ongoing }) => ongoing) ? 'Ongoing' : 'Just stopped'}
+      />
       {cardEffects.map((sideEffect) => (
         <OngoingCard
           key={sideEffect.id}

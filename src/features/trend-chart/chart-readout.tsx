@@ -29,16 +29,17 @@ interface ChartReadoutProps {
 /** Covers the plot, and describes the date under a finger that rests on it or slides along it. */
 export function ChartReadout({ width, dates, describeDate }: ChartReadoutProps): ReactElement {
   const styles = useStyles();
-  const [selection, setSelection] = useState<PositionedDate | null>(null);
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const selection = dates.find(({ date }) => date === selectedDate);
   const readout = selection && describeDate(selection.date);
 
   const gesture = useMemo(() => {
     function createPan(): PanGesture {
       return Gesture.Pan()
         .runOnJS(true)
-        .onStart(({ x }) => setSelection(findNearestDate(dates, x)))
-        .onUpdate(({ x }) => setSelection(findNearestDate(dates, x)))
-        .onEnd(() => setSelection(null));
+        .onStart(({ x }) => setSelectedDate(findNearestDate(dates, x)))
+        .onUpdate(({ x }) => setSelectedDate(findNearestDate(dates, x)))
+        .onEnd(() => setSelectedDate(null));
     }
     // A vertical drag activates neither gesture, so the page still scrolls.
     return Gesture.Race(

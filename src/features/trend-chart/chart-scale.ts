@@ -26,14 +26,14 @@ export interface PositionedDate {
   x: number;
 }
 
-export function findNearestDate(dates: PositionedDate[], x: number): PositionedDate | null {
+export function findNearestDate(dates: PositionedDate[], x: number): LocalDate | null {
   let nearest: PositionedDate | null = null;
   for (const candidate of dates) {
     if (nearest === null || Math.abs(candidate.x - x) < Math.abs(nearest.x - x)) {
       nearest = candidate;
     }
   }
-  return nearest;
+  return nearest?.date ?? null;
 }
 
 /** Returns evenly spaced round numbers, in ascending order, that enclose non-negative `values`. */
