@@ -5,6 +5,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { App } from '@/app-root';
 import { saveCycle } from '@/db/cycle-writes';
 import { acceptDisclaimer } from '@/db/settings';
+import type { NotificationPermission } from '@/services/notification-service';
 
 import { buildCyclePlan, type CycleOverrides } from '../dev/sample-data/plan-builders';
 import { FakeDateTimeField } from '../dev/stand-ins/fake-date-time-field';
@@ -29,16 +30,20 @@ interface OnboardedAppOptions extends TestServicesOptions {
   cycles?: CycleOverrides[];
   /** Defaults to true, so that the clock can move freely. Otherwise the trial starts at launch. */
   isPurchased?: boolean;
+  /** Defaults to `granted`, so that no reminder banner hides another banner. */
+  notificationPermission?: NotificationPermission;
 }
 
 /** Returns an app that is past its first launch and holds `cycles`. It is not rendered yet. */
 export async function createOnboardedApp({
   cycles = [],
   isPurchased = true,
+  notificationPermission = 'granted',
   ...options
 }: OnboardedAppOptions = {}) {
   const app = await createTestApp(options);
   app.commitWrite(acceptDisclaimer, undefined);
+  app.services.notifications.permission = notificationPermission;
   if (isPurchased) {
     app.services.billing.setPurchaseState('purchased');
   }

@@ -55,7 +55,7 @@ describe('15 days after the first launch', () => {
 
 describe('after notifications are denied', () => {
   async function planCycleAndDeny() {
-    const app = await startApp({ now: '2027-01-08T08:05' });
+    const app = await startApp({ now: '2027-01-08T08:05', notificationPermission: 'undetermined' });
     app.services.notifications.promptResponse = 'denied';
     await pressButton('Plan a cycle');
     await fillField('Search', 'BPC-157');

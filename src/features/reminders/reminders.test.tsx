@@ -19,7 +19,7 @@ const NOW = '2027-02-01T07:00';
 /** Launches with ten daily doses ahead, on a phone whose notifications have `phoneState`. */
 async function launchWithPlan(phoneState: Partial<FakeNotificationService> = {}, component = {}) {
   const app = await createOnboardedApp({ now: NOW, cycles: [{ components: [component] }] });
-  Object.assign(app.services.notifications, { permission: 'granted', ...phoneState });
+  Object.assign(app.services.notifications, phoneState);
   await renderApp(app);
   return { ...app, notifications: app.services.notifications };
 }
@@ -35,7 +35,10 @@ describe('the permission prompt', () => {
     [1, true],
     [0, false],
   ])('shows %i times for a plan saved with "Remind me" %s', async (expectedCount, isOn) => {
-    const { services } = await startApp({ path: '/editor/cycle' });
+    const { services } = await startApp({
+      path: '/editor/cycle',
+      notificationPermission: 'undetermined',
+    });
     await pressButton(/^ARA-290/);
     await fillField('Amount per dose', '1');
     await setSwitch('Remind me', isOn);
@@ -166,7 +169,7 @@ describe('Settings', () => {
   });
 
   it('asks for the permission and sends a neutral test reminder', async () => {
-    const app = await startApp({ path: '/settings' });
+    const app = await startApp({ path: '/settings', notificationPermission: 'undetermined' });
 
     await pressButton('Send a test reminder');
     await leaveApp(app, 1);
