@@ -8,5 +8,9 @@ import { useCallback } from 'react';
 export function useFocusCheck(): () => boolean {
   const container = useNavigationContainerRef();
   const { key } = useRoute();
-  return useCallback(() => container.getCurrentRoute()?.key === key, [container, key]);
+
+  return useCallback(() => {
+    const currentRoute = container.getCurrentRoute() as { key: string } | undefined;
+    return currentRoute?.key === key;
+  }, [container, key]);
 }
