@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { confirmationRequestAtom } from '@/state/confirmation';
@@ -9,10 +8,11 @@ import { MissingScreen } from '@/ui/missing-screen';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCloseScreen } from '@/ui/use-close-screen';
+import { useFocusCheck } from '@/ui/use-focus-check';
 
 export function ConfirmationSheet(): ReactElement {
   const request = useScreenRequest(confirmationRequestAtom);
-  const navigation = useNavigation();
+  const hasFocus = useFocusCheck();
   const closeScreen = useCloseScreen();
 
   if (request === null) {
@@ -29,7 +29,7 @@ export function ConfirmationSheet(): ReactElement {
 
   function confirmOnce(): void {
     // The sheet has lost focus by the second tap of a double tap.
-    if (navigation.isFocused()) {
+    if (hasFocus()) {
       closeScreen();
       onConfirm();
     }
