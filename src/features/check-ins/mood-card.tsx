@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: 0,
     paddingVertical: spacing.sm,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
   },
   options: { flexDirection: 'row' },
   option: {
