@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -54,6 +55,11 @@ export function PlanActions({ cycle, components, now }: PlanActionsProps): React
           onPress={() => router.navigate(`/extra-dose?cycleId=${cycleId}`)}
         />
       )}
+      <ListRow
+        icon={FileChartLine}
+        title="Summary"
+        onPress={() => router.navigate(`/summary/${cycleId}`)}
+      />
       <ListRow
         icon={Repeat}
         title="Repeat cycle"

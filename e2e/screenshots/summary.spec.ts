@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton } from '../support/actions';
+import { captureScreen } from '../support/capture-screen';
+import { test } from '../support/fixtures';
+import { openApp } from '../support/open-app';
+
+function scrollToSection(page: Page, name: string) {
+  const heading = page.getByRole('heading', { name, exact: true });
+  return heading.evaluate((element) => element.scrollIntoView());
+}
+
+test('summary of a completed cycle', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/shoulder' });
+  await pressButton(page, 'Summary');
+  await captureScreen(page, 'summary');
+  await scrollToSection(page, 'Side effects');
+  await captureScreen(page, 'summary-photos');
+  await pressButton(page, 'Make a PDF for your clinician');
+  await captureScreen(page, 'summary-pdf');
+});
+
+test('summary of a running cycle with an extra dose', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/winter' });
+  await pressButton(page, 'Log an extra dose');
+  await pressButton(page, /^BPC-157, Winter/);
+  await fillField(page, 'Amount taken', '100');
+  await pressButton(page, 'Log dose');
+  await pressButton(page, 'Summary');
+  await captureScreen(page, 'summary-running');
+  await scrollToSection(page, 'Your averages');
+  await captureScreen(page, 'summary-averages');
+});
+
+test('summary of a planned cycle', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/summary/spring' });
+  await captureScreen(page, 'summary-planned');
+});
+
+test('summary of a cycle that was ended early', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/winter' });
+  await pressButton(page, 'More');
+  await pressButton(page, /^End,/);
+  await pressButton(page, 'End cycle');
+  await pressButton(page, 'Summary');
+  await captureScreen(page, 'summary-ended');
+});
+
+test('repeated side effects', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/summary/summer' });
+  await scrollToSection(page, 'Your averages');
+  await captureScreen(page, 'summary-side-effects');
+  await pressButton(page, /^Headache/);
+  await captureScreen(page, 'summary-side-effect-entries');
+});
+
+test('summary with long names', async ({ page }) => {
+  await openApp(page, { sample: 'long-names', path: '/summary/winter' });
+  await captureScreen(page, 'summary-long-names');
+  await scrollToSection(page, 'Your averages');
+  await captureScreen(page, 'summary-long-names-averages');
+});
+
+test('spreadsheet export', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/spreadsheet' });
+  await captureScreen(page, 'spreadsheet');
+  await page.evaluate(() => window.preview.setOptions({ disk: 'full' }));
+  await pressButton(page, 'Export doses');
+  await page.getByText(/enough space/).waitFor();
+  await captureScreen(page, 'spreadsheet-disk-full');
+});
+
+test('spreadsheet export without data', async ({ page }) => {
+  await openApp(page, { sample: 'empty' });
+  await pressButton(page, 'I understand');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Export as spreadsheet/);
+  await captureScreen(page, 'spreadsheet-empty');
+});

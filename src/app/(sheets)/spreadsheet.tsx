@@ -1,0 +1,1 @@
+export { SpreadsheetSheet as default } from '@/features/spreadsheet/spreadsheet-sheet';

@@ -1,0 +1,1 @@
+export { SummaryPdfSheet as default } from '@/features/summary-pdf/summary-pdf-sheet';

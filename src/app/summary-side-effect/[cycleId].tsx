@@ -1,0 +1,1 @@
+export { SideEffectEntriesScreen as default } from '@/features/summary/side-effect-entries-screen';
