@@ -51,7 +51,7 @@ export function SpreadsheetSheet(): ReactElement {
         <EmptyState
           icon={FileSpreadsheet}
           title="Nothing to export yet"
-          message="Plan a cycle, or log a metric, check-in or side effect. Then you can export it here."
+          message="Plan a cycle or add something to your log, then export it here."
         />
       </Sheet>
     );
