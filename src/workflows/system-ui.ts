@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 
 type SystemUiServices = Pick<
   Services,
-  'billing' | 'documentPicker' | 'imagePicker' | 'notifications' | 'printer' | 'shareSheet'
+  'billing' | 'documentPicker' | 'imagePicker' | 'notifications' | 'shareSheet'
 >;
 
 /** Calls `openSystemUi`, and treats the system UI as open until its promise settles. */
@@ -16,7 +16,7 @@ export function trackSystemUi<AllServices extends SystemUiServices>(
   services: AllServices,
   runSystemUi: SystemUiRunner,
 ): AllServices {
-  const { billing, documentPicker, imagePicker, notifications, printer, shareSheet } = services;
+  const { billing, documentPicker, imagePicker, notifications, shareSheet } = services;
   const trackedServices: SystemUiServices = {
     billing: {
       ...billing,
@@ -32,7 +32,6 @@ export function trackSystemUi<AllServices extends SystemUiServices>(
       ...notifications,
       requestPermission: () => runSystemUi(notifications.requestPermission),
     },
-    printer: { printToPdf: (job) => runSystemUi(() => printer.printToPdf(job)) },
     shareSheet: {
       shareFile: (path, mimeType) => runSystemUi(() => shareSheet.shareFile(path, mimeType)),
     },
