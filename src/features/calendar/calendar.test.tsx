@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { listDosesOnDate } from '@/db/dose-queries';
+import { Formatter } from '@/domain/formatter';
 
 import { startApp } from '../../../test/render-app';
 import {
@@ -113,6 +114,20 @@ describe("today's doses", () => {
     await startApp({ cycles: [{ startDate: '2027-01-11' }] });
 
     expect(screen.getByText('Next: Mon, Jan 11, 8:00 AM')).toBeOnTheScreen();
+  });
+});
+
+describe('marking a dose', () => {
+  it('renders only the calendar cell of its day again', async () => {
+    await startApp({ cycles: [FROM_TODAY] });
+    // A cell formats its long date once per render, and nothing else on the Calendar does.
+    const formatDate = jest.spyOn(Formatter.prototype, 'formatDate');
+
+    await pressButton('Mark taken: BPC-157, 8:00 AM');
+
+    expect(formatDate.mock.calls.filter(([, style]) => style === 'long')).toEqual([
+      ['2027-01-08', 'long'],
+    ]);
   });
 });
 

@@ -11,6 +11,7 @@ import {
 } from '@/db/cycle-doses';
 import { getCycleRange, getDayNumber, type CycleWithDates } from '@/domain/cycle';
 import { countDaysInRange, getDatePart, getTimePart, type LocalDateTime } from '@/domain/dates';
+import { getTakenPercentage } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
@@ -28,10 +29,9 @@ import { getDaysPerBucket, listStripTicks } from './strip-ticks';
 
 const NO_VALUE = '–';
 
-/** Rounds down, so that 100% means every dose. */
-function formatTakenShare({ taken, skipped, missed }: DoseCounts): string {
-  const dueCount = taken + skipped + missed;
-  return dueCount === 0 ? NO_VALUE : `${Math.floor((100 * taken) / dueCount)}%`;
+function formatTakenShare(counts: DoseCounts): string {
+  const percentage = getTakenPercentage(counts);
+  return percentage === null ? NO_VALUE : `${percentage}%`;
 }
 
 function formatNextDose(scheduledAt: LocalDateTime | null, formatter: Formatter, now: Now): string {
