@@ -57,6 +57,15 @@ it('allows the whole day when the minimum and maximum dates are equal', () => {
   });
 });
 
+it.each([
+  ['minimumDate', '2027-01-10', '2027-01-08T00:00Z'],
+  ['maximumDate', '2027-01-06', '2027-01-08T23:59Z'],
+])('extends %s to include the value', (propName, limit, expectedLimit) => {
+  renderField({ mode: 'date', value: '2027-01-08', [propName]: limit });
+
+  expect(screen.getByLabelText('Start')).toHaveProp(propName, new Date(expectedLimit));
+});
+
 it("opens a dialog with the phone's hour format on Android", () => {
   Platform.OS = 'android';
   renderField({ mode: 'time', value: '20:00' });

@@ -7,6 +7,8 @@ import {
   convertFromUtcDate,
   convertToUtcDate,
   getDatePart,
+  getEarlierDate,
+  getLaterDate,
   getTimePart,
   type LocalDate,
   type LocalTime,
@@ -35,8 +37,15 @@ export function NativeDateTimeField(props: DateTimeFieldProps): ReactElement {
       mode === 'date'
         ? createUtcDate(value, PLACEHOLDER_TIME)
         : createUtcDate(PLACEHOLDER_DATE, value),
-    minimumDate: minimumDate === undefined ? undefined : createUtcDate(minimumDate, '00:00'),
-    maximumDate: maximumDate === undefined ? undefined : createUtcDate(maximumDate, '23:59'),
+    // The limits include `value`, because a picker clamps it and would show another date.
+    minimumDate:
+      minimumDate === undefined
+        ? undefined
+        : createUtcDate(getEarlierDate(minimumDate, value), '00:00'),
+    maximumDate:
+      maximumDate === undefined
+        ? undefined
+        : createUtcDate(getLaterDate(maximumDate, value), '23:59'),
     // Wall-clock values travel in UTC fields, because Hermes keeps its old zone after travel.
     timeZoneName: 'UTC',
     onValueChange: (_event: unknown, utcDate: Date): void => {
