@@ -45,6 +45,8 @@ export function NumberInput({
           <TextInput
             ref={inputRef}
             inputMode="decimal"
+            // An iOS number pad has no return key; this adds a Done button above it.
+            returnKeyType="done"
             selectTextOnFocus
             variant={variant}
             style={styles.input}
@@ -87,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // The padding leaves room for the caret.
   widthReference: { opacity: 0, letterSpacing: 0, paddingRight: spacing.xxs },
-  input: { ...StyleSheet.absoluteFill, width: '100%', minHeight: 0 },
+  // With Android's font padding, the text would be taller than its frame and scroll inside it.
+  input: { ...StyleSheet.absoluteFill, width: '100%', minHeight: 0, includeFontPadding: false },
 }));

@@ -22,7 +22,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View and Pressable, Switch does not convert `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           trackColor={{ true: colors.accent, false: colors.neutral }}
           thumbColor={lightColors.surface}

@@ -6,6 +6,7 @@ import { transitionCountAtom } from '@/features/app-lock/privacy-overlay';
 import { MOTION_DURATION_MS } from '@/ui/tokens';
 
 import { EditorGate } from './editor-gate';
+import { KeyboardDismissal } from './keyboard-dismissal';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
@@ -35,7 +36,12 @@ export function AppStack(): ReactElement {
     <Stack
       screenOptions={({ route }) => ({ headerShown: false, ...getPresentationOptions(route.name) })}
       screenListeners={{ transitionStart: () => setTransitionCount((count) => count + 1) }}
-      screenLayout={({ route, children }) => <EditorGate route={route}>{children}</EditorGate>}
+      screenLayout={({ route, children }) => (
+        <>
+          <KeyboardDismissal />
+          <EditorGate route={route}>{children}</EditorGate>
+        </>
+      )}
     />
   );
 }

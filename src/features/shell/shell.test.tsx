@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
-import { flushUpdates, openTab, pressButton } from '../../../test/screen-actions';
+import { fillField, flushUpdates, openTab, pressButton } from '../../../test/screen-actions';
 import { silenceConsole } from '../../../test/silence-console';
 
 const APP_WITH_DOSES = { now: '2027-02-01T07:00', cycles: [{}] };
@@ -74,4 +75,23 @@ it('ignores a link from another app', async () => {
   await flushUpdates();
 
   expect(screen.getByRole('heading', { name: 'January' })).toBeOnTheScreen();
+});
+
+it('closes the keyboard when a confirmation opens above a form', async () => {
+  await startApp({ path: '/custom-metric' });
+  await fillField('Name', 'Neck');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Close');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+it('labels a switch with the prop that the native view reads', async () => {
+  await startApp({ path: '/settings' });
+
+  expect(screen.getByRole('switch', { name: 'App lock' })).toHaveProp(
+    'accessibilityLabel',
+    'App lock',
+  );
 });
