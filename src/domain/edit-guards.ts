@@ -135,7 +135,7 @@ function assertNoPauseOverlap({ previous, edited, plan }: ComponentChange): void
   if (overlappedComponent) {
     throw new UserFacingError(
       `A pause extends component ${edited.id} into ${overlappedComponent.id}, which has the same item.`,
-      'This would overlap the same item later in the cycle. Move that one’s start first.',
+      'This item starts again later. Move that start first.',
     );
   }
 }
@@ -160,7 +160,7 @@ export function assertNoRepeatedDay(addedDoses: GeneratedDose[], stoppedDoses: D
   if (repeatedDate !== undefined) {
     throw new UserFacingError(
       `A stopped component with the same item has a dose on ${repeatedDate}.`,
-      'Start the new item after the last dose of the one that you stopped',
+      'Start after the stopped item’s last dose',
     );
   }
 }

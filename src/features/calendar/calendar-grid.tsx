@@ -36,9 +36,9 @@ export function CalendarGrid({ centerDate, now, onMoveWeeks }: CalendarGridProps
       {/* A screen reader cannot swipe the grid, so it adjusts the week on this row. */}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Week"
-        aria-valuenow={countDaysBetween(now.date, centerDate) / DAYS_PER_WEEK}
+        aria-valuenow={Math.round(countDaysBetween(now.date, centerDate) / DAYS_PER_WEEK)}
         aria-valuetext={formatter.formatDate(centerDate, 'monthDay')}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         style={styles.week}

@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TRIAL_DAY_COUNT, type Access } from '@/domain/entitlement';
 import type { Formatter } from '@/domain/formatter';
@@ -66,8 +66,6 @@ export function Paywall({ onContinue }: { onContinue: () => void }): ReactElemen
 
   useEffect(() => {
     setHasShownPaywall(true);
-    // A refused save opens the paywall above a form whose field can still have focus.
-    Keyboard.dismiss();
   }, [setHasShownPaywall]);
 
   if (access.status === 'purchased') {
