@@ -53,6 +53,19 @@ describe('dates', () => {
     expect(usFormatter.formatDateRange({ startDate, endDate }, TODAY)).toBe(expected);
   });
 
+  it.each([
+    ['2026-12-21', 'Mon, Dec 21'],
+    ['2026-10-21', 'Oct 21, 2026'],
+  ])('writes %s on 2027-01-08 as "%s"', (date, expected) => {
+    expect(usFormatter.formatUnambiguousDate(date, '2027-01-08')).toBe(expected);
+  });
+
+  it('writes both years of a long range across New Year', () => {
+    const range = { startDate: '2026-12-09', endDate: '2027-12-08' };
+
+    expect(usFormatter.formatDateRange(range, TODAY)).toBe('Dec 9, 2026 – Dec 8, 2027');
+  });
+
   it('names weekday 0 Sunday when the week starts on Monday', () => {
     expect(createFormatter({ firstWeekday: 1 }).formatWeekday(0, 'weekday')).toBe('Sunday');
   });

@@ -46,6 +46,8 @@ type WeekdayStyle = 'narrowWeekday' | 'shortWeekday' | 'weekday';
 
 /** A longer range across New Year needs its years: "Dec 9 – Dec 8" reads as a mistake. */
 const HALF_YEAR_DAYS = 183;
+/** A date this close to today needs no year, even across New Year. */
+const NEAR_DATE_DAYS = 45;
 const REFERENCE_SUNDAY = '2023-01-01';
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -71,9 +73,10 @@ export class Formatter {
     return this.getDateFormat(style).format(convertToUtcDate(combineDateAndTime(date, '00:00')));
   }
 
-  /** Like `formatDate`, but a date outside the year of `today` reads "Jan 8, 2025". */
+  /** Like `formatDate`, but a distant date in another year reads "Jan 8, 2025". */
   formatUnambiguousDate(date: LocalDate, today: LocalDate, style: DateStyle = 'short'): string {
-    return this.formatDate(date, isSameYear(date, today) ? style : 'monthDayYear');
+    const isNear = Math.abs(countDaysBetween(today, date)) <= NEAR_DATE_DAYS;
+    return this.formatDate(date, isNear || isSameYear(date, today) ? style : 'monthDayYear');
   }
 
   /** Returns "Today", "Tomorrow", "Yesterday" or the date. */
@@ -100,7 +103,7 @@ export class Formatter {
     return `${dateText}, ${this.formatTime(getTimePart(dateTime))}`;
   }
 
-  /** Returns "Dec 21 – Jan 31", with the year if the range ends outside the year of `today`. */
+  /** Returns "Dec 21 – Jan 31", with the year where the range would be ambiguous. */
   formatDateRange({ startDate, endDate }: DateRange, today: LocalDate): string {
     if (!isSameYear(startDate, endDate) && countDaysBetween(startDate, endDate) > HALF_YEAR_DAYS) {
       return `${this.formatDate(startDate, 'monthDayYear')} – ${this.formatDate(endDate, 'monthDayYear')}`;
