@@ -5,6 +5,7 @@ import {
   blendSchema,
   ingredientListSchema,
   isSameRecipe,
+  type BlendIngredient,
   type BlendWithIngredients,
   type Ingredient,
 } from '@/domain/blend';
@@ -15,6 +16,23 @@ import type { Database, WriteContext } from './database';
 import { blendIngredients, blends } from './schema/blends';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
+import { vials } from './schema/vials';
+
+export function listIngredientsByBlendId(
+  database: Database,
+  blendIds: string[],
+): Map<string, BlendIngredient[]> {
+  if (blendIds.length === 0) {
+    return new Map();
+  }
+  const ingredientRows = database
+    .select()
+    .from(blendIngredients)
+    .where(inArray(blendIngredients.blendId, blendIds))
+    .orderBy(asc(blendIngredients.sortIndex))
+    .all();
+  return groupByKey(ingredientRows, ({ blendId }) => blendId);
+}
 
 function selectBlends(database: Database, condition: SQL): BlendWithIngredients[] {
   const blendRows = database
@@ -24,14 +42,7 @@ function selectBlends(database: Database, condition: SQL): BlendWithIngredients[
     .orderBy(sql`${blends.name} collate nocase`)
     .all();
   const blendIds = blendRows.map(({ id }) => id);
-  const ingredientRows = database
-    .select()
-    .from(blendIngredients)
-    .where(inArray(blendIngredients.blendId, blendIds))
-    .orderBy(asc(blendIngredients.sortIndex))
-    .all();
-
-  const ingredientsByBlendId = groupByKey(ingredientRows, ({ blendId }) => blendId);
+  const ingredientsByBlendId = listIngredientsByBlendId(database, blendIds);
   return blendRows.map((blend) => ({
     ...blend,
     ingredients: ingredientsByBlendId.get(blend.id) ?? [],
@@ -46,6 +57,7 @@ export function findBlend(database: Database, blendId: string): BlendWithIngredi
   return selectBlends(database, eq(blends.id, blendId))[0];
 }
 
+/** Whether a cycle or a vial refers to the blend. */
 export function isBlendInUse(database: Database, blendId: string): boolean {
   const component = database
     .select({ id: cycleComponents.id })
@@ -53,7 +65,13 @@ export function isBlendInUse(database: Database, blendId: string): boolean {
     .where(eq(cycleComponents.blendId, blendId))
     .limit(1)
     .get();
-  return component !== undefined;
+  const vial = database
+    .select({ id: vials.id })
+    .from(vials)
+    .where(eq(vials.blendId, blendId))
+    .limit(1)
+    .get();
+  return component !== undefined || vial !== undefined;
 }
 
 /** Whether history depends on the blend's ingredients, so that they can no longer change. */
@@ -101,12 +119,20 @@ interface BlendInput {
 
 /**
  * Creates or updates a blend, and returns its id. A new recipe for a blend that has recorded doses
- * is saved under a new id, so existing cycles keep the old one.
+ * is saved under a new id, so existing cycles keep the old one. Any new recipe closes the blend's
+ * open vial, which could hold either recipe.
  */
 export function saveBlend(context: WriteContext, input: BlendInput): string {
   const { database, now, generateId } = context;
   const savedBlend = findBlend(database, input.id);
   const hasNewRecipe = !savedBlend || !isSameRecipe(savedBlend.ingredients, input.ingredients);
+  if (hasNewRecipe) {
+    database
+      .update(vials)
+      .set({ closedAt: now.timestamp })
+      .where(and(eq(vials.blendId, input.id), isNull(vials.closedAt)))
+      .run();
+  }
   if (hasNewRecipe && isRecipeFixed(database, input.id)) {
     deleteBlend(context, input.id);
     return saveBlend(context, { ...input, id: generateId() });

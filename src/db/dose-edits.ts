@@ -2,19 +2,27 @@ import { amountSchema, type Unit } from '@/domain/amount';
 import type { LocalDateTime, Timestamp } from '@/domain/dates';
 import { PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from '@/domain/dose';
 import { assertValid, localDateTimeSchema, noteSchema } from '@/domain/field-schemas';
+import { siteSchema, type Site } from '@/domain/site';
 import { isInFuture, resolveEditedTimestamp, type Now } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
+import { resolveVialId } from '@/domain/vial-assignment';
 
+import { getComponent } from './components';
 import type { WriteContext } from './database';
 import { getDose } from './dose-queries';
 import { deleteDoseRows, updateDoseRows } from './dose-rows';
 import { getResetDose, insertDose, undoDose } from './dose-writes';
+import { listAssignableVials } from './vial-queries';
 
 interface TakenValues {
   takenAt: LocalDateTime;
   amount: number;
   /** The unit that the form showed beside `amount`. */
   unit: Unit;
+  /** If absent, the dose keeps its site. */
+  site?: Site | null;
+  /** The user's choice, where null is "no vial". If absent, `takenAt` decides. */
+  selectedVialId?: string | null;
 }
 
 export type DoseOutcome =
@@ -37,7 +45,8 @@ function resolveActualAt(
 }
 
 function applyTakenValues(context: WriteContext, dose: DoseDetail, values: TakenValues): Dose {
-  const { takenAt, amount, unit } = values;
+  const { database, now } = context;
+  const { takenAt, amount, unit, site = dose.site, selectedVialId } = values;
   const undoneDose = dose.state === 'skipped' ? getResetDose(context, dose) : dose;
   // A dose that was skipped before a change of unit can be recorded in either unit.
   const baseDose = unit === undoneDose.unit ? undoneDose : dose;
@@ -45,9 +54,20 @@ function applyTakenValues(context: WriteContext, dose: DoseDetail, values: Taken
     throw new Error(`Dose ${dose.id} has unit "${baseDose.unit}"; the form sent "${unit}".`);
   }
   assertValid(amountSchema, amount);
+  assertValid(siteSchema, site);
 
-  const actualAt = resolveActualAt(dose.actualAt, takenAt, context.now);
-  const takenDose: Dose = { ...baseDose, state: 'taken', actualAt, amountTaken: amount };
+  const actualAt = resolveActualAt(dose.actualAt, takenAt, now);
+  const { component } = getComponent(database, dose.componentId);
+  const vials = listAssignableVials(database, component, dose.vialId);
+  const vialId = resolveVialId({ vials, savedDose: dose, actualAt, selectedVialId });
+  const takenDose: Dose = {
+    ...baseDose,
+    state: 'taken',
+    actualAt,
+    amountTaken: amount,
+    site,
+    vialId,
+  };
   // An extra dose has no plan of its own, so it sits where and as it was taken.
   return dose.origin === 'unplanned'
     ? { ...takenDose, scheduledAt: takenAt, plannedAmount: amount }
@@ -96,7 +116,10 @@ interface ExtraDoseInput extends TakenValues {
 
 /** Records a dose that the plan does not have, and returns its id. */
 export function logExtraDose(context: WriteContext, input: ExtraDoseInput): string {
-  const { componentId, takenAt, amount, unit, note } = input;
+  const { database, now } = context;
+  const { componentId, takenAt, amount, unit, note, site = null, selectedVialId } = input;
+  const actualAt = resolveActualAt(null, takenAt, now);
+  const vials = listAssignableVials(database, getComponent(database, componentId).component, null);
   const doseId = context.generateId();
   insertDose(context, {
     ...PENDING_DOSE_FIELDS,
@@ -107,8 +130,10 @@ export function logExtraDose(context: WriteContext, input: ExtraDoseInput): stri
     unit,
     origin: 'unplanned',
     state: 'taken',
-    actualAt: resolveActualAt(null, takenAt, context.now),
+    actualAt,
     amountTaken: amount,
+    site,
+    vialId: resolveVialId({ vials, actualAt, selectedVialId }),
     note,
     editedAt: null,
   });

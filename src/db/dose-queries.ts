@@ -2,7 +2,7 @@ import { and, asc, count, desc, eq, gt, isNull, lt, ne, sql, type SQL } from 'dr
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { addDays, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
-import type { DoseDetail, DoseTimeAndState } from '@/domain/dose';
+import type { DoseDetail, DoseTimeAndState, DoseWithVial } from '@/domain/dose';
 import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
@@ -10,6 +10,7 @@ import { hasDoseIdIn, isScheduledIn } from './dose-rows';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
+import { listOpenVials } from './vial-queries';
 
 export const CATCH_UP_DAY_COUNT = 14;
 
@@ -66,24 +67,31 @@ function selectDoseDetails(database: Database, condition?: SQL, limit = -1): Dos
   }));
 }
 
-export function findDose(database: Database, doseId: string): DoseDetail | undefined {
-  return selectDoseDetails(database, eq(doses.id, doseId))[0];
+function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[] {
+  const details = selectDoseDetails(database, condition);
+  const openVials = details.length === 0 ? [] : listOpenVials(database);
+  const vialsByItemKey = new Map(openVials.map((vial) => [getItemKey(vial), vial]));
+  return details.map((dose) => ({ ...dose, openVial: vialsByItemKey.get(dose.itemKey) ?? null }));
+}
+
+export function findDose(database: Database, doseId: string): DoseWithVial | undefined {
+  return selectDosesWithVials(database, eq(doses.id, doseId))[0];
 }
 
 export function getDose(database: Database, doseId: string): DoseDetail {
-  const dose = findDose(database, doseId);
+  const [dose] = selectDoseDetails(database, eq(doses.id, doseId));
   if (!dose) {
     throw new Error(`Dose ${doseId} does not exist.`);
   }
   return dose;
 }
 
-export function listDosesById(database: Database, doseIds: string[]): DoseDetail[] {
-  return selectDoseDetails(database, hasDoseIdIn(doseIds));
+export function listDosesById(database: Database, doseIds: string[]): DoseWithVial[] {
+  return selectDosesWithVials(database, hasDoseIdIn(doseIds));
 }
 
-export function listDosesOnDate(database: Database, date: LocalDate): DoseDetail[] {
-  return selectDoseDetails(database, isScheduledIn({ startDate: date, endDate: date }));
+export function listDosesOnDate(database: Database, date: LocalDate): DoseWithVial[] {
+  return selectDosesWithVials(database, isScheduledIn({ startDate: date, endDate: date }));
 }
 
 /** Returns the first pending dose after `dateTime`, of one component if `componentId` is given. */

@@ -25,6 +25,7 @@ import type { WriteContext } from './database';
 import { getDose } from './dose-queries';
 import { deleteDoseRows, listDoseRows, updateDoseRows } from './dose-rows';
 import { doses } from './schema/doses';
+import { assignOpenVials } from './vial-doses';
 
 /** Returns `dose` as Undo would leave it, without writing it. */
 export function getResetDose({ database, now }: WriteContext, dose: DoseDetail): DoseDetail {
@@ -36,7 +37,10 @@ interface TakeInput {
   takenAt: 'now' | 'plannedTime';
 }
 
-/** Records the planned amount. Doses that are already taken or rescheduled stay as they are. */
+/**
+ * Records the planned amount and the vial that was open. Doses that are already taken or
+ * rescheduled stay as they are.
+ */
 export function markDosesTaken(context: WriteContext, { doseIds, takenAt }: TakeInput): void {
   const { database, now } = context;
   const pendingDoses = listDoseRows(database, doseIds)
@@ -53,7 +57,7 @@ export function markDosesTaken(context: WriteContext, { doseIds, takenAt }: Take
       takenDoses.push({ ...dose, state: 'taken', actualAt, amountTaken: dose.plannedAmount });
     }
   }
-  updateDoseRows(database, takenDoses);
+  updateDoseRows(database, assignOpenVials(database, takenDoses));
 }
 
 /** Doses that are already recorded stay as they are. */

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { amountSchema, unitSchema, type Unit } from './amount';
+import { amountSchema, unitSchema, type Quantity, type Unit } from './amount';
 import { getDatePart, type LocalDate, type LocalDateTime, type Timestamp } from './dates';
 import {
   createConditionalSchema,
@@ -10,8 +10,9 @@ import {
   noteSchema,
   timestampSchema,
 } from './field-schemas';
-import { SITES, type Site } from './site';
+import { siteSchema, type Site } from './site';
 import { hasPassed, type Now } from './time';
+import type { VialDetail } from './vial';
 
 export const DOSE_STATES = ['pending', 'taken', 'skipped', 'rescheduled'] as const;
 export type DoseState = (typeof DOSE_STATES)[number];
@@ -62,6 +63,11 @@ export interface DoseDetail extends Dose {
   lastTakenDose: Pick<Dose, 'amountTaken' | 'unit'> | null;
 }
 
+export interface DoseWithVial extends DoseDetail {
+  /** The vial that the dose's item has open now, which can differ from `vialId`. */
+  openVial: VialDetail | null;
+}
+
 export const doseSchema = createRecordSchema<Dose>({
   id: idSchema,
   componentId: idSchema,
@@ -72,7 +78,7 @@ export const doseSchema = createRecordSchema<Dose>({
   state: Joi.string().valid(...DOSE_STATES),
   actualAt: createConditionalSchema('state', 'taken', timestampSchema),
   amountTaken: createConditionalSchema('state', 'taken', amountSchema),
-  site: createConditionalSchema('state', 'taken', Joi.valid(...SITES, null)),
+  site: createConditionalSchema('state', 'taken', siteSchema),
   vialId: createConditionalSchema('state', 'taken', idSchema.allow(null)),
   rescheduledToDoseId: createConditionalSchema('state', 'rescheduled', idSchema),
   note: noteSchema,
@@ -99,6 +105,11 @@ export function isUpcoming(dose: DoseTimeAndState, now: Now): boolean {
 
 export function getDoseDate(dose: Pick<Dose, 'scheduledAt'>): LocalDate {
   return getDatePart(dose.scheduledAt);
+}
+
+/** Returns the amount taken, or else the amount planned. */
+export function getDoseQuantity(dose: Dose): Quantity {
+  return { amount: dose.amountTaken ?? dose.plannedAmount, unit: dose.unit };
 }
 
 export function getDoseStatus(dose: DoseTimeAndState, now: Now): DoseStatus {

@@ -1,3 +1,5 @@
+import Joi from 'joi';
+
 /** Left and right are the user's own. */
 export const SITES = [
   'leftArm',
@@ -12,6 +14,8 @@ export const SITES = [
   'rightGlute',
 ] as const;
 export type Site = (typeof SITES)[number];
+
+export const siteSchema = Joi.valid(...SITES, null);
 
 export const SITE_NAMES: Record<Site, string> = {
   leftArm: 'Left upper arm',

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
-import { amountSchema } from './amount';
+import { amountSchema, type Quantity, type Unit } from './amount';
+import type { Ingredient } from './blend';
 import type { LocalDate, Timestamp } from './dates';
 import {
   createRecordSchema,
@@ -9,10 +10,10 @@ import {
   NULL_IS_ABSENT,
   timestampSchema,
 } from './field-schemas';
-import { itemFieldSchemas, type Item } from './item';
+import { itemFieldSchemas, type Item, type NamedItem } from './item';
 
 export const CONTENT_UNITS = ['mg', 'mcg', 'IU'] as const;
-export type ContentUnit = (typeof CONTENT_UNITS)[number];
+type ContentUnit = (typeof CONTENT_UNITS)[number];
 
 /** The capacities of U-100 syringes, in syringe units. */
 export const SYRINGE_CAPACITIES = [30, 50, 100] as const;
@@ -33,6 +34,19 @@ export interface Vial extends Item {
   createdAt: Timestamp;
   /** Null while the vial is open. An item has at most one open vial. */
   closedAt: Timestamp | null;
+}
+
+/** What a conversion needs to know about a vial. */
+export interface Mixture {
+  ingredients: Ingredient[];
+  volumeMl: number;
+}
+
+export interface NamedVial extends Vial, NamedItem, Mixture {}
+
+export interface VialDetail extends NamedVial {
+  /** The sum of the vial's doses in each of their units. */
+  takenQuantities: Quantity[];
 }
 
 export const volumeSchema = Joi.number()
@@ -59,6 +73,23 @@ export const vialSchema = createRecordSchema<Vial>({
   createdAt: timestampSchema,
   closedAt: timestampSchema.allow(null),
 }).xor('catalogId', 'blendId', 'customName', NULL_IS_ABSENT);
+
+/** Returns the `recipe` of a blend's vial, or the single substance of any other. */
+export function listVialIngredients(
+  { catalogId, customName, amount, unit }: Pick<Vial, keyof Ingredient>,
+  recipe: Ingredient[] = [],
+): Ingredient[] {
+  return amount === null || unit === null ? recipe : [{ catalogId, customName, amount, unit }];
+}
+
+/** Vials are labelled in mg or IU, even where a dose is measured in mcg. */
+export function getLabelUnit(doseUnit: Unit | undefined): ContentUnit {
+  return doseUnit === 'IU' ? 'IU' : 'mg';
+}
+
+export function isPastDiscardDate(vial: Vial, date: LocalDate): boolean {
+  return vial.discardDate !== null && date > vial.discardDate;
+}
 
 /** Returns a copy of `vials` that starts with the one opened last. Ties keep their order. */
 export function sortLatestFirst<Row extends Vial>(vials: Row[]): Row[] {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { addMinutes } from '@/domain/dates';
 
 import type { PlanCommand, PlanScenario } from './plan-command';
+import { vialCommandArbitrary } from './vial-arbitraries';
 
 const MINUTES_PER_DAY = 1440;
 /** Includes both ends of the day, and the times that DST repeats and skips. */
@@ -171,15 +172,25 @@ const sequenceArbitrary = fc.oneof(
   { weight: 1, arbitrary: rareEventArbitrary },
 );
 
-/** One cycle of one or two components, followed by dose actions, plan edits and clock changes. */
+/**
+ * One cycle of one or two components, followed by dose actions, plan edits and clock changes, which
+ * alternate with vial and site commands.
+ */
 export const planScenarioArbitrary: fc.Arbitrary<PlanScenario> = fc
   .record({
     startDate: fc.constantFrom(...START_DATES),
     minutesAfterStart: fc.noBias(fc.integer({ min: -MINUTES_PER_DAY, max: 4 * MINUTES_PER_DAY })),
     components: fc.array(componentArbitrary, { minLength: 1, maxLength: 2 }),
     sequences: fc.array(sequenceArbitrary, { maxLength: 40, size: 'max' }),
+    vialCommands: fc.array(vialCommandArbitrary, { maxLength: 40, size: 'max' }),
   })
-  .map(({ startDate, minutesAfterStart, components, sequences }) => ({
+  .map(({ startDate, minutesAfterStart, components, sequences, vialCommands }) => ({
     startTime: addMinutes(`${startDate}T00:00`, minutesAfterStart),
-    commands: [{ type: 'createCycle', startDate, components }, ...sequences.flat()],
+    commands: [
+      { type: 'createCycle', startDate, components },
+      ...sequences.flatMap((sequence, index) => [
+        ...vialCommands.slice(index, index + 1),
+        ...sequence,
+      ]),
+    ],
   }));

@@ -1,4 +1,6 @@
 import type { LocalDate, LocalDateTime } from '@/domain/dates';
+import type { Site } from '@/domain/site';
+import type { Vial } from '@/domain/vial';
 
 import type { ComponentOverrides } from '../../dev/sample-data/plan-builders';
 
@@ -9,10 +11,21 @@ export type DoseCommand = { componentIndex: number; doseOffset: number } & (
   | { type: 'rescheduleDose'; minutesFromNow: number }
   | { type: 'undoDose' }
   | { type: 'correctAmount'; amount: number }
+  | { type: 'correctTime'; minutesAgo: number }
+  | { type: 'setSite'; site: Site }
   | { type: 'deleteExtraDose' }
   | { type: 'shiftLaterDoses' }
   | { type: 'applyAmountToLaterDoses' }
 );
+
+interface MixtureFields extends Pick<Vial, 'amount' | 'unit' | 'volumeMl'> {
+  mixedDaysAgo: number;
+}
+
+/** All but `openVial` act on the latest vial of the component's item. */
+export type VialCommand =
+  | ({ type: 'openVial' | 'correctVial' } & MixtureFields)
+  | { type: 'assignUncountedDoses' | 'closeVial' | 'reopenVial' | 'deleteVial' };
 
 /** `componentIndex` wraps around the cycle's components. */
 export type ComponentCommand = { componentIndex: number } & (
@@ -21,6 +34,7 @@ export type ComponentCommand = { componentIndex: number } & (
   | { type: 'pauseComponent'; daysFromToday: number; dayCount: number; keepsDoseCount: boolean }
   | { type: 'resumeComponent'; keepsDoseCount: boolean }
   | { type: 'logExtraDose'; minutesAgo: number }
+  | VialCommand
 );
 
 export type CycleCommand =

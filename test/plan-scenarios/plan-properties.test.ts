@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import type { SavedComponent } from '@/domain/component-edit';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import { doseSchema, getDoseDate, isRecorded, isUpcoming, type Dose } from '@/domain/dose';
@@ -7,11 +5,10 @@ import { isJsonEqual } from '@/domain/equality';
 import { generateDoses } from '@/domain/schedule';
 import { hasPassed } from '@/domain/time';
 
-import { planScenarioArbitrary } from './plan-arbitraries';
-import type { PlanCommand, PlanScenario } from './plan-command';
-import { recordTransitions, type Transition } from './record-transitions';
+import { assertProperty, listSampleTransitions } from './assert-property';
+import type { PlanCommand } from './plan-command';
+import type { Transition } from './record-transitions';
 
-const RUN_PARAMETERS = { seed: 20270108, numRuns: 40 };
 const PLAN_EDIT_TYPES: PlanCommand['type'][] = [
   'editComponent',
   'pauseComponent',
@@ -23,28 +20,6 @@ const PLAN_EDIT_TYPES: PlanCommand['type'][] = [
   'endCycle',
   'archiveCycle',
 ];
-
-// Every property draws the same scenarios from the seed, so each scenario runs only once.
-const transitionCache = new Map<string, Transition[]>();
-
-async function getTransitions(scenario: PlanScenario) {
-  const key = JSON.stringify(scenario);
-  const transitions = transitionCache.get(key) ?? (await recordTransitions(scenario));
-  transitionCache.set(key, transitions);
-  return transitions;
-}
-
-/** Asserts that `listViolations` returns nothing for each transition that `isRelevant` selects. */
-async function assertProperty(
-  listViolations: (transition: Transition) => unknown[],
-  isRelevant: (transition: Transition) => boolean = () => true,
-) {
-  const property = fc.asyncProperty(planScenarioArbitrary, async (scenario) => {
-    const transitions = await getTransitions(scenario);
-    expect(transitions.filter(isRelevant).flatMap(listViolations)).toEqual([]);
-  });
-  await fc.assert(property, RUN_PARAMETERS);
-}
 
 function isPlanEdit({ command }: Transition) {
   return PLAN_EDIT_TYPES.includes(command.type);
@@ -212,16 +187,16 @@ describe('after any command', () => {
 });
 
 it('generates scenarios in which every kind of write changes the stored data', async () => {
-  const scenarios = fc.sample(planScenarioArbitrary, RUN_PARAMETERS);
-
-  const transitions = (await Promise.all(scenarios.map(getTransitions))).flat();
+  const transitions = await listSampleTransitions();
 
   const changes = transitions.filter(({ before, after }) => !isJsonEqual(before, after));
   expect(new Set(changes.map(({ command }) => command.type))).toEqual(
     new Set([
       ...PLAN_EDIT_TYPES,
       ...['createCycle', 'takeDose', 'skipDose', 'rescheduleDose', 'undoDose', 'correctAmount'],
-      ...['logExtraDose', 'deleteExtraDose'],
+      ...['logExtraDose', 'deleteExtraDose', 'correctTime', 'setSite'],
+      ...['openVial', 'correctVial', 'closeVial', 'reopenVial', 'deleteVial'],
+      'assignUncountedDoses',
     ]),
   );
 });

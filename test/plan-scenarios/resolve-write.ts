@@ -1,20 +1,37 @@
 import { getCyclePlan } from '@/db/cycle-queries';
 import { archiveCycle, endCycle, saveCycle } from '@/db/cycle-writes';
-import type { Database, Write } from '@/db/database';
+import type { Database, Write, WriteContext } from '@/db/database';
 import { deleteExtraDose, editDose, logExtraDose } from '@/db/dose-edits';
 import { getDose } from '@/db/dose-queries';
+import { setDoseSite } from '@/db/dose-sites';
 import { markDosesSkipped, markDosesTaken, rescheduleDose, undoDose } from '@/db/dose-writes';
 import { loadSavedComponent } from '@/db/plan-edits';
+import { findCurrentVial } from '@/db/vial-queries';
+import {
+  assignUncountedDoses,
+  closeVials,
+  deleteVial,
+  reopenVial,
+  saveVial,
+  type VialInput,
+} from '@/db/vial-writes';
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent, type CyclePlan } from '@/domain/cycle';
 import { addDays, addMinutes } from '@/domain/dates';
-import { isRecorded, type Dose } from '@/domain/dose';
+import { getDoseQuantity, isRecorded, type Dose } from '@/domain/dose';
 import { applyAmountToLaterDoses, shiftLaterDoses } from '@/domain/dose-follow-ups';
 import { findResumablePause, pauseComponent, resumeComponent } from '@/domain/pause';
 import type { Now } from '@/domain/time';
 
 import { buildCyclePlan } from '../../dev/sample-data/plan-builders';
-import type { ComponentCommand, CycleCommand, DoseCommand, WriteCommand } from './plan-command';
+import { buildVialInput } from '../../dev/sample-data/sample-vials';
+import type {
+  ComponentCommand,
+  CycleCommand,
+  DoseCommand,
+  VialCommand,
+  WriteCommand,
+} from './plan-command';
 
 export const SCENARIO_CYCLE_ID = 'scenario';
 
@@ -44,6 +61,9 @@ function isEligible({ type }: DoseCommand, dose: Dose): boolean {
       return isRecorded(dose);
     case 'correctAmount':
       return dose.state !== 'rescheduled';
+    case 'correctTime':
+    case 'setSite':
+      return dose.state === 'taken';
     case 'deleteExtraDose':
       return dose.origin === 'unplanned';
     default:
@@ -82,6 +102,13 @@ function resolveDoseWrite(command: DoseCommand, context: ComponentContext): Writ
       const outcome = { state: 'taken', takenAt: now.dateTime, amount, unit: dose.unit } as const;
       return createCall(editDose, { doseId, outcome, note: 'Corrected' });
     }
+    case 'correctTime': {
+      const takenAt = addMinutes(now.dateTime, -command.minutesAgo);
+      const outcome = { state: 'taken', takenAt, ...getDoseQuantity(dose) } as const;
+      return createCall(editDose, { doseId, outcome, note: dose.note });
+    }
+    case 'setSite':
+      return createCall(setDoseSite, { doseId, site: command.site });
     case 'deleteExtraDose':
       return createCall(deleteExtraDose, doseId);
     case 'shiftLaterDoses':
@@ -91,10 +118,47 @@ function resolveDoseWrite(command: DoseCommand, context: ComponentContext): Writ
   }
 }
 
+function saveNewVial(context: WriteContext, input: VialInput): void {
+  saveVial(context, { ...input, id: context.generateId() });
+}
+
+function resolveVialWrite(
+  command: VialCommand,
+  { database, component, now }: ComponentContext,
+): WriteCall | null {
+  const vial = findCurrentVial(database, component) ?? null;
+  switch (command.type) {
+    case 'openVial':
+    case 'correctVial': {
+      const { amount, unit, volumeMl, mixedDaysAgo } = command;
+      const mixedDate = addDays(now.date, -mixedDaysAgo);
+      const input = buildVialInput({
+        catalogId: component.catalogId,
+        amount,
+        unit,
+        volumeMl,
+        mixedDate,
+      });
+      return command.type === 'openVial'
+        ? createCall(saveNewVial, input)
+        : vial && createCall(saveVial, { ...input, id: vial.id });
+    }
+    case 'assignUncountedDoses':
+      return vial && createCall(assignUncountedDoses, vial.id);
+    case 'closeVial':
+      return vial && createCall(closeVials, [vial.id]);
+    case 'reopenVial':
+      return vial && createCall(reopenVial, vial.id);
+    case 'deleteVial':
+      return vial && createCall(deleteVial, vial.id);
+  }
+}
+
 function resolveComponentWrite(
   command: ComponentCommand,
-  { plan, component, now }: ComponentContext,
+  context: ComponentContext,
 ): WriteCall | null {
+  const { plan, component, now } = context;
   const { startDate } = plan;
   switch (command.type) {
     case 'editComponent':
@@ -120,6 +184,8 @@ function resolveComponentWrite(
       const takenAt = addMinutes(now.dateTime, -command.minutesAgo);
       return createCall(logExtraDose, { componentId, takenAt, amount, unit, note: null });
     }
+    default:
+      return resolveVialWrite(command, context);
   }
 }
 

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { findBlend, isRecipeFixed, saveBlend } from '@/db/blends';
+import { findBlend, saveBlend } from '@/db/blends';
 import { MAX_INGREDIENT_COUNT } from '@/domain/blend';
+import { getLabelUnit } from '@/domain/vial';
 import {
   newBlendRequestAtom,
   useItemPicker,
@@ -18,7 +18,6 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { AddRow } from '@/ui/add-row';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
 import { Footnote } from '@/ui/footnote';
@@ -37,6 +36,7 @@ import {
 } from './blend-form';
 import { DeleteBlendButton } from './delete-blend-button';
 import { IngredientFields } from './ingredient-fields';
+import { RecipeNotice } from './recipe-notice';
 
 export function BlendEditorScreen(): ReactElement {
   const { generateId } = useServices();
@@ -44,7 +44,6 @@ export function BlendEditorScreen(): ReactElement {
   const { blendId = newBlendId } = useLocalSearchParams<{ blendId?: string }>();
   const pickerRequest = useScreenRequest(newBlendRequestAtom);
   const blend = useDatabaseQuery(findBlend, blendId);
-  const hasFixedRecipe = useDatabaseQuery(isRecipeFixed, blendId);
   const openItemPicker = useItemPicker();
   const writeBlend = useDatabaseMutation(saveBlend, {
     successMessage: 'Blend saved',
@@ -61,8 +60,7 @@ export function BlendEditorScreen(): ReactElement {
   const listError = formState.errors.ingredients?.root ?? formState.errors.ingredients;
 
   function addIngredient({ item, defaultUnit }: ItemSelection): void {
-    // Vials are labelled in mg or IU, even where a dose is measured in mcg.
-    const unit = defaultUnit === 'IU' ? 'IU' : 'mg';
+    const unit = getLabelUnit(defaultUnit);
     append(
       { catalogId: item.catalogId, customName: item.customName, amount: '', unit },
       { shouldFocus: false },
@@ -101,12 +99,7 @@ export function BlendEditorScreen(): ReactElement {
           {...nameField}
         />
       </RowGroup>
-      {hasFixedRecipe && (
-        <Banner
-          icon={Info}
-          message="If you change the ingredients, existing cycles keep the old recipe."
-        />
-      )}
+      <RecipeNotice blendId={blendId} />
       <SectionHeader title="What one vial holds" />
       <RowGroup>
         {ingredients.map((ingredient, index) => (

@@ -1,9 +1,11 @@
 import { router, type Href } from 'expo-router';
 import Blend from 'lucide-react-native/icons/blend';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listBlends } from '@/db/blends';
+import { countOpenVials } from '@/db/vial-queries';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import type { IconSource } from '@/ui/icon';
 import { IconTile } from '@/ui/icon-tile';
@@ -38,6 +40,7 @@ function LibraryTile({ icon, title, subtitle, href }: LibraryTileProps): ReactEl
 export function LibraryTiles(): ReactElement {
   const styles = useStyles();
   const blendCount = useDatabaseQuery(listBlends).length;
+  const vialCount = useDatabaseQuery(countOpenVials);
 
   return (
     <View style={styles.row}>
@@ -46,6 +49,12 @@ export function LibraryTiles(): ReactElement {
         title="Blends"
         subtitle={blendCount === 0 ? 'None yet' : `${blendCount} saved`}
         href="/blends"
+      />
+      <LibraryTile
+        icon={TestTube}
+        title="Vials"
+        subtitle={vialCount === 0 ? 'None open' : `${vialCount} in use`}
+        href="/vials"
       />
     </View>
   );

@@ -4,9 +4,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { getComponent } from '@/db/components';
 import { editDose, type DoseOutcome } from '@/db/dose-edits';
 import { parseDecimal } from '@/domain/decimal';
-import type { DoseDetail, DoseState } from '@/domain/dose';
+import type { DoseState, DoseWithVial } from '@/domain/dose';
 import { canUndoDose, resetDose } from '@/domain/dose-actions';
 import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
+import { DoseDraw, OpenVialRows } from '@/features/vials/dose-draw';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -29,6 +30,7 @@ import {
   type DoseFormValues,
 } from './dose-form';
 import { DoseOptions } from './dose-options';
+import { InjectionFields } from './injection-fields';
 import { PlanComparison } from './plan-comparison';
 import { PlannedRows } from './planned-rows';
 import { useDoseSubtitle } from './use-dose-subtitle';
@@ -43,7 +45,7 @@ const ALL_OPTIONS: SegmentOption<DoseState>[] = [
 ];
 
 interface DoseEditFormProps {
-  dose: DoseDetail;
+  dose: DoseWithVial;
   initialState: DoseState;
 }
 
@@ -67,6 +69,7 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
       state: initialState,
       amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
       takenAt: getInitialTakenAt(dose, now),
+      site: dose.site,
       note: dose.note ?? '',
     },
   );
@@ -85,11 +88,12 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
   const reusesAmount = canReuseAmount && isReuseSelected;
 
   const hasFixedState = dose.state === 'rescheduled' || dose.origin === 'unplanned';
+  const isUnlogged = dose.state === 'pending' && state === 'pending';
   const canBePending = dose.state === 'pending' || canUndoDose(dose, now);
 
-  function saveDose({ amount, takenAt, note }: DoseFormOutput): void {
+  function saveDose({ note, ...values }: DoseFormOutput): void {
     const outcome: DoseOutcome =
-      state === 'taken' ? { state, amount, takenAt, unit: doseToTake.unit } : { state };
+      state === 'taken' ? { ...values, state, unit: doseToTake.unit } : { state };
     if (!writeEdit({ doseId: dose.id, outcome, note }).isSuccess) {
       return;
     }
@@ -115,6 +119,7 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
           onChange={setState}
         />
       )}
+      {isUnlogged && <DoseDraw dose={dose} today={now.date} />}
       {state === 'taken' ? (
         <PlanComparison dose={doseToTake} now={now} control={control} />
       ) : (
@@ -129,6 +134,10 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
           />
         </RowGroup>
       )}
+      {state === 'taken' && (
+        <InjectionFields item={plan.component} savedDose={dose} now={now} control={control} />
+      )}
+      {isUnlogged && <OpenVialRows dose={dose} today={now.date} />}
       <NoteField label="Note" {...noteField} />
       <DoseOptions dose={dose} now={now} onDone={closeWithoutPrompt} />
       <Footnote>

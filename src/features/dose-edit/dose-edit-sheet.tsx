@@ -2,9 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
-import { isUpcoming, type DoseDetail } from '@/domain/dose';
+import { isUpcoming, type DoseWithVial } from '@/domain/dose';
 import { DoseActionButtons } from '@/features/doses/dose-action-buttons';
 import { useRouteDose } from '@/features/doses/use-route-dose';
+import { DoseDraw, OpenVialRows } from '@/features/vials/dose-draw';
 import { useNow } from '@/state/use-now';
 import { Footnote } from '@/ui/footnote';
 import { MissingScreen } from '@/ui/missing-screen';
@@ -15,7 +16,7 @@ import { DoseEditForm } from './dose-edit-form';
 import { PlannedRows } from './planned-rows';
 import { useDoseSubtitle } from './use-dose-subtitle';
 
-function UpcomingDose({ dose, today }: { dose: DoseDetail; today: LocalDate }): ReactElement {
+function UpcomingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
   const subtitle = useDoseSubtitle(dose);
   const closeScreen = useCloseScreen();
 
@@ -32,7 +33,9 @@ function UpcomingDose({ dose, today }: { dose: DoseDetail; today: LocalDate }): 
         />
       }
     >
+      <DoseDraw dose={dose} today={today} />
       <PlannedRows dose={dose} today={today} />
+      <OpenVialRows dose={dose} today={today} />
       {dose.note !== null && <Footnote>{dose.note}</Footnote>}
     </Sheet>
   );

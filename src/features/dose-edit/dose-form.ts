@@ -6,23 +6,26 @@ import type { Dose, DoseState } from '@/domain/dose';
 import { getTakePrompt } from '@/domain/dose-actions';
 import {
   createNumberTextSchema,
+  idSchema,
   localDateTimeSchema,
   noteTextSchema,
 } from '@/domain/field-schemas';
+import { siteSchema, type Site } from '@/domain/site';
 import { isInFuture, resolveEditedTimestamp, type Now } from '@/domain/time';
 
 export interface DoseFormValues {
   state: DoseState;
   amount: string;
   takenAt: LocalDateTime;
+  site: Site | null;
+  /** Absent until the user chooses, so that the vial follows `takenAt`. */
+  selectedVialId?: string | null;
   note: string;
 }
 
-export interface DoseFormOutput {
-  state: DoseState;
+export interface DoseFormOutput extends Omit<DoseFormValues, 'amount' | 'note'> {
   /** Parsed only when `state` is `taken`. */
   amount: number;
-  takenAt: LocalDateTime;
   note: string | null;
 }
 
@@ -30,6 +33,8 @@ export const doseFormSchema = Joi.object({
   state: Joi.string(),
   amount: Joi.when('state', { is: 'taken', then: createNumberTextSchema(amountSchema) }),
   takenAt: localDateTimeSchema,
+  site: siteSchema,
+  selectedVialId: idSchema.allow(null),
   note: noteTextSchema,
 });
 

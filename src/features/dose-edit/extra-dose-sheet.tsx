@@ -28,6 +28,7 @@ import {
   type DoseFormValues,
 } from './dose-form';
 import { listExtraDoseTargets } from './extra-dose-targets';
+import { InjectionFields } from './injection-fields';
 
 function ExtraDoseForm({
   target,
@@ -48,6 +49,7 @@ function ExtraDoseForm({
       state: 'taken',
       amount: '',
       takenAt: combineDateAndTime(date, getTimePart(now.dateTime)),
+      site: null,
       note: '',
     },
   );
@@ -59,8 +61,8 @@ function ExtraDoseForm({
     name: 'takenAt',
   }).field;
 
-  function saveDose({ amount, note }: DoseFormOutput): void {
-    if (writeDose({ componentId, amount, unit, takenAt, note }).isSuccess) {
+  function saveDose({ amount, site, selectedVialId, note }: DoseFormOutput): void {
+    if (writeDose({ componentId, amount, unit, takenAt, site, selectedVialId, note }).isSuccess) {
       closeWithoutPrompt();
     }
   }
@@ -78,6 +80,7 @@ function ExtraDoseForm({
         error={getTakenAtError(null, takenAt, now)}
         onChange={setTakenAt}
       />
+      <InjectionFields item={target.component} now={now} control={control} />
       <NoteField label="Note" {...noteField} />
     </Sheet>
   );

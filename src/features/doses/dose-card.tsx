@@ -4,13 +4,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTimePart } from '@/domain/dates';
-import type { DoseDetail } from '@/domain/dose';
+import type { DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import type { Now } from '@/domain/time';
+import { AddSiteButton } from '@/features/sites/add-site-button';
+import { ConversionText } from '@/features/vials/conversion-text';
+import { describeConversion } from '@/features/vials/dose-vial-text';
 import { useFormatter } from '@/state/formatter-context';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
+import { StableHeightView } from '@/ui/stable-height-view';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -19,56 +23,72 @@ import { DoseActionButtons } from './dose-action-buttons';
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
 import { describeStatus, formatDoseAmount, formatDoseLabel, isDueSoon } from './dose-text';
+import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 
-/** A dose with all its actions. Undo sits above them, so a double tap cannot reach it. */
-export function DoseCard({ dose, now }: { dose: DoseDetail; now: Now }): ReactElement {
+/** A dose with all its actions. Undo and Site sit above them, so a double tap reaches neither. */
+export function DoseCard({ dose, now }: { dose: DoseWithVial; now: Now }): ReactElement {
   const formatter = useFormatter();
   const isPending = dose.state === 'pending';
   const amountText = formatDoseAmount(dose, formatter);
   const timeText = formatter.formatTime(getTimePart(dose.scheduledAt));
   const planText = dose.state === 'taken' ? amountText : `${amountText} · ${timeText}`;
   const status = describeStatus(dose, formatter, now);
+  const conversion = describeConversion(dose, formatter);
 
   return (
-    <Card>
-      <View style={styles.header}>
-        <Touchable
-          label={`${formatDoseLabel(dose, formatter)}, ${amountText}, ${status.title}`}
-          style={styles.summary}
-          onPress={() => router.navigate(`/dose/${dose.id}`)}
-        >
-          <View style={styles.texts}>
-            <Text variant="bodyStrong">{dose.itemName}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {isPending ? planText : `${planText} · `}
-              {!isPending && (
-                <Text variant="secondary" color={status.tone}>
-                  {status.title}
+    <StableHeightView>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Touchable
+            label={formatSummaryLabel(dose, formatter, now)}
+            style={styles.summary}
+            onPress={() => router.navigate(`/dose/${dose.id}`)}
+          >
+            <View style={styles.texts}>
+              <Text variant="bodyStrong">{dose.itemName}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {isPending ? planText : `${planText} · `}
+                {!isPending && (
+                  <Text variant="secondary" color={status.tone}>
+                    {status.title}
+                  </Text>
+                )}
+              </Text>
+              {conversion && (
+                <Text variant="secondary" color="textSecondary">
+                  <ConversionText {...conversion} />
+                  {conversion.volumeText !== null && ` · ${conversion.volumeText}`}
                 </Text>
               )}
-            </Text>
-            <DoseNotes dose={dose} today={now.date} />
-          </View>
-          {isPending && <Badge {...status} />}
-          {isPending && <Icon source={ChevronRight} color="textSecondary" size={sizes.smallIcon} />}
-        </Touchable>
-        {canUndoDose(dose, now) && <UndoButton dose={dose} />}
-        <DoseCheck state={dose.state} />
-      </View>
-      {isPending && (
-        <DoseActionButtons
-          dose={dose}
-          isPrimary={isDueSoon(dose, now)}
-          onReschedule={() => router.navigate(`/reschedule/${dose.id}`)}
-        />
-      )}
-    </Card>
+              <DoseNotes dose={dose} today={now.date} />
+            </View>
+            {isPending && <Badge {...status} />}
+            {isPending && (
+              <Icon source={ChevronRight} color="textSecondary" size={sizes.smallIcon} />
+            )}
+          </Touchable>
+          {dose.state === 'taken' && dose.site === null && (
+            <AddSiteButton doseId={dose.id} doseLabel={formatDoseLabel(dose, formatter)} />
+          )}
+          {canUndoDose(dose, now) && <UndoButton dose={dose} />}
+          <DoseCheck state={dose.state} />
+        </View>
+        {isPending && (
+          <DoseActionButtons
+            dose={dose}
+            isPrimary={isDueSoon(dose, now)}
+            onReschedule={() => router.navigate(`/reschedule/${dose.id}`)}
+          />
+        )}
+      </Card>
+    </StableHeightView>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
   summary: {
     flex: 1,
     minHeight: sizes.touchTarget,

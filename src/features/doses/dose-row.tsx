@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getTimePart } from '@/domain/dates';
-import { isRecorded, type DoseDetail } from '@/domain/dose';
+import { isRecorded, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import type { Now } from '@/domain/time';
+import { AddSiteButton } from '@/features/sites/add-site-button';
+import { ConversionText, NO_BREAK_SPACE } from '@/features/vials/conversion-text';
+import { describeConversion } from '@/features/vials/dose-vial-text';
 import { useFormatter } from '@/state/formatter-context';
 import { rowStyles } from '@/ui/row-styles';
+import { StableHeightView } from '@/ui/stable-height-view';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { MAX_COMPACT_FONT_SCALE, radius, sizes, spacing } from '@/ui/tokens';
@@ -16,13 +20,20 @@ import { Touchable } from '@/ui/touchable';
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
 import { describeStatus, formatDoseAmount, formatDoseLabel, isDueSoon } from './dose-text';
+import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useDoseActions } from './use-dose-actions';
 
 const TIME_COLUMN_WIDTH = 46;
+/** From this width, in points at the default text size, the site button fits beside the name. */
+const MIN_WIDE_WINDOW_WIDTH = 370;
+const SITE_BUTTON_WIDTH = 56;
 
-/** A dose on one line, with a check that marks it taken. */
-export function DoseRow({ dose, now }: { dose: DoseDetail; now: Now }): ReactElement {
+/**
+ * A dose on one line, with a check that marks it taken. The controls align to the top, so they keep
+ * their position when a note appears or disappears.
+ */
+export function DoseRow({ dose, now }: { dose: DoseWithVial; now: Now }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const { takeDose } = useDoseActions();
@@ -30,53 +41,84 @@ export function DoseRow({ dose, now }: { dose: DoseDetail; now: Now }): ReactEle
   const doseLabel = formatDoseLabel(dose, formatter);
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
+  const conversion = describeConversion(dose, formatter);
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
+  const offersSite = dose.state === 'taken' && dose.site === null;
 
   return (
-    <View style={styles.row}>
-      <Touchable
-        label={`${doseLabel}, ${amountText}, ${status.title}`}
-        style={[rowStyles.row, styles.summary]}
-        onPress={() => router.navigate(`/dose/${dose.id}`)}
-      >
-        <View style={styles.time}>
-          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {clockTime}
-          </Text>
-          {dayPeriod !== undefined && <Text variant="caption">{dayPeriod}</Text>}
-        </View>
-        <View style={rowStyles.body}>
-          <Text variant="bodyStrong">{dose.itemName}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {amountText}
-            {(isRecorded(dose) || isDueSoon(dose, now)) && (
-              <>
-                {' · '}
-                <Text variant="secondary" color={status.tone}>
-                  {status.title}
-                </Text>
-              </>
-            )}
-          </Text>
-          <DoseNotes dose={dose} today={now.date} />
-        </View>
-      </Touchable>
-      {canUndoDose(dose, now) && <UndoButton dose={dose} />}
-      <DoseCheck state={dose.state} />
-      {dose.state === 'pending' && (
+    <StableHeightView style={styles.row}>
+      <View style={styles.content}>
         <Touchable
-          label={`Mark taken: ${doseLabel}`}
-          style={styles.takeButton}
-          onPress={() => takeDose(dose)}
-        />
-      )}
-    </View>
+          label={formatSummaryLabel(dose, formatter, now)}
+          style={[rowStyles.row, styles.summary]}
+          onPress={() => router.navigate(`/dose/${dose.id}`)}
+        >
+          <View style={styles.time}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {clockTime}
+            </Text>
+            {dayPeriod !== undefined && <Text variant="caption">{dayPeriod}</Text>}
+          </View>
+          <View style={rowStyles.body}>
+            <Text variant="bodyStrong" style={offersSite && isWide && styles.nameBesideSite}>
+              {dose.itemName}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {amountText}
+              {conversion && (
+                <>
+                  {' · '}
+                  <ConversionText {...conversion} />
+                </>
+              )}
+              {(isRecorded(dose) || isDueSoon(dose, now)) && (
+                <>
+                  {' · '}
+                  <Text variant="secondary" color={status.tone}>
+                    {isRecorded(dose) ? status.title : status.title.replaceAll(' ', NO_BREAK_SPACE)}
+                  </Text>
+                </>
+              )}
+            </Text>
+            <DoseNotes dose={dose} today={now.date} />
+          </View>
+        </Touchable>
+        {offersSite && (
+          <AddSiteButton
+            doseId={dose.id}
+            doseLabel={doseLabel}
+            style={isWide ? styles.siteBesideName : styles.siteBelowText}
+          />
+        )}
+      </View>
+      <View style={styles.controls}>
+        {canUndoDose(dose, now) && <UndoButton dose={dose} />}
+        <DoseCheck state={dose.state} />
+        {dose.state === 'pending' && (
+          <Touchable
+            label={`Mark taken: ${doseLabel}`}
+            style={styles.takeButton}
+            onPress={() => takeDose(dose)}
+          />
+        )}
+      </View>
+    </StableHeightView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: { flex: 1, paddingRight: spacing.xs },
-  time: { minWidth: TIME_COLUMN_WIDTH },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: spacing.md },
+  content: { flex: 1 },
+  summary: { alignItems: 'flex-start', paddingRight: spacing.xs },
+  time: { minWidth: TIME_COLUMN_WIDTH, paddingVertical: spacing.xxs },
+  nameBesideSite: { marginRight: SITE_BUTTON_WIDTH },
+  siteBesideName: { position: 'absolute', top: -spacing.xxs, right: 0 },
+  siteBelowText: {
+    marginTop: -spacing.lg,
+    marginLeft: spacing.lg + TIME_COLUMN_WIDTH + spacing.md,
+  },
+  controls: { flexDirection: 'row', paddingVertical: spacing.sm },
   takeButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -2,6 +2,7 @@ import { getDatePart, getTimePart, getWallClockTime } from '@/domain/dates';
 import {
   DOSE_STATUSES,
   getDoseDate,
+  getDoseQuantity,
   getDoseStatus,
   type DoseDetail,
   type DoseStatus,
@@ -49,9 +50,9 @@ export function describeStatus(
   };
 }
 
-/** Returns the amount taken, or else the amount planned. */
 export function formatDoseAmount(dose: DoseDetail, formatter: Formatter): string {
-  return formatter.formatAmount(dose.amountTaken ?? dose.plannedAmount, dose.unit);
+  const { amount, unit } = getDoseQuantity(dose);
+  return formatter.formatAmount(amount, unit);
 }
 
 /** Identifies a dose within its day for a screen reader: "BPC-157, 8:00 AM". */

@@ -1,0 +1,1 @@
+export { VialEditorScreen as default } from '@/features/vial-editor/vial-editor-screen';

@@ -1,0 +1,1 @@
+export { VialPickerSheet as default } from '@/features/vials/vial-picker-sheet';

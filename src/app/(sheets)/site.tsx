@@ -1,0 +1,1 @@
+export { SitePickerSheet as default } from '@/features/sites/site-picker-sheet';

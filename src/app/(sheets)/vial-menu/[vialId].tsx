@@ -1,0 +1,1 @@
+export { VialMenuSheet as default } from '@/features/vials/vial-menu-sheet';

@@ -1,0 +1,1 @@
+export { VialReviewSheet as default } from '@/features/vial-editor/vial-review-sheet';

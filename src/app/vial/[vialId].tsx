@@ -1,0 +1,1 @@
+export { VialScreen as default } from '@/features/vials/vial-screen';

@@ -1,0 +1,1 @@
+export { VialsScreen as default } from '@/features/vials/vials-screen';

@@ -1,0 +1,24 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { isRecipeFixed } from '@/db/blends';
+import { listOpenVials } from '@/db/vial-queries';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { Banner } from '@/ui/banner';
+
+/** Says what a change of the ingredients does to the blend's cycles and vial. */
+export function RecipeNotice({ blendId }: { blendId: string }): ReactElement | null {
+  const hasFixedRecipe = useDatabaseQuery(isRecipeFixed, blendId);
+  const hasOpenVial = useDatabaseQuery(listOpenVials).some((vial) => vial.blendId === blendId);
+  const effects = [
+    hasFixedRecipe && 'existing cycles keep the old recipe',
+    hasOpenVial && 'the vial in use is closed',
+  ].filter(Boolean);
+
+  if (effects.length === 0) {
+    return null;
+  }
+  return (
+    <Banner icon={Info} message={`If you change the ingredients, ${effects.join(' and ')}.`} />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { useScreenRequest } from '@/state/screen-request';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Footnote } from '@/ui/footnote';
+import { ListRow } from '@/ui/list-row';
+import { MissingScreen } from '@/ui/missing-screen';
+import { RowGroup } from '@/ui/row-group';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+import { useCloseScreen } from '@/ui/use-close-screen';
+import { useFocusCheck } from '@/ui/use-focus-check';
+
+import { vialReviewRequestAtom } from './use-vial-review';
+
+export function VialReviewSheet(): ReactElement {
+  const request = useScreenRequest(vialReviewRequestAtom);
+  const styles = useStyles();
+  const closeScreen = useCloseScreen();
+  const hasFocus = useFocusCheck();
+
+  if (request === null) {
+    return <MissingScreen />;
+  }
+  const { changes, hasNewConcentration, footnote, onConfirm } = request;
+
+  function confirmOnce(): void {
+    if (hasFocus()) {
+      closeScreen();
+      onConfirm();
+    }
+  }
+
+  return (
+    <Sheet
+      title={request.title}
+      footer={
+        <>
+          <Button title={request.confirmTitle} onPress={confirmOnce} />
+          <Button title="Keep editing" variant="plain" onPress={closeScreen} />
+        </>
+      }
+    >
+      {changes.map(({ title, detail }, index) => (
+        <Card key={index} style={[styles.change, hasNewConcentration && styles.warning]}>
+          <Text variant="title">{title}</Text>
+          {detail !== undefined && (
+            <Text variant="secondary" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </Card>
+      ))}
+      <RowGroup>
+        <ListRow title="Now" value={request.nextText} />
+        <ListRow title="Before" value={request.previousText} />
+      </RowGroup>
+      {footnote !== null && <Footnote>{footnote}</Footnote>}
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  change: { gap: spacing.xxs },
+  warning: { backgroundColor: colors.warningMuted },
+}));

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { listPlannedDoses } from '@/db/vial-doses';
+import { listClosedVials, listOpenVials } from '@/db/vial-queries';
+import type { LocalDate } from '@/domain/dates';
+import type { Formatter } from '@/domain/formatter';
+import type { NamedVial, VialDetail } from '@/domain/vial';
+import { forecastSupply } from '@/domain/vial-supply';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useToday } from '@/state/use-now';
+import { usePagedQuery } from '@/state/use-paged-query';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Footnote } from '@/ui/footnote';
+import { ListRow } from '@/ui/list-row';
+import { RowGroupItem } from '@/ui/row-group';
+import { RowText } from '@/ui/row-text';
+import { ScreenFooter, ScreenFrame, useListContentStyle } from '@/ui/screen';
+import { PageTitle, StackHeader } from '@/ui/screen-header';
+import { ListSectionHeader } from '@/ui/section-header';
+import { StatRow } from '@/ui/stat-row';
+import { spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { LevelBar } from './level-bar';
+import { describeCondition, listSupplyStats } from './supply-text';
+import { formatMixedDate, formatMixture } from './vial-text';
+
+function formatSubtitle(vial: NamedVial, formatter: Formatter, today: LocalDate): string {
+  return `${formatMixture(vial, formatter)} · ${formatMixedDate(vial, formatter, today)}`;
+}
+
+function OpenVialCard({ vial, today }: { vial: VialDetail; today: LocalDate }): ReactElement {
+  const formatter = useFormatter();
+  const plannedDoses = useDatabaseQuery(listPlannedDoses, vial, today);
+  const supply = { vial, today, forecast: forecastSupply(vial, plannedDoses) };
+  const condition = describeCondition(supply);
+  const stats = listSupplyStats(supply, formatter);
+  const subtitle = formatSubtitle(vial, formatter, today);
+  const statTexts = stats.map(({ value, caption }) => `${value} ${caption}`);
+
+  return (
+    <Touchable
+      label={[vial.itemName, subtitle, condition?.title, ...statTexts].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/vial/${vial.id}`)}
+    >
+      <Card>
+        <View style={styles.cardHeader}>
+          <RowText title={vial.itemName} subtitle={subtitle} />
+          {condition && <Badge {...condition} />}
+        </View>
+        <LevelBar vial={vial} />
+        <StatRow stats={stats} />
+      </Card>
+    </Touchable>
+  );
+}
+
+export function VialsScreen(): ReactElement {
+  const today = useToday();
+  const formatter = useFormatter();
+  const contentStyle = useListContentStyle();
+  const openVials = useDatabaseQuery(listOpenVials);
+  const { rows: closedVials, loadMoreRows } = usePagedQuery(listClosedVials);
+
+  return (
+    <ScreenFrame>
+      <StackHeader />
+      <FlatList
+        data={closedVials}
+        contentContainerStyle={contentStyle}
+        onEndReached={loadMoreRows}
+        ListHeaderComponent={
+          <>
+            <View style={styles.cards}>
+              <PageTitle title="Vials" />
+              {openVials.map((vial) => (
+                <OpenVialCard key={vial.id} vial={vial} today={today} />
+              ))}
+              {openVials.length === 0 && closedVials.length > 0 && (
+                <Footnote>No vial is in use.</Footnote>
+              )}
+            </View>
+            {closedVials.length > 0 && <ListSectionHeader title="Closed" />}
+          </>
+        }
+        ListEmptyComponent={
+          openVials.length > 0 ? null : (
+            <EmptyState
+              icon={TestTube}
+              title="No vials yet"
+              message="Add a vial to see your doses in syringe units, and how long it lasts."
+            />
+          )
+        }
+        renderItem={({ item: vial, index }) => (
+          <RowGroupItem index={index} rowCount={closedVials.length}>
+            <ListRow
+              title={vial.itemName}
+              subtitle={formatSubtitle(vial, formatter, today)}
+              onPress={() => router.navigate(`/vial/${vial.id}`)}
+            />
+          </RowGroupItem>
+        )}
+      />
+      <ScreenFooter>
+        <Button title="New vial" onPress={() => router.navigate('/editor/vial')} />
+      </ScreenFooter>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  cardHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+});
