@@ -11,8 +11,10 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-/** Resolves to the contents of the file that the user selects, or to null if they cancel. */
-export async function openFileInput(acceptedTypes: string): Promise<Uint8Array | null> {
+/** Resolves to the file that the user selects, or to null if they cancel. */
+export async function openFileInput(
+  acceptedTypes: string,
+): Promise<{ name: string; bytes: Uint8Array } | null> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = acceptedTypes;
@@ -25,7 +27,7 @@ export async function openFileInput(acceptedTypes: string): Promise<Uint8Array |
   });
   input.remove();
   const file = input.files?.[0];
-  return file === undefined ? null : readBlob(file);
+  return file === undefined ? null : { name: file.name, bytes: await readBlob(file) };
 }
 
 export function downloadFile({ name, mimeType, bytes }: SharedFile): void {

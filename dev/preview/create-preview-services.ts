@@ -21,8 +21,12 @@ export function createPreviewServices(storage: DeviceStorage): PreviewServices {
   const { fileSystem, imagePicker, documentPicker, imageCompressor, shareSheet } = services;
 
   fileSystem.getImageUri = createImageUriResolver(storage.files);
-  imagePicker.readSelection = () => openFileInput('image/*');
-  documentPicker.readSelection = () => openFileInput('');
+  imagePicker.readSelection = async () => (await openFileInput('image/*'))?.bytes ?? null;
+  documentPicker.readSelection = async () => {
+    const file = await openFileInput('');
+    documentPicker.selectedName = file?.name ?? '';
+    return file?.bytes ?? null;
+  };
   imageCompressor.compressImage = async (path, maxEdgeLength) =>
     compressOnCanvas(await fileSystem.readBytes(path), maxEdgeLength);
   shareSheet.addListener(downloadFile);

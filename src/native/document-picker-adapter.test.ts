@@ -4,8 +4,12 @@ import { Platform } from 'react-native';
 import { createDocumentPickerAdapter } from './document-picker-adapter';
 
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///tmp/planner%202.zip' }] })),
+  getDocumentAsync: jest.fn(async () => ({
+    assets: [{ uri: 'file:///tmp/copy%202.zip', name: 'planner.zip' }],
+  })),
 }));
+
+const PICKED_DOCUMENT = { path: '/tmp/copy 2.zip', name: 'planner.zip' };
 
 it.each([
   ['ios', false],
@@ -21,9 +25,12 @@ it.each([
 it('treats a concurrent pick as cancelled', async () => {
   const documentPicker = createDocumentPickerAdapter();
 
-  const paths = await Promise.all([documentPicker.pickDocument(), documentPicker.pickDocument()]);
+  const documents = await Promise.all([
+    documentPicker.pickDocument(),
+    documentPicker.pickDocument(),
+  ]);
 
-  expect(paths).toEqual(['/tmp/planner 2.zip', null]);
+  expect(documents).toEqual([PICKED_DOCUMENT, null]);
 });
 
 it('opens again after a failed pick', async () => {
@@ -31,5 +38,5 @@ it('opens again after a failed pick', async () => {
   jest.mocked(getDocumentAsync).mockRejectedValueOnce(new Error('Copy failed'));
   await expect(documentPicker.pickDocument()).rejects.toThrow('Copy failed');
 
-  await expect(documentPicker.pickDocument()).resolves.toBe('/tmp/planner 2.zip');
+  await expect(documentPicker.pickDocument()).resolves.toEqual(PICKED_DOCUMENT);
 });

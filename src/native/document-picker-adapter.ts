@@ -19,7 +19,7 @@ export function createDocumentPickerAdapter(): DocumentPickerService {
         // iOS always copies the file. Without a copy, Android returns a `content://` URI.
         const result = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' });
         const asset = result.assets?.[0];
-        return asset === undefined ? null : convertToPath(asset.uri);
+        return asset === undefined ? null : { path: convertToPath(asset.uri), name: asset.name };
       } finally {
         isPickerOpen = false;
       }

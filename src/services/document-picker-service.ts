@@ -1,4 +1,11 @@
+export interface PickedDocument {
+  /** A temporary copy, which the caller deletes. */
+  path: string;
+  /** The name that the user saw in the picker. It is for display, and never part of a path. */
+  name: string;
+}
+
 export interface DocumentPickerService {
-  /** Returns the path of a temporary copy, which the caller deletes, or null if the user cancels. */
-  pickDocument: () => Promise<string | null>;
+  /** Resolves to null if the user cancels. */
+  pickDocument: () => Promise<PickedDocument | null>;
 }

@@ -6,6 +6,7 @@ import type { Write } from '@/db/database';
 import { UserFacingError } from '@/domain/user-facing-error';
 import { useServices } from '@/services/services-context';
 import { logError } from '@/workflows/log-error';
+import { recordDataChange } from '@/workflows/record-data-change';
 import { PurchaseRequiredError, runGuardedWrite } from '@/workflows/run-guarded-write';
 
 import { useDatabase } from './database-context';
@@ -42,10 +43,10 @@ export function useDatabaseMutation<Input = void, Output = void>(
         return { isSuccess: false };
       }
 
+      const entitlement = store.get(entitlementAtom);
+      const context = { database, now: clock.getNow(), generateId, entitlement };
       let output: Output;
       try {
-        const entitlement = store.get(entitlementAtom);
-        const context = { database, now: clock.getNow(), generateId, entitlement };
         output = runGuardedWrite(context, write, input);
       } catch (error) {
         if (error instanceof PurchaseRequiredError) {
@@ -60,6 +61,7 @@ export function useDatabaseMutation<Input = void, Output = void>(
       }
 
       hasSucceededRef.current = true;
+      recordDataChange(context, write);
       store.set(databaseRevisionAtom, (revision) => revision + 1);
       if (successMessage !== undefined) {
         toast.showSuccess(successMessage);

@@ -4,6 +4,7 @@ import { saveCycle } from '@/db/cycle-writes';
 import { listDosesOnDate } from '@/db/dose-queries';
 
 import { buildCyclePlan } from '../../dev/sample-data/plan-builders';
+import { openSettingsRow, submitExport } from '../archives/transfer-screens';
 import { createTestApp } from '../create-test-app';
 import { renderApp, startApp } from '../render-app';
 import { fillField, pressButton } from '../screen-actions';
@@ -40,6 +41,16 @@ describe('15 days after the first launch', () => {
     await openToday();
 
     expect(screen.getByText('BPC-157')).toBeOnTheScreen();
+  });
+
+  it('still exports', async () => {
+    const app = await launchAfterTrial();
+    await pressButton('Close');
+    await openSettingsRow('Export');
+
+    const file = await submitExport(app);
+
+    expect(file.name).toBe('planner-2027-01-23.zip');
   });
 
   it.each([TAKE, 'Log an extra dose'])('answers "%s" with the paywall', async (buttonName) => {

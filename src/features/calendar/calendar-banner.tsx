@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Now } from '@/domain/time';
+import { useExportBanner } from '@/features/export/use-export-banner';
 import { useTrialBanner } from '@/features/purchase/use-trial-banner';
 import { useReminderBanners } from '@/features/reminders/use-reminder-banners';
 import { Banner } from '@/ui/banner';
@@ -15,6 +16,7 @@ export function CalendarBanner({ now }: { now: Now }): ReactElement | null {
     blockedBanner,
     useEndingBanner(now),
     usePauseBanner(now),
+    useExportBanner(now),
     lateBanner,
   ];
   const banner = bannersByUrgency.find((candidate) => candidate !== null);

@@ -25,6 +25,14 @@ function NothingPlanned(): ReactElement {
         message="Plan a cycle and each dose shows up here on its day."
       >
         <Button title="Plan a cycle" onPress={() => router.navigate('/editor/cycle')} />
+        {!hasHistory && (
+          <Button
+            title="Import from another phone"
+            variant="plain"
+            size="medium"
+            onPress={() => router.navigate('/import')}
+          />
+        )}
       </EmptyState>
     </Card>
   );

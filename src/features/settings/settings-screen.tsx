@@ -3,7 +3,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
-import { AppLockRow } from '@/features/app-lock/app-lock-row';
 import { PurchaseCard } from '@/features/purchase/purchase-card';
 import { RemindersSection } from '@/features/reminders/reminders-section';
 import { ListRow } from '@/ui/list-row';
@@ -12,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 
+import { DataSection } from './data-section';
 import { PreferencesSection } from './preferences-section';
 
 export function SettingsScreen(): ReactElement {
@@ -20,10 +20,7 @@ export function SettingsScreen(): ReactElement {
       <PurchaseCard />
       <PreferencesSection />
       <RemindersSection />
-      <SectionHeader title="Your data" />
-      <RowGroup>
-        <AppLockRow />
-      </RowGroup>
+      <DataSection />
       <SectionHeader title="About" />
       <RowGroup>
         <ListRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { editArchiveData, encodeJson, writeZip } from '../../test/archives/zip-files';
+import { fillField, pressButton, selectOption } from '../support/actions';
+import {
+  chooseFile,
+  downloadExport,
+  enterPasswords,
+  openSettingsRow,
+  PASSWORD,
+} from '../support/archives';
+import { captureScreen } from '../support/capture-screen';
+import { test } from '../support/fixtures';
+import { openApp } from '../support/open-app';
+
+/** Makes every later call of the method hang, so that its step stays on screen. */
+function blockFileMethod(
+  page: Page,
+  methodName: 'copyFile' | 'getByteCount' | 'readText' | 'listFiles',
+) {
+  return page.evaluate((name) => {
+    window.preview.services.fileSystem[name] = () => new Promise(() => undefined);
+  }, methodName);
+}
+
+async function captureAtText(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).first().waitFor();
+  await captureScreen(page, name);
+}
+
+test('export', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await openSettingsRow(page, 'Export');
+  await captureScreen(page, 'export');
+  await enterPasswords(page, 'too short', 'other');
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'export-password-errors');
+  await enterPasswords(page, PASSWORD);
+  await page.evaluate(() => {
+    const { fileSystem } = window.preview.services;
+    return fileSystem.deletePath(fileSystem.listPaths(fileSystem.photoDirectory)[0]);
+  });
+  await downloadExport(page);
+  await captureScreen(page, 'export-ready');
+  await pressButton(page, 'Done');
+  await page.getByRole('button', { name: 'Clear all data' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-data');
+});
+
+test('export in progress and without space', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/export', disk: 'full' });
+  await pressButton(page, 'Export');
+  await captureAtText(page, /^Not enough space/, 'export-disk-full');
+  await page.evaluate(() => window.preview.setOptions({ disk: 'free' }));
+  await blockFileMethod(page, 'copyFile');
+  await pressButton(page, 'Export');
+  await captureAtText(page, 'Copying photos', 'export-progress');
+});
+
+test('import on a new phone', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/export' });
+  await enterPasswords(page, PASSWORD);
+  const file = await downloadExport(page);
+  await openApp(page, { sample: 'empty' });
+  await pressButton(page, 'I understand');
+  await pressButton(page, 'Import from another phone');
+  await captureScreen(page, 'import');
+  await chooseFile(page, file);
+  await fillField(page, 'Password', 'incorrect horse');
+  await pressButton(page, 'Continue');
+  await captureAtText(page, /^Wrong password/, 'import-wrong-password');
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Continue');
+  await captureAtText(page, 'Checked', 'import-preview-empty');
+  await pressButton(page, 'Import');
+  await captureAtText(page, 'Import complete', 'import-complete');
+});
+
+/** Opens the preview of an export in which a plan differs and more has been logged. */
+async function openMergePreview(page: Page, sample: 'design' | 'long-names') {
+  await openApp(page, { sample, path: '/export' });
+  const { name, bytes } = await downloadExport(page);
+  const editedBytes = await editArchiveData(bytes, ({ tables }) => {
+    tables.cycleComponents[0].amount += 50;
+    tables.doses.filter(({ state }) => state === 'pending')[0].state = 'skipped';
+    tables.journalEntries[0].id = 'added';
+  });
+  await openApp(page, { path: '/import' });
+  await chooseFile(page, { name, bytes: editedBytes });
+  await page.getByText('Checked').waitFor();
+}
+
+test('merge', async ({ page }) => {
+  await openMergePreview(page, 'long-names');
+  await captureScreen(page, 'import-preview-merge');
+  await pressButton(page, 'Merge');
+  await captureAtText(page, 'Import complete', 'import-merged');
+});
+
+test('replace', async ({ page }) => {
+  await openMergePreview(page, 'design');
+  await selectOption(page, 'Replace');
+  await pressButton(page, 'Replace');
+  await captureScreen(page, 'import-replace-confirmation');
+  await blockFileMethod(page, 'getByteCount');
+  await pressButton(page, 'Delete and replace');
+  await captureAtText(page, 'Copying photos', 'import-progress');
+});
+
+test('refused files', async ({ page }) => {
+  const name = 'planner-2027-01-05.zip';
+  const bytes = await writeZip({
+    'data.json': encodeJson({ format: 'planner-export', schemaVersion: 2 }),
+  });
+  await openApp(page, { sample: 'design', path: '/import' });
+  await chooseFile(page, { name: 'random.json', bytes: encodeJson([]) });
+  await captureAtText(page, 'Not a Planner export', 'import-not-an-export');
+  await chooseFile(page, { name, bytes: bytes.slice(0, 50) });
+  await captureAtText(page, 'This file is damaged', 'import-damaged');
+  await chooseFile(page, { name, bytes });
+  await captureAtText(page, 'Made by a newer version', 'import-newer-version');
+  await page.evaluate(() => window.preview.setOptions({ disk: 'full' }));
+  await chooseFile(page, { name, bytes });
+  await captureAtText(page, 'Not enough space', 'import-disk-full');
+  await page.evaluate(() => window.preview.setOptions({ disk: 'free' }));
+  await blockFileMethod(page, 'readText');
+  await chooseFile(page, { name, bytes });
+  await captureAtText(page, 'Checking the file', 'import-checking');
+});
+
+test('import after the trial', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await openApp(page, { now: '2027-01-23T09:41' });
+  await pressButton(page, 'Close');
+  await openSettingsRow(page, 'Import');
+  await captureScreen(page, 'import-locked');
+});
+
+test('export prompt', async ({ page }) => {
+  await openApp(page, { sample: 'design', account: 'purchased' });
+  await pressButton(page, /^Mark taken/);
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-02-07T09:41' }));
+  await captureAtText(page, 'No recent backup', 'calendar-export-prompt');
+});
+
+test('clear all data', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await openSettingsRow(page, 'Clear all data');
+  await captureScreen(page, 'clear-data');
+  await fillField(page, 'Type DELETE', 'DELETE');
+  await blockFileMethod(page, 'listFiles');
+  await pressButton(page, 'Clear all data');
+  await captureScreen(page, 'clear-data-progress');
+});

@@ -1,0 +1,1 @@
+export { ClearDataSheet as default } from '@/features/clear-data/clear-data-sheet';

@@ -1,0 +1,127 @@
+import { isStopped, type NamedComponent } from './component';
+import type { SavedComponent } from './component-edit';
+import { MAX_COMPONENT_COUNT } from './cycle';
+import { getDoseDate, isRecorded, type Dose } from './dose';
+import { isJsonEqual } from './equality';
+import { getItemKey } from './item';
+import { mergeDoses, type DoseChanges } from './merge-doses';
+import {
+  findCounterpart,
+  listLocalOnlyDoses,
+  listPlanDoses,
+  type MergeContext,
+  type SavedCycle,
+} from './merge-sources';
+import { generateDoses } from './schedule';
+import { listNewRows } from './tables';
+
+/** What Merge does with one component of the archive. */
+export interface ComponentChanges extends DoseChanges {
+  addedComponent?: NamedComponent;
+  /** Set if the archive plans this component's item differently, and the local plan stays. */
+  conflictingComponent?: NamedComponent;
+}
+
+interface CycleContext extends Pick<MergeContext, 'now' | 'generateId'> {
+  localCycle: SavedCycle;
+  archiveCycle: SavedCycle;
+  /** The local components, followed by those that Merge has added so far. */
+  mergedComponents: NamedComponent[];
+}
+
+/** A corrected custom name is still the same item. */
+function isSameItem({ component }: SavedComponent, { component: other }: SavedComponent): boolean {
+  return component.catalogId === other.catalogId && component.blendId === other.blendId;
+}
+
+function isSamePlan(first: SavedComponent, second: SavedComponent): boolean {
+  const firstDoses = generateDoses(first.startDate, first.component);
+  const secondDoses = generateDoses(second.startDate, second.component);
+  return first.component.unit === second.component.unit && isJsonEqual(firstDoses, secondDoses);
+}
+
+/** Whether the plan of `archived` can run in the local cycle with its dates unchanged. */
+function fitsLocalCycle(archived: SavedComponent, context: CycleContext): boolean {
+  const { localCycle, mergedComponents } = context;
+  const activeCount = mergedComponents.filter((component) => !isStopped(component)).length;
+  const hasEnded = activeCount === 0 || localCycle.archivedAt !== null;
+  return (
+    archived.startDate === localCycle.startDate && !hasEnded && activeCount < MAX_COMPONENT_COUNT
+  );
+}
+
+/** Returns the local doses that `archived` would repeat, as when one component replaced another. */
+function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dose[] {
+  const dates = new Set(listPlanDoses(archived).map(getDoseDate));
+  return context.localCycle.components
+    .filter(({ component }) => getItemKey(component) === getItemKey(archived.component))
+    .flatMap((local) => listLocalOnlyDoses(local, context.archiveCycle))
+    .filter((dose) => dates.has(getDoseDate(dose)));
+}
+
+/**
+ * Adds a component that the local cycle lacks. One that conflicts with the local plan is added as
+ * stopped, with only its taken and skipped doses.
+ */
+function addComponent(archived: SavedComponent, context: CycleContext): ComponentChanges {
+  const { localCycle, mergedComponents, now, generateId } = context;
+  const sortIndex = Math.max(...mergedComponents.map((merged) => merged.sortIndex)) + 1;
+  const component = { ...archived.component, sortIndex };
+  const localDoses = localCycle.components.flatMap(({ doses }) => doses);
+  const newDoses = listNewRows(archived.doses, localDoses);
+  const repeatedDoses = listRepeatedDoses(archived, context);
+  // The id is in use if one phone changed the component's item.
+  const isIdInUse = findCounterpart(archived, localCycle) !== undefined;
+
+  if (!isIdInUse && repeatedDoses.length === 0 && fitsLocalCycle(archived, context)) {
+    const addedComponent = newDoses.length > 0 ? component : undefined;
+    return { addedComponent, addedDoses: newDoses, removedDoses: [] };
+  }
+
+  const id = isIdInUse ? generateId() : component.id;
+  const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
+  const pendingDoses = repeatedDoses.filter((dose) => !isRecorded(dose));
+  const { addedDoses, removedDoses } = mergeDoses(pendingDoses, newDoses);
+  return {
+    addedComponent: addedDoses.length > 0 ? stoppedComponent : undefined,
+    conflictingComponent: component,
+    addedDoses: addedDoses.map((dose) => ({ ...dose, componentId: id })),
+    removedDoses,
+  };
+}
+
+function mergeComponent(archived: SavedComponent, context: CycleContext): ComponentChanges {
+  const local = findCounterpart(archived, context.localCycle);
+  if (local === undefined || !isSameItem(local, archived)) {
+    return addComponent(archived, context);
+  }
+  const conflictingComponent = isSamePlan(local, archived) ? undefined : local.component;
+  return { ...mergeDoses(local.doses, archived.doses), conflictingComponent };
+}
+
+/** Returns the changes for each component of `archiveCycle`. */
+export function mergeCycle(
+  archiveCycle: SavedCycle,
+  localCycle: SavedCycle | undefined,
+  { now, generateId }: MergeContext,
+): ComponentChanges[] {
+  if (localCycle === undefined) {
+    return archiveCycle.components.map(({ component, doses }) => ({
+      addedComponent: component,
+      addedDoses: doses,
+      removedDoses: [],
+    }));
+  }
+
+  const mergedComponents = localCycle.components.map(({ component }) => component);
+  const context = { localCycle, archiveCycle, mergedComponents, now, generateId };
+  const allChanges: ComponentChanges[] = [];
+  for (const archived of archiveCycle.components) {
+    const changes = mergeComponent(archived, context);
+    allChanges.push(changes);
+    if (changes.addedComponent) {
+      mergedComponents.push(changes.addedComponent);
+    }
+  }
+  return allChanges;
+}

@@ -1,0 +1,57 @@
+import type { SavedComponent } from './component-edit';
+import type { Cycle } from './cycle';
+import { getDoseDate, type Dose } from './dose';
+import { groupByKey } from './group-by';
+import { getItemName } from './item';
+import type { Tables } from './tables';
+import type { Now } from './time';
+
+export interface MergeContext {
+  local: Tables;
+  archive: Tables;
+  now: Now;
+  generateId: () => string;
+}
+
+export interface SavedCycle extends Cycle {
+  components: SavedComponent[];
+}
+
+export function listSavedCycles(tables: Tables): SavedCycle[] {
+  const blendNames = new Map<string | null, string>(
+    tables.blends.map(({ id, name }) => [id, name]),
+  );
+  const componentsByCycleId = groupByKey(tables.cycleComponents, ({ cycleId }) => cycleId);
+  const dosesByComponentId = groupByKey(tables.doses, ({ componentId }) => componentId);
+
+  return tables.cycles.map((cycle) => {
+    const components = (componentsByCycleId.get(cycle.id) ?? []).map((row) => ({
+      startDate: cycle.startDate,
+      component: { ...row, itemName: getItemName(row, blendNames.get(row.blendId)) },
+      doses: dosesByComponentId.get(row.id) ?? [],
+    }));
+    return { ...cycle, components };
+  });
+}
+
+export function findCounterpart(
+  { component }: SavedComponent,
+  otherCycle: SavedCycle | undefined,
+): SavedComponent | undefined {
+  return otherCycle?.components.find((other) => other.component.id === component.id);
+}
+
+export function listPlanDoses(saved: SavedComponent | undefined): Dose[] {
+  return saved?.doses.filter(({ origin }) => origin === 'plan') ?? [];
+}
+
+/** Returns the `plan` doses of `local` on the dates that the archive does not plan for it. */
+export function listLocalOnlyDoses(
+  local: SavedComponent,
+  archiveCycle: SavedCycle | undefined,
+): Dose[] {
+  const archiveDates = new Set(
+    listPlanDoses(findCounterpart(local, archiveCycle)).map(getDoseDate),
+  );
+  return listPlanDoses(local).filter((dose) => !archiveDates.has(getDoseDate(dose)));
+}

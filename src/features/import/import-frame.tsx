@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ProgressFooter } from '@/features/transfer/progress-footer';
+import { Screen } from '@/ui/screen';
+import { StackHeader } from '@/ui/screen-header';
+
+import type { ImportFlow } from './use-import-flow';
+
+interface ImportFrameProps {
+  flow: ImportFlow;
+  /** The progress of a running task replaces it. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ImportFrame({ flow, footer, children }: ImportFrameProps): ReactElement {
+  const { progress, cancelTask } = flow;
+
+  return (
+    <Screen
+      header={<StackHeader title="Import" />}
+      footer={progress ? <ProgressFooter progress={progress} onCancel={cancelTask} /> : footer}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { FileCard } from '@/features/transfer/file-card';
+
+import { FailureStep } from './failure-step';
+import { ImportFrame } from './import-frame';
+import { PasswordStep } from './password-step';
+import { PreviewStep } from './preview-step';
+import { ResultStep } from './result-step';
+import { StartStep } from './start-step';
+import { useImportFlow } from './use-import-flow';
+
+export function ImportScreen(): ReactElement {
+  const flow = useImportFlow();
+  const { state } = flow;
+
+  switch (state.step) {
+    case 'start':
+      return <StartStep flow={flow} />;
+    case 'checking':
+      return (
+        <ImportFrame flow={flow}>
+          <FileCard name={state.document.name} description="Nothing changes until you confirm" />
+        </ImportFrame>
+      );
+    case 'password':
+      return (
+        <PasswordStep
+          flow={flow}
+          document={state.document}
+          rejectedPassword={state.rejectedPassword}
+        />
+      );
+    case 'preview':
+      return <PreviewStep flow={flow} staged={state.staged} />;
+    case 'done':
+      return <ResultStep flow={flow} summary={state.summary} />;
+    case 'failed':
+      return <FailureStep flow={flow} failure={state.failure} />;
+  }
+}

@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import type { PlanNotice } from '@/domain/import-preview';
+import { useFormatter } from '@/state/formatter-context';
+import { useToday } from '@/state/use-now';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+
+const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
+  conflict: 'The file has a different plan. The plan on this phone stays.',
+  overlap:
+    'A cycle in the file and another on this phone plan it on the same days. Both will show until you end one.',
+};
+
+export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement {
+  const formatter = useFormatter();
+  const today = useToday();
+  const { itemName, kind, lastTakenAt, nextDose } = notice;
+  const nextDoseText =
+    nextDose &&
+    [
+      formatter.formatRelativeDateTime(nextDose.scheduledAt, today),
+      formatter.formatAmount(nextDose.plannedAmount, nextDose.unit),
+    ].join('\n');
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={itemName}
+        subtitle={DESCRIPTIONS[kind]}
+        leading={<Icon source={TriangleAlert} color="warning" />}
+      />
+      <ListRow
+        title="Last dose"
+        value={lastTakenAt ? formatter.formatRelativeDateTime(lastTakenAt, today) : 'None taken'}
+      />
+      <ListRow title="Next dose" value={nextDoseText ?? 'None'} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+
+import type { ImportSummary } from '@/domain/import-preview';
+import { formatCount } from '@/domain/plural';
+import { sumCounts } from '@/domain/table-counts';
+import { CountStats } from '@/features/transfer/count-stats';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { RowGroup } from '@/ui/row-group';
+import { Text } from '@/ui/text';
+
+import { ImportFrame } from './import-frame';
+import { hasChanges } from './import-text';
+import type { ImportFlow } from './use-import-flow';
+
+interface ResultStepProps {
+  flow: ImportFlow;
+  summary: ImportSummary;
+}
+
+export function ResultStep({ flow, summary }: ResultStepProps): ReactElement {
+  const { addedCounts, updatedDoseCount, filledCheckInCount, keptCount } = summary;
+  const heading = hasChanges(summary)
+    ? { title: 'Import complete', message: 'Your calendar and log are up to date.' }
+    : { title: 'Nothing to add', message: 'The file has no new records for this phone.' };
+
+  return (
+    <ImportFrame
+      flow={flow}
+      footer={<Button title="Open Calendar" onPress={() => router.dismissTo('/')} />}
+    >
+      <EmptyState icon={CircleCheck} {...heading} />
+      {sumCounts(addedCounts) > 0 && (
+        <Card>
+          <Text variant="bodyStrong">Added</Text>
+          <CountStats counts={addedCounts} />
+        </Card>
+      )}
+      <RowGroup>
+        {updatedDoseCount > 0 && (
+          <ListRow title="Marked taken or skipped" value={formatCount(updatedDoseCount, 'dose')} />
+        )}
+        {filledCheckInCount > 0 && (
+          <ListRow title="Blanks filled" value={formatCount(filledCheckInCount, 'check-in')} />
+        )}
+        {keptCount > 0 && (
+          <ListRow title="Kept unchanged" value={formatCount(keptCount, 'record')} />
+        )}
+      </RowGroup>
+    </ImportFrame>
+  );
+}
