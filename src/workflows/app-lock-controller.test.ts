@@ -132,6 +132,29 @@ describe('system UI', () => {
     expect(getState()).toBe('unlocked');
   });
 
+  it.each([
+    [9, 'unlocked'],
+    [10, 'locked'],
+  ])('that stays open for %i minutes leaves the app %s', async (minuteCount, expectedState) => {
+    const { controller, getState, leaveApp } = await startAppLock();
+
+    await controller.runSystemUi(() => leaveApp(minuteCount));
+
+    expect(getState()).toBe(expectedState);
+  });
+
+  it('that closes after ten minutes, just before the resume, does not prevent the lock', async () => {
+    const { services, controller, getState } = await startAppLock();
+    await controller.runSystemUi(async () => {
+      services.appLifecycle.setState('background');
+      services.clock.advanceMinutes(10);
+    });
+
+    services.appLifecycle.setState('active');
+
+    expect(getState()).toBe('locked');
+  });
+
   it('of the unlock prompt does not relock the app', async () => {
     const { services, controller, getState, leaveApp } = await startAppLock();
     services.deviceAuth.authenticateUser = () => leaveApp(5).then(() => true);

@@ -7,6 +7,8 @@ import { logError } from './log-error';
 import type { SystemUiRunner } from './system-ui';
 
 const RELOCK_DELAY_MS = MINUTE_MS;
+/** Long enough to take a photo or to confirm a payment in a bank's app. */
+const SYSTEM_UI_RELOCK_DELAY_MS = 10 * MINUTE_MS;
 
 /** `covered` hides the content of an unlocked app that is not active, as in the app switcher. */
 export type AppLockState = 'unlocked' | 'covered' | 'locked';
@@ -25,8 +27,8 @@ export class AppLockController {
   private isPromptDue = false;
   private isAuthenticating = false;
   private systemUiCount = 0;
-  /** When the app was first in the background with no system UI open; null after it resumes. */
-  private backgroundInstant: number | null = null;
+  /** A resume within this interval does not lock. Null until the app enters the background. */
+  private gracePeriod: { startInstant: number; endInstant: number } | null = null;
 
   constructor(
     services: AppLockServices,
@@ -95,12 +97,11 @@ export class AppLockController {
   }
 
   private updateState(): void {
-    const { appLifecycle, clock } = this.services;
-    const lifecycleState = appLifecycle.getState();
+    const lifecycleState = this.services.appLifecycle.getState();
     if (lifecycleState === 'active') {
       this.handleResume();
-    } else if (lifecycleState === 'background' && this.systemUiCount === 0) {
-      this.backgroundInstant ??= clock.getNow().instant;
+    } else if (lifecycleState === 'background') {
+      this.updateGracePeriod();
     }
 
     if (this.isLocked) {
@@ -110,12 +111,21 @@ export class AppLockController {
     }
   }
 
+  /** System UI that opens or closes in the background can shorten the period, never extend it. */
+  private updateGracePeriod(): void {
+    const { instant } = this.services.clock.getNow();
+    const delayMs = this.systemUiCount > 0 ? SYSTEM_UI_RELOCK_DELAY_MS : RELOCK_DELAY_MS;
+    this.gracePeriod ??= { startInstant: instant, endInstant: Infinity };
+    this.gracePeriod.endInstant = Math.min(this.gracePeriod.endInstant, instant + delayMs);
+  }
+
   private handleResume(): void {
-    if (this.backgroundInstant !== null) {
-      const elapsedMs = this.services.clock.getNow().instant - this.backgroundInstant;
-      this.backgroundInstant = null;
-      // A negative duration means that the clock was set back, so the real one is unknown.
-      if (elapsedMs >= RELOCK_DELAY_MS || elapsedMs < 0) {
+    if (this.gracePeriod !== null) {
+      const { startInstant, endInstant } = this.gracePeriod;
+      const { instant } = this.services.clock.getNow();
+      this.gracePeriod = null;
+      // Before `startInstant` the clock was set back, so the real duration is unknown.
+      if (instant < startInstant || instant >= endInstant) {
         this.lockIfEnabled();
       }
     }

@@ -10,7 +10,7 @@ export type SystemUiRunner = <Result>(openSystemUi: () => Promise<Result>) => Pr
 
 /**
  * Returns `services` with every call that can open system UI routed through `runSystemUi`. Android
- * reports the app as backgrounded under such UI, which must not count as leaving the app.
+ * reports the app as backgrounded under such UI, so the app lock allows it more time.
  */
 export function trackSystemUi<AllServices extends SystemUiServices>(
   services: AllServices,
