@@ -69,8 +69,12 @@ export function getNewFormValues(date: LocalDate, now: Now): SideEffectFormValue
   };
 }
 
-export function getSavedFormValues(sideEffect: SideEffect): SideEffectFormValues {
-  const { name, severity, startedAt, ongoing, durationMinutes, notes } = sideEffect;
+/** An ongoing one gets its duration until `now`, which applies once `ongoing` is switched off. */
+export function getSavedFormValues(sideEffect: SideEffect, now: Now): SideEffectFormValues {
+  const { name, severity, startedAt, ongoing, notes } = sideEffect;
+  const durationMinutes = ongoing
+    ? countElapsedMinutes(startedAt, now)
+    : sideEffect.durationMinutes;
   const { days, hours, minutes } = splitDuration(durationMinutes ?? 0);
   const durationTexts = { days: String(days), hours: String(hours), minutes: String(minutes) };
   return {

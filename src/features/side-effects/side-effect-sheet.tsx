@@ -43,7 +43,9 @@ function SideEffectForm({ entryId, entry, defaultDate }: RouteEntry<SideEffect>)
     SideEffectFormOutput
   >(
     sideEffectFormSchema,
-    entry ? getSavedFormValues(entry) : getNewFormValues(defaultDate, clock.getNow()),
+    entry
+      ? getSavedFormValues(entry, clock.getNow())
+      : getNewFormValues(defaultDate, clock.getNow()),
   );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
   const nameField = useTextField(control, 'name');

@@ -97,6 +97,16 @@ describe('the form', () => {
     expect(screen.getByText('Mild · 2 h 30 min')).toBeOnTheScreen();
   });
 
+  it('computes the duration of an ongoing one that is switched to ended', async () => {
+    await startWithSideEffect();
+    await pressButton(/^Headache/);
+
+    await setSwitch('Still going on', false);
+    await pressButton('Save');
+
+    expect(screen.getByText('Mild · 3 days')).toBeOnTheScreen();
+  });
+
   it('drops the duration of one that is switched to ongoing', async () => {
     const { database } = await startWithSideEffect({ durationMinutes: 30 });
     await pressButton(/^Headache/);
