@@ -88,7 +88,10 @@ function MetricEntryForm({ entryId, entry, defaultDate }: RouteEntry<MetricEntry
   });
 
   const savedValue = entry && convertFromSI(entry.valueSI, unit);
-  const valueSchema = createTypedValueSchema(type, unit, formatter.locale.decimalSeparator);
+  const typedValueSchema = createTypedValueSchema(type, unit, formatter.locale.decimalSeparator);
+  // Rounding can put `savedValue` outside the limits: the minimum of 10 cm reads 3.9 in.
+  const valueSchema =
+    savedValue === undefined ? typedValueSchema : typedValueSchema.allow(savedValue);
   const { control, formState, clearErrors, handleSubmit } = useSchemaForm<FormValues, FormOutput>(
     Joi.object({ value: createNumberTextSchema(valueSchema), date: localDateSchema }),
     {
