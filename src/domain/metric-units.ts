@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 import { formatDecimal, removeFloatingPointError } from './decimal';
 import { getMetricLimits, getMetricValueSchema, type MetricType, type UnitKind } from './metric';
+import { roundToDecimals } from './round-to-decimals';
 import type { Preferences } from './settings';
 
 export interface MetricUnit {
@@ -29,11 +30,6 @@ export function getMetricUnit(unitKind: UnitKind, preferences: UnitPreferences):
     case 'none':
       return { symbol: '', factor: 1 };
   }
-}
-
-function roundToDecimals(value: number, decimalCount: number): number {
-  const scale = 10 ** decimalCount;
-  return Math.round(value * scale) / scale;
 }
 
 function hasTypedPrecision(value: number): boolean {

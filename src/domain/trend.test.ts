@@ -1,4 +1,4 @@
-import { averageByMonth, getTrendRange } from './trend';
+import { averageByMonth, getAverageValue, getTrendRange } from './trend';
 
 it.each([
   [30, '2027-03-02'],
@@ -13,6 +13,15 @@ it.each([
 
 it('spans a week for all days if the only entry is from today', () => {
   expect(getTrendRange('all', '2027-03-31', '2027-03-31').startDate).toBe('2027-03-25');
+});
+
+it('rounds an average of 5.45 up', () => {
+  const points = [
+    { date: '2027-01-01', value: 5.1 },
+    { date: '2027-01-02', value: 5.8 },
+  ];
+
+  expect(getAverageValue(points)).toBe(5.5);
 });
 
 it('averages each month on the date of its middle entry', () => {

@@ -1,5 +1,6 @@
 import { addDays, getEarlierDate, type DateRange, type LocalDate } from './dates';
 import { groupByKey } from './group-by';
+import { roundToDecimals } from './round-to-decimals';
 
 /** A number of days that ends today, or every day since the first entry. */
 export type TrendPeriod = 30 | 90 | 'all';
@@ -33,7 +34,7 @@ export function getAverageValue(points: TrendPoint[]): number {
   for (const { value } of points) {
     total += value;
   }
-  return Math.round((total / points.length) * 10) / 10;
+  return roundToDecimals(total / points.length, 1);
 }
 
 /** Returns one point per month, on the date of the month's middle entry. */

@@ -1,7 +1,7 @@
 import type { SeriesAverages } from '@/db/summary-averages';
-import { removeFloatingPointError } from '@/domain/decimal';
 import type { Formatter } from '@/domain/formatter';
 import { formatCount } from '@/domain/plural';
+import { roundToDecimals } from '@/domain/round-to-decimals';
 import {
   COMPARISON_DAY_COUNT,
   PERIODS,
@@ -37,10 +37,8 @@ function getDecimalCount({ source, averages }: SeriesAverages): number {
   return largestValue >= 1 ? 2 : 3;
 }
 
-/** `toFixed` alone would round 7.35, which is stored as 7.3499…, down. */
 function formatFixed(value: number, decimalCount: number, formatter: Formatter): string {
-  const scale = 10 ** decimalCount;
-  const roundedValue = Math.round(removeFloatingPointError(value * scale)) / scale;
+  const roundedValue = roundToDecimals(value, decimalCount);
   return roundedValue.toFixed(decimalCount).replace('.', formatter.locale.decimalSeparator);
 }
 
