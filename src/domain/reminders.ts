@@ -38,7 +38,10 @@ function getDoseInstant(doseTime: LocalDateTime, timeZone: string): number {
   return instant;
 }
 
-/** `doseTimes` must be distinct and ascending. Returns the reminders in firing order. */
+/**
+ * `doseTimes` must be distinct and ascending. Returns the reminders in firing order. A dose less
+ * than `leadMinutes` ahead fires at its own time, whether or not its early reminder has fired.
+ */
 export function planReminders(
   doseTimes: LocalDateTime[],
   leadMinutes: number,

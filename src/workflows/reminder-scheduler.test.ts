@@ -176,6 +176,21 @@ describe('a resume', () => {
     expect(app.notifications.scheduled).toEqual([reminder]);
   });
 
+  it('after the early reminder adds one at the time of a dose that is still pending', async () => {
+    const app = await startScheduler({ durationDays: 1 });
+    app.commitWrite(updatePreferences, { reminderLeadMin: 30 });
+    await app.scheduler.syncReminders();
+    app.clock.setDateTime('2027-02-01T07:31');
+
+    await app.resumeApp();
+    app.clock.setDateTime('2027-02-02T00:00');
+
+    expect(formatInstants(app.notifications.delivered)).toEqual([
+      '2027-02-01T12:30:00.000Z',
+      '2027-02-01T13:00:00.000Z',
+    ]);
+  });
+
   it('replaces the notice with a reminder once there is room', async () => {
     const app = await startScheduler({ durationDays: 61 });
     app.clock.setDateTime('2027-02-01T09:00');
