@@ -83,7 +83,10 @@ function listSegments(bytes: Uint8Array): Segment[] {
   return segments;
 }
 
-/** Returns the same pixels with no metadata. Throws if `sourceBytes` is not a complete JPEG. */
+/**
+ * Returns the same pixels with no metadata. That removes the orientation tag, so the pixels must be
+ * upright already. Throws if `sourceBytes` is not a complete JPEG.
+ */
 export function stripJpegMetadata(sourceBytes: Uint8Array): Jpeg {
   const segments = listSegments(sourceBytes).filter(({ marker }) => !isMetadataMarker(marker));
   const frame = segments.find(({ marker }) => FRAME_MARKERS.includes(marker));

@@ -16,6 +16,7 @@ function decodeBase64(base64: string): Uint8Array {
   return bytes;
 }
 
+// On both platforms the library rotates the pixels, so its output needs no orientation tag.
 export function createImageCompressorAdapter(): ImageCompressorService {
   return {
     compressImage: async (path, maxEdgeLength) => {
