@@ -5,13 +5,14 @@ import { assertValid } from '@/domain/field-schemas';
 import { journalEntrySchema, listSearchWords, type JournalEntry } from '@/domain/journal';
 
 import type { Database, WriteContext } from './database';
+import { NO_LIMIT } from './paging';
 import { rowId } from './row-id';
 import { journalEntries } from './schema/journal-entries';
 
 const GLOB_WILDCARDS = ['*', '?', '['];
 
-/** Returns the latest entry first. A `limit` of -1 is SQLite's "no limit". */
-function selectEntries(database: Database, condition?: SQL, limit = -1): JournalEntry[] {
+/** Returns the latest entry first. */
+function selectEntries(database: Database, condition?: SQL, limit = NO_LIMIT): JournalEntry[] {
   return database
     .select()
     .from(journalEntries)

@@ -12,6 +12,7 @@ import type { TrendPoint } from '@/domain/trend';
 
 import type { Database, WriteContext } from './database';
 import { getMetricType } from './metric-types';
+import { NO_LIMIT } from './paging';
 import { rowId } from './row-id';
 import { metricEntries } from './schema/metrics';
 
@@ -20,8 +21,8 @@ export const NEAREST_WEIGHT_DAYS = 7;
 // Timestamps carry their UTC offset, so their text order is not their time order after travel.
 const creationInstant = sql`unixepoch(${metricEntries.createdAt})`;
 
-/** Returns the latest entry first. A `limit` of -1 is SQLite's "no limit". */
-function selectEntries(database: Database, condition?: SQL, limit = -1): MetricEntry[] {
+/** Returns the latest entry first. */
+function selectEntries(database: Database, condition?: SQL, limit = NO_LIMIT): MetricEntry[] {
   return database
     .select()
     .from(metricEntries)

@@ -5,11 +5,12 @@ import { assertValid } from '@/domain/field-schemas';
 import { photoSchema, type Photo } from '@/domain/photo';
 
 import type { Database, WriteContext } from './database';
+import { NO_LIMIT } from './paging';
 import { rowId } from './row-id';
 import { photos } from './schema/photos';
 
-/** Returns the newest photo first. A `limit` of -1 is SQLite's "no limit". */
-function selectPhotos(database: Database, condition?: SQL, limit = -1): Photo[] {
+/** Returns the newest photo first. */
+function selectPhotos(database: Database, condition?: SQL, limit = NO_LIMIT): Photo[] {
   return database
     .select()
     .from(photos)

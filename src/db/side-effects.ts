@@ -12,13 +12,14 @@ import {
 } from '@/domain/side-effect';
 
 import type { Database, WriteContext } from './database';
+import { NO_LIMIT } from './paging';
 import { rowId } from './row-id';
 import { sideEffects } from './schema/side-effects';
 
 const RECENT_NAME_ROW_COUNT = 200;
 
-/** Returns the latest start first. A `limit` of -1 is SQLite's "no limit". */
-function selectSideEffects(database: Database, condition?: SQL, limit = -1): SideEffect[] {
+/** Returns the latest start first. */
+function selectSideEffects(database: Database, condition?: SQL, limit = NO_LIMIT): SideEffect[] {
   return database
     .select()
     .from(sideEffects)

@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import { listDoseLog } from '@/db/dose-log';
 import { listMetricEntries } from '@/db/metric-entries';
 import { listMetricTypes } from '@/db/metric-types';
+import { NO_LIMIT } from '@/db/paging';
 import { getSettings } from '@/db/settings';
 import { listEndedSideEffects, listOngoingSideEffects } from '@/db/side-effects';
 import type { SpreadsheetKind } from '@/db/spreadsheet-counts';
@@ -23,9 +24,6 @@ import { STATUS_TITLES } from '@/features/doses/dose-status-style';
 import { formatMixture } from '@/features/vials/vial-text';
 
 import { formatCsv, type CsvCell } from './csv';
-
-/** SQLite's value for a query without a row limit. */
-const NO_LIMIT = -1;
 
 interface TableContext {
   database: Database;
