@@ -13,7 +13,6 @@ import { FakeDatabaseService } from './fake-database-service';
 import { FakeDeviceAuthService } from './fake-device-auth-service';
 import { FakeDocumentPickerService } from './fake-document-picker-service';
 import { FakeFileSystemService } from './fake-file-system-service';
-import { FakeHapticsService } from './fake-haptics-service';
 import { FakeImageCompressorService } from './fake-image-compressor-service';
 import { FakeImagePickerService } from './fake-image-picker-service';
 import { FakeLocaleService } from './fake-locale-service';
@@ -46,7 +45,6 @@ export interface FakeServices extends Omit<Services, 'DateTimeField'> {
   screenPrivacy: FakeScreenPrivacyService;
   systemSettings: FakeSystemSettingsService;
   toast: FakeToastService;
-  haptics: FakeHapticsService;
 }
 
 export interface DeviceStorage {
@@ -85,6 +83,6 @@ export function createFakeServices(storage: DeviceStorage): FakeServices {
     screenPrivacy: new FakeScreenPrivacyService(),
     systemSettings: new FakeSystemSettingsService(),
     toast: new FakeToastService(),
-    haptics: new FakeHapticsService(),
+    haptics: { playSuccess: () => undefined, playSelection: () => undefined },
   };
 }

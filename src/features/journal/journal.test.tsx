@@ -6,6 +6,7 @@ import { buildJournalEntry } from '../../../test/build-log-entries';
 import type { TestApp } from '../../../test/create-test-app';
 import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
 import { fillField, moveClock, openTab, pressButton } from '../../../test/screen-actions';
+import { silenceConsole } from '../../../test/silence-console';
 
 function listTexts({ database }: TestApp) {
   return listJournalEntries(database, 10, '').map(({ text }) => text);
@@ -143,10 +144,9 @@ describe('a failed save', () => {
 
   beforeEach(async () => {
     app = await openSavedEntry();
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    silenceConsole('error');
     app.services.failures.failOperation(1);
     await typeAndPause('Changed');
-    consoleError.mockRestore();
   });
 
   it('is shown', () => {
