@@ -149,6 +149,16 @@ describe('removing a component', () => {
     expect(() => removeFirstComponent(cycle)).toThrow('has 0 components');
   });
 
+  it('stops the only component if the plan marks it as stopped', async () => {
+    const cycle = await createTestCycle();
+    cycle.takeDosesUntil('2027-02-03T12:00');
+
+    cycle.editComponent({ stoppedAt: '2027-02-03T11:59:00-05:00' });
+
+    expect(cycle.getComponent().stoppedAt).toBe('2027-02-03T12:00:00-05:00');
+    expect(cycle.listDoseDates()).toEqual(['02-01', '02-02', '02-03']);
+  });
+
   it('leaves a completed cycle if only a stopped component remains', async () => {
     const cycle = await createTestCycle({}, STACK);
     cycle.takeDosesUntil('2027-02-03T07:00');
@@ -173,14 +183,26 @@ describe('replacing a component on its third day', () => {
     expect(() => cycle.editPlan({ components })).toThrow('has a dose on 2027-02-03');
   });
 
-  it.each([{ startOffsetDays: 3 }, { startOffsetDays: 2, catalogId: 'kpv' }])(
-    'is allowed with %j',
-    async (overrides) => {
-      const { cycle, components } = await createReplacement(overrides);
+  describe.each([{ startOffsetDays: 3 }, { startOffsetDays: 2, catalogId: 'kpv' }])(
+    'with %j',
+    (overrides) => {
+      it('is allowed', async () => {
+        const { cycle, components } = await createReplacement(overrides);
 
-      cycle.editPlan({ components });
+        cycle.editPlan({ components });
 
-      expect(cycle.getPlan().components).toHaveLength(2);
+        expect(cycle.getPlan().components).toHaveLength(2);
+      });
+
+      it("cannot be edited afterwards to repeat today's taken dose", async () => {
+        const { cycle, components } = await createReplacement(overrides);
+        cycle.editPlan({ components });
+        const editedComponent = buildComponent({ id: 'replacement', startOffsetDays: 2 });
+
+        expect(() =>
+          cycle.editPlan({ components: [cycle.getComponent(), editedComponent] }),
+        ).toThrow('has a dose on 2027-02-03');
+      });
     },
   );
 });

@@ -6,6 +6,7 @@ import {
   createUpdateEdit,
   listChangedDoses,
   listRemovedDoses,
+  requiresRebuild,
   type ComponentEdit,
   type SavedComponent,
 } from '@/domain/component-edit';
@@ -59,28 +60,26 @@ export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): Co
   const savedPlan = findCyclePlan(database, plan.id) ?? { ...plan, components: [] };
   const edits: ComponentEdit[] = [];
 
+  function assertNoReplacedDayRepeated({ component, addedDoses }: ComponentEdit): void {
+    for (const replaced of listReplacedComponents(component, savedPlan, plan)) {
+      const saved = loadSavedComponent(database, savedPlan, replaced);
+      assertNoRepeatedDay(addedDoses, createRemoveEdit(saved, now).keptDoses);
+    }
+  }
+
   for (const component of plan.components) {
-    const savedComponent = savedPlan.components.find(({ id }) => id === component.id);
-    if (!savedComponent) {
+    const previous = savedPlan.components.find(({ id }) => id === component.id);
+    if (!previous) {
       const edit = createAddEdit(startDate, component);
-      for (const replaced of listReplacedComponents(component, savedPlan, plan)) {
-        const { keptDoses } = createRemoveEdit(
-          loadSavedComponent(database, savedPlan, replaced),
-          now,
-        );
-        assertNoRepeatedDay(edit.addedDoses, keptDoses);
-      }
+      assertNoReplacedDayRepeated(edit);
       edits.push(edit);
-    } else if (startDate !== savedPlan.startDate || !isSameComponent(savedComponent, component)) {
-      const saved = loadSavedComponent(database, savedPlan, savedComponent);
+    } else if (startDate !== savedPlan.startDate || !isSameComponent(previous, component)) {
+      const saved = loadSavedComponent(database, savedPlan, previous);
       const edit = createUpdateEdit(saved, { startDate, component }, now);
-      assertChangeAllowed({
-        previous: savedComponent,
-        edited: edit.component,
-        doses: saved.doses,
-        plan,
-        now,
-      });
+      assertChangeAllowed({ previous, edited: edit.component, doses: saved.doses, plan, now });
+      if (requiresRebuild(saved, { startDate, component })) {
+        assertNoReplacedDayRepeated(edit);
+      }
       edits.push(edit);
     }
   }

@@ -91,6 +91,18 @@ export function createAddEdit(startDate: LocalDate, component: NamedComponent): 
   };
 }
 
+export function createStopEdit({ component, doses }: SavedComponent, now: Now): ComponentEdit {
+  return {
+    kind: 'stop',
+    component: isStopped(component) ? component : { ...component, stoppedAt: now.timestamp },
+    previousComponent: component,
+    previousDoses: doses,
+    keptDoses: cancelUpcomingDoses(doses, now),
+    addedDoses: [],
+  };
+}
+
+/** An `edited` component that has gained a `stoppedAt` is stopped as of `now`. */
 export function createUpdateEdit(
   saved: SavedComponent,
   edited: { startDate: LocalDate; component: NamedComponent },
@@ -99,6 +111,9 @@ export function createUpdateEdit(
   const isRebuild = requiresRebuild(saved, edited);
   if (isRebuild) {
     assertStartEditable(saved);
+  }
+  if (isStopped(edited.component) && !isStopped(saved.component)) {
+    return createStopEdit(saved, now);
   }
   const component = {
     ...edited.component,
@@ -122,17 +137,6 @@ export function createUpdateEdit(
     component,
     keptDoses: applyPlannedAmounts(plan, keptDoses, now.date),
     addedDoses,
-  };
-}
-
-export function createStopEdit({ component, doses }: SavedComponent, now: Now): ComponentEdit {
-  return {
-    kind: 'stop',
-    component: isStopped(component) ? component : { ...component, stoppedAt: now.timestamp },
-    previousComponent: component,
-    previousDoses: doses,
-    keptDoses: cancelUpcomingDoses(doses, now),
-    addedDoses: [],
   };
 }
 

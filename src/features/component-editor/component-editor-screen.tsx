@@ -86,7 +86,11 @@ function ComponentEditor({
   }
 
   function removeComponent(): void {
-    onRemove(draft.id);
+    if (saved && hasRecordedDoses) {
+      onSubmit({ ...saved.component, stoppedAt: now.timestamp });
+    } else {
+      onRemove(draft.id);
+    }
     returnToCycle();
   }
 
