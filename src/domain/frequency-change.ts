@@ -53,14 +53,11 @@ export function getFirstWholeDate(timesOfDay: LocalTime[], now: Now): LocalDate 
   return hasStarted ? addDays(now.date, 1) : now.date;
 }
 
-/** Returns the date of the latest dose that is taken, past or moved. A late one counts when taken. */
-function findLatestDoseDate(doses: Dose[], now: Now): LocalDate | undefined {
-  const dates = doses
-    .filter(
-      (dose) =>
-        dose.state === 'taken' || dose.origin === 'reschedule' || hasPassed(dose.scheduledAt, now),
-    )
-    .map((dose) => getLaterDate(getDoseDate(dose), getDatePart(dose.actualAt ?? dose.scheduledAt)));
+/** A dose that was taken late counts on the date taken. */
+export function findLatestDoseDate(doses: Dose[]): LocalDate | undefined {
+  const dates = doses.map((dose) =>
+    getLaterDate(getDoseDate(dose), getDatePart(dose.actualAt ?? dose.scheduledAt)),
+  );
   return dates.sort().at(-1);
 }
 
@@ -79,6 +76,24 @@ function getNextPatternDate({ startDate, component }: DatedComponent, date: Loca
   return addDays(date, nextDayIndex === undefined ? 1 : nextDayIndex - dayIndex);
 }
 
+/** Returns the first date on which `pattern` can follow a dose of `previous` on `doseDate`. */
+export function getNextDoseDate(
+  previous: DatedComponent,
+  pattern: FrequencyPattern,
+  doseDate: LocalDate,
+): LocalDate {
+  switch (pattern.frequency) {
+    case 'daily':
+      return addDays(doseDate, 1);
+    case 'everyNDays':
+      return addDays(doseDate, pattern.everyN ?? 1);
+    case 'weekdays':
+    case 'timesPerWeek':
+    case 'intermittent':
+      return getNextPatternDate(previous, doseDate);
+  }
+}
+
 interface FrequencyChange {
   previous: DatedComponent;
   pattern: FrequencyPattern;
@@ -91,15 +106,13 @@ interface FrequencyChange {
 export function getDefaultAnchorDate(change: FrequencyChange): LocalDate {
   const { previous, pattern, timesOfDay, doses, now } = change;
   const earliestDate = getFirstWholeDate(timesOfDay, now);
-  const latestDoseDate = findLatestDoseDate(doses, now);
+  const countedDoses = doses.filter(
+    (dose) =>
+      dose.state === 'taken' || dose.origin === 'reschedule' || hasPassed(dose.scheduledAt, now),
+  );
+  const latestDoseDate = findLatestDoseDate(countedDoses);
   if (latestDoseDate === undefined) {
     return earliestDate;
   }
-
-  const hasFixedInterval = pattern.frequency === 'daily' || pattern.frequency === 'everyNDays';
-  const everyN = pattern.frequency === 'everyNDays' ? pattern.everyN : null;
-  const nextDate = hasFixedInterval
-    ? addDays(latestDoseDate, everyN ?? 1)
-    : getNextPatternDate(previous, latestDoseDate);
-  return getLaterDate(nextDate, earliestDate);
+  return getLaterDate(getNextDoseDate(previous, pattern, latestDoseDate), earliestDate);
 }

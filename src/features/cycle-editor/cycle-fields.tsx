@@ -14,7 +14,7 @@ import { TextFieldRow } from '@/ui/text-field-row';
 import { useTextField } from '@/ui/use-text-field';
 
 import type { CycleFormControl } from './cycle-form';
-import { getDefaultCycleName } from './use-initial-plan';
+import { getNameForStartDate } from './cycle-name';
 
 interface CycleFieldsProps {
   control: CycleFormControl;
@@ -32,9 +32,8 @@ export function CycleFields({ control, cycleId, today }: CycleFieldsProps): Reac
   const isStartFixed = useDatabaseQuery(countRecordedDoses, cycleId) > 0;
 
   function changeStartDate(newDate: LocalDate): void {
-    if (nameField.value === getDefaultCycleName(startDate, formatter)) {
-      nameField.onChangeText(getDefaultCycleName(newDate, formatter));
-    }
+    const name = getNameForStartDate({ name: nameField.value, startDate }, newDate, formatter);
+    nameField.onChangeText(name);
     setStartDate(newDate);
   }
 

@@ -2,16 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { findCycle, findCyclePlan, getCyclePlan } from '@/db/cycle-queries';
-import { copyCyclePlan, getCycleRange, type CyclePlan } from '@/domain/cycle';
-import { addDays, getLaterDate, type LocalDate } from '@/domain/dates';
-import type { Formatter } from '@/domain/formatter';
+import { loadSavedComponent } from '@/db/plan-edits';
+import { copyCyclePlan, type CyclePlan } from '@/domain/cycle';
+import { getRepeatStartDate } from '@/domain/repeat-start';
 import { useServices } from '@/services/services-context';
 import { useDatabase } from '@/state/database-context';
 import { useFormatter } from '@/state/formatter-context';
 
-export function getDefaultCycleName(startDate: LocalDate, formatter: Formatter): string {
-  return `${formatter.formatDate(startDate, 'month')} cycle`;
-}
+import { getDefaultCycleName, getNameForStartDate } from './cycle-name';
 
 /**
  * Returns the plan that the editor opens with: the cycle `cycleId`, a copy of `sourceCycleId`, or
@@ -40,9 +38,13 @@ export function useInitialPlan(): { plan: CyclePlan | undefined; isNew: boolean 
     if (!sourceCycle) {
       return undefined;
     }
-    // A copy that overlapped its source would double every dose.
-    const startDate = getLaterDate(today, addDays(getCycleRange(sourceCycle).endDate, 1));
-    return copyCyclePlan(getCyclePlan(database, sourceCycleId), startDate, generateId);
+    const sourcePlan = getCyclePlan(database, sourceCycleId);
+    const savedComponents = sourcePlan.components.map((component) =>
+      loadSavedComponent(database, sourcePlan, component),
+    );
+    const startDate = getRepeatStartDate(sourceCycle, savedComponents, today);
+    const name = getNameForStartDate(sourcePlan, startDate, formatter);
+    return copyCyclePlan({ ...sourcePlan, name }, startDate, generateId);
   }
 
   const [plan] = useState(loadPlan);
