@@ -4,17 +4,18 @@ import { useWatch } from 'react-hook-form';
 
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent, type CyclePlan } from '@/domain/cycle';
-import { isJsonEqual } from '@/domain/equality';
 import {
   useComponentEditor,
   type ComponentDraft,
 } from '@/features/component-editor/use-component-editor';
+import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { ItemPicker } from '@/features/item-picker/item-picker';
 import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-item-picker';
+import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
 import { useSaveCycle } from '@/features/plan-preview/use-save-cycle';
 import { useServices } from '@/services/services-context';
-import { useDiscardGuard } from '@/features/forms/use-discard-guard';
+import { useDatabase } from '@/state/database-context';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
@@ -48,6 +49,7 @@ function CycleEditor({
   isNew: boolean;
 }): ReactElement {
   const now = useNow();
+  const database = useDatabase();
   const { generateId } = useServices();
   const openItemPicker = useItemPicker();
   const openComponentEditor = useComponentEditor();
@@ -86,15 +88,21 @@ function CycleEditor({
   }
 
   function addComponent(selection: ItemSelection): void {
-    // An item added to a running cycle starts today, so that it brings no missed doses.
+    // An item added to a running cycle starts today, so that it has no doses on earlier days.
     const firstDate = isNew ? startDate : now.date;
     editComponent(
       createComponentDraft({ id: generateId(), plan: draftPlan, selection, firstDate }),
     );
   }
 
+  /** Compares with the database, since a tapped reminder can lead to a plan edit over this screen. */
+  function requiresPreview(plan: CyclePlan): boolean {
+    const { edits, refusalMessage } = getPlanPreview(database, plan, now);
+    return edits.length > 0 || refusalMessage !== undefined;
+  }
+
   async function submitPlan(plan: CyclePlan): Promise<void> {
-    if (!isNew && !isJsonEqual(draftPlan, initialPlan)) {
+    if (!isNew && requiresPreview(plan)) {
       openPreview({ plan, onSaved: closeWithoutPrompt });
       return;
     }

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCyclePlan, listCycles } from '@/db/cycle-queries';
+import { saveCycle } from '@/db/cycle-writes';
 import { listComponentDoses } from '@/db/dose-rows';
 
+import { buildCyclePlan } from '../../../dev/sample-data/plan-builders';
 import { startApp } from '../../../test/render-app';
 import {
   doublePressButton,
@@ -181,6 +183,33 @@ describe('an edit of a running cycle', () => {
       '2027-02-05T12:00:00-05:00',
     );
   });
+
+  it('stops its only component', async () => {
+    const { database } = await startRunningCycle({ path: EDITOR_PATH });
+
+    await pressButton(/^BPC-157/);
+    await pressButton('Stop and keep its history');
+    await pressButton('Save cycle');
+    await pressButton('Save changes');
+
+    expect(listComponentDoses(database, 'cycle-1-0')).toHaveLength(5);
+  });
+
+  it('previews a draft that would revert a change saved since the editor opened', async () => {
+    const { commitWrite } = await startRunningCycle({ path: EDITOR_PATH });
+    commitWrite(saveCycle, { plan: buildCyclePlan({ components: [{ amount: 300 }] }) });
+
+    await fillField('Name', 'Shoulder');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText('300 mcg → 250 mcg')).toBeOnTheScreen();
+  });
+
+  it('previews that reminders are turned off', async () => {
+    await previewEdit(() => setSwitch('Remind me', false));
+
+    expect(screen.getByText('reminders on → reminders off')).toBeOnTheScreen();
+  });
 });
 
 describe('a repeated cycle', () => {
@@ -194,5 +223,16 @@ describe('a repeated cycle', () => {
       '2027-02-11',
       '2027-02-01',
     ]);
+  });
+
+  it.each([
+    ['January cycle', 'February cycle'],
+    ['Shoulder', 'Shoulder'],
+  ])('of "%s" is named "%s"', async (name, expectedName) => {
+    await startApp({ cycles: [{ name, startDate: '2027-01-25' }], path: '/cycle/cycle-1' });
+
+    await pressButton('Repeat cycle');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
   });
 });

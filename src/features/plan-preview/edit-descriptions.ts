@@ -22,6 +22,7 @@ const FIELD_FORMATTERS: ((component: NamedComponent, formatter: Formatter) => st
   formatFrequency,
   formatTimesOfDay,
   formatPlanSpan,
+  (component): string => (component.reminderOn ? 'reminders on' : 'reminders off'),
 ];
 
 function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: LocalDate): string[] {
