@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { isJsonEqual } from '@/domain/equality';
 import { Formatter } from '@/domain/formatter';
 import { useServices } from '@/services/services-context';
 
@@ -14,7 +15,7 @@ export function FormatterProvider({ children }: { children: ReactNode }): ReactE
     () =>
       clock.addListener(() => {
         const currentLocale = locale.getLocale();
-        if (JSON.stringify(currentLocale) !== JSON.stringify(formatter.locale)) {
+        if (!isJsonEqual(currentLocale, formatter.locale)) {
           setFormatter(new Formatter(currentLocale));
         }
       }),

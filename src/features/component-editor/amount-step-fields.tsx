@@ -4,7 +4,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayNumber } from '@/domain/cycle';
-import { addDays, type DateRange, type LocalDate } from '@/domain/dates';
+import { addDays, countDaysInRange, type DateRange, type LocalDate } from '@/domain/dates';
 import { useFormatter } from '@/state/formatter-context';
 import { AddRow } from '@/ui/add-row';
 import { Badge } from '@/ui/badge';
@@ -89,7 +89,7 @@ export function AmountStepFields({ control, range, today }: AmountStepFieldsProp
   const startDays = [1, ...stepValues.map((step) => Number(step.startDay))];
 
   function getStepStatus(startDay = 0): StepStatus {
-    const lastDay = range ? getDayNumber(range.startDate, range.endDate) : 0;
+    const lastDay = range ? countDaysInRange(range) : 0;
     if (!range || !Number.isInteger(startDay) || startDay < 1 || startDay > lastDay) {
       return { dateText: null, isCurrent: false };
     }

@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CycleComponent } from '@/domain/component';
-import { addDays, getDatePart, getLaterDate, type DateRange, type LocalDate } from '@/domain/dates';
+import {
+  addDays,
+  getDatePart,
+  getEarlierDate,
+  getLaterDate,
+  type DateRange,
+  type LocalDate,
+} from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
@@ -28,7 +35,7 @@ function getBarRange(
   const range = getPlanRange(startDate, component);
   const lastDate = addDays(layout.firstDate, layout.dayCount - 1);
   const stopDate = component.stoppedAt === null ? lastDate : getDatePart(component.stoppedAt);
-  const [endDate = lastDate] = [range.endDate, lastDate, stopDate].sort();
+  const endDate = getEarlierDate(range.endDate, getEarlierDate(lastDate, stopDate));
   return { ...range, endDate };
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findFirstDoseTime } from '@/db/cycle-doses';
 import type { NamedComponent } from '@/domain/component';
 import { getCycleRange, getCycleStatus, type CycleWithDates } from '@/domain/cycle';
-import { countDaysInRange, getDatePart, type LocalDate } from '@/domain/dates';
+import { countDaysInRange, getDatePart, getEarlierDate, type LocalDate } from '@/domain/dates';
 import { DOSE_STATUSES } from '@/domain/dose';
 import type { Now } from '@/domain/time';
 import { DoseMark } from '@/features/doses/dose-mark';
@@ -56,7 +56,7 @@ export function TimelinePane({ cycle, components, now }: TimelinePaneProps): Rea
   const firstDoseDate = getDatePart(
     useDatabaseQuery(findFirstDoseTime, cycle.id) ?? cycle.startDate,
   );
-  const firstDate = firstDoseDate < cycle.startDate ? firstDoseDate : cycle.startDate;
+  const firstDate = getEarlierDate(firstDoseDate, cycle.startDate);
   const dayCount = countDaysInRange({
     startDate: firstDate,
     endDate: getCycleRange(cycle).endDate,
