@@ -107,7 +107,7 @@ test('a swipe in the viewer shows the next photo', async ({ page }) => {
 
   await moveFingers(page, [{ startX: 300, endX: 100 }]);
 
-  const secondImage = page.getByLabel('Photo of Dec 28, 2026').locator('img').nth(1);
+  const secondImage = page.getByLabel('Photo of Monday, Dec 28').locator('img').nth(1);
   await expect(secondImage).toBeInViewport({ ratio: 1 });
 });
 

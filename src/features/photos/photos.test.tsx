@@ -106,7 +106,7 @@ describe('adding', () => {
 
 describe('the viewer', () => {
   it.each([
-    ['Older photo', 'Photo of Dec 1, 2026'],
+    ['Older photo', 'Photo of Tuesday, Dec 1'],
     ['Newer photo', 'Photo of Friday, Jan 8'],
   ])('moves with "%s"', async (buttonName, expectedLabel) => {
     await startWithPhotos();
@@ -149,7 +149,7 @@ describe('the viewer', () => {
 
       await deleteNewestPhoto();
 
-      expect(screen.getByLabelText('Photo of Dec 20, 2026')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Photo of Sunday, Dec 20')).toBeOnTheScreen();
     });
 
     it('closes the viewer after the last photo', async () => {
