@@ -1,7 +1,7 @@
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Unit } from '@/domain/amount';
+import { MCG_PER_MG, type Unit } from '@/domain/amount';
 import { getDatePart, type DateRange, type LocalDate } from '@/domain/dates';
 import { removeFloatingPointError } from '@/domain/decimal';
 import { getItemName } from '@/domain/item';
@@ -12,8 +12,6 @@ import { selectLastTakenDoseId } from './last-taken-dose';
 import { blends } from './schema/blends';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
-
-const MCG_PER_MG = 1000;
 
 const previousDoses = alias(doses, 'previousDoses');
 
