@@ -17,6 +17,7 @@ import { getCyclePlan } from './cycle-queries';
 import type { WriteContext } from './database';
 import { applyComponentEdit, listPlanEdits, loadSavedComponent } from './plan-edits';
 import { cycles } from './schema/cycles';
+import { closeVials, listOpenCycleVialIds } from './vial-writes';
 
 function assertPlanComplete(plan: CyclePlan, edits: ComponentEdit[]): void {
   const componentCount = plan.components.length;
@@ -94,7 +95,9 @@ export function unarchiveIfUpcoming(context: WriteContext, cycleId: string): voi
   }
 }
 
-/** Deletes the cycle with its components and doses. */
-export function deleteCycle({ database }: WriteContext, cycleId: string): void {
+/** Deletes the cycle with its components and doses, and closes the vials that it drew from. */
+export function deleteCycle(context: WriteContext, cycleId: string): void {
+  const { database } = context;
+  closeVials(context, listOpenCycleVialIds(database, cycleId));
   database.delete(cycles).where(eq(cycles.id, cycleId)).run();
 }

@@ -9,6 +9,7 @@ import { deleteMetricType } from '@/db/metric-types';
 import { deletePhoto } from '@/db/photos';
 import { acceptDisclaimer, setAppLock, updatePreferences } from '@/db/settings';
 import { deleteSideEffect } from '@/db/side-effects';
+import { closeVials, deleteVial } from '@/db/vial-writes';
 import { isPurchaseRequired, type Entitlement } from '@/domain/entitlement';
 
 /** Once the trial has ended without a purchase, every other write is refused. */
@@ -17,6 +18,7 @@ const WRITES_ALLOWED_WITHOUT_PURCHASE = new Set<Write<never, unknown>>([
   updatePreferences,
   setAppLock,
   endCycle,
+  closeVials,
   deleteBlend,
   deleteCheckIn,
   deleteCycle,
@@ -26,6 +28,7 @@ const WRITES_ALLOWED_WITHOUT_PURCHASE = new Set<Write<never, unknown>>([
   deleteMetricType,
   deletePhoto,
   deleteSideEffect,
+  deleteVial,
 ]);
 
 export class PurchaseRequiredError extends Error {

@@ -16,7 +16,12 @@ const RUN_PARAMETERS = { seed: 20270108, numRuns: 20 };
 const TRIAL_MS = 336 * 3_600_000;
 /** The trial ends one day into each scenario. */
 const ELAPSED_TRIAL_MINUTES = 13 * 1440;
-const ALLOWED_TYPES: PlanCommand['type'][] = ['endCycle', 'deleteExtraDose'];
+const ALLOWED_TYPES: PlanCommand['type'][] = [
+  'endCycle',
+  'deleteExtraDose',
+  'closeVial',
+  'deleteVial',
+];
 
 /** Returns each command that ran after the trial, with whether it changed any row. */
 async function runUntilAfterTrial(scenario: PlanScenario) {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { listBlends } from '@/db/blends';
 import { listCycles } from '@/db/cycle-queries';
+import { countOpenVials, listClosedVials } from '@/db/vial-queries';
 import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
 import { groupByKey } from '@/domain/group-by';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -30,6 +31,8 @@ function openNewCycle(): void {
 
 function NoCycles(): ReactElement {
   const hasBlends = useDatabaseQuery(listBlends).length > 0;
+  const hasOpenVials = useDatabaseQuery(countOpenVials) > 0;
+  const hasClosedVials = useDatabaseQuery(listClosedVials, 1).length > 0;
 
   return (
     <>
@@ -45,7 +48,7 @@ function NoCycles(): ReactElement {
           onPress={() => router.navigate('/editor/blend')}
         />
       </EmptyState>
-      {hasBlends && <LibraryTiles />}
+      {(hasBlends || hasOpenVials || hasClosedVials) && <LibraryTiles />}
     </>
   );
 }

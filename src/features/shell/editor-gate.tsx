@@ -27,11 +27,13 @@ const EDITOR_ROUTES: EditorRoute[] = [
   { name: '(sheets)/reschedule/[doseId]' },
   { name: '(sheets)/resume/[cycleId]' },
   { name: '(sheets)/side-effect', idParameter: 'entryId' },
+  { name: '(sheets)/site' },
   { name: '(sheets)/taken-time/[doseId]' },
   // In `(modals)/editor`:
   { name: 'blend', idParameter: 'blendId' },
   { name: 'cycle' },
   { name: 'item' },
+  { name: 'vial' },
 ];
 
 interface EditorGateProps {

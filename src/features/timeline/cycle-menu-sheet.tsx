@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { countRecordedDoses, countUpcomingDoses } from '@/db/cycle-doses';
 import { archiveCycle, deleteCycle, endCycle, unarchiveCycle } from '@/db/cycle-writes';
+import { listOpenCycleVialIds } from '@/db/vial-writes';
 import type { Cycle } from '@/domain/cycle';
 import { formatCount } from '@/domain/plural';
 import { useRouteCycle } from '@/features/cycles/use-route-cycle';
@@ -31,6 +32,7 @@ function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
   const requestConfirmation = useConfirmation();
   const upcomingCount = useDatabaseQuery(countUpcomingDoses, cycle.id, now);
   const recordedCount = useDatabaseQuery(countRecordedDoses, cycle.id);
+  const hasOpenVials = useDatabaseQuery(listOpenCycleVialIds, cycle.id).length > 0;
   const writeEnd = useDatabaseMutation(endCycle, { successMessage: 'Cycle ended' });
   const writeArchive = useDatabaseMutation(archiveCycle, { successMessage: 'Cycle archived' });
   const writeUnarchive = useDatabaseMutation(unarchiveCycle, { successMessage: 'Cycle restored' });
@@ -62,9 +64,10 @@ function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
   }
 
   function confirmDeletion(): void {
+    const vialText = hasOpenVials ? ', and closes the vials they came from' : '';
     requestConfirmation({
       title: 'Delete this cycle?',
-      message: `This deletes ${cycle.name} and its ${formatCount(recordedCount, 'logged dose')}. It can’t be undone.`,
+      message: `This deletes ${cycle.name} and its ${formatCount(recordedCount, 'logged dose')}${vialText}. It can’t be undone.`,
       confirmTitle: 'Delete cycle',
       isDestructive: true,
       onConfirm: () => {
