@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { addDays, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
@@ -7,6 +7,8 @@ import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
 import { hasDoseIdIn, isScheduledIn } from './dose-rows';
+import { selectLastTakenDoseId } from './last-taken-dose';
+import { NO_LIMIT } from './paging';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
@@ -17,24 +19,10 @@ export const CATCH_UP_DAY_COUNT = 14;
 const movedDoses = alias(doses, 'movedDoses');
 const originalDoses = alias(doses, 'originalDoses');
 const lastTakenDoses = alias(doses, 'lastTakenDoses');
-const earlierDoses = alias(doses, 'earlierDoses');
 
-/** Returns doses in time order. A `limit` of -1 is SQLite's "no limit". */
-function selectDoseDetails(database: Database, condition?: SQL, limit = -1): DoseDetail[] {
-  const lastTakenDoseId = database
-    .select({ id: earlierDoses.id })
-    .from(earlierDoses)
-    .where(
-      and(
-        eq(doses.state, 'pending'),
-        eq(earlierDoses.componentId, doses.componentId),
-        lt(earlierDoses.scheduledAt, doses.scheduledAt),
-        eq(earlierDoses.state, 'taken'),
-        ne(earlierDoses.origin, 'unplanned'),
-      ),
-    )
-    .orderBy(desc(earlierDoses.scheduledAt))
-    .limit(1);
+/** Returns doses in time order. */
+function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT): DoseDetail[] {
+  const lastTakenDoseId = selectLastTakenDoseId(database, eq(doses.state, 'pending'));
   const { cycleId, catalogId, blendId, customName, stoppedAt } = cycleComponents;
 
   const rows = database

@@ -15,6 +15,7 @@ import {
 
 import { listIngredientsByBlendId } from './blends';
 import type { Database } from './database';
+import { NO_LIMIT } from './paging';
 import { rowId } from './row-id';
 import { blends } from './schema/blends';
 import type { cycleComponents } from './schema/cycles';
@@ -32,8 +33,8 @@ export function mayHaveItem(table: typeof vials | typeof cycleComponents, item: 
   return item.blendId === null ? isNotNull(table.customName) : eq(table.blendId, item.blendId);
 }
 
-/** Returns the latest `mixedDate` first. A `limit` of -1 is SQLite's "no limit". */
-function selectVials(database: Database, condition?: SQL, limit = -1): NamedVial[] {
+/** Returns the latest `mixedDate` first. */
+function selectVials(database: Database, condition?: SQL, limit = NO_LIMIT): NamedVial[] {
   const rows = database
     .select({ vial: vials, blendName: blends.name })
     .from(vials)
