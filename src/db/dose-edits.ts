@@ -1,6 +1,7 @@
 import { amountSchema, type Unit } from '@/domain/amount';
 import type { LocalDateTime, Timestamp } from '@/domain/dates';
 import { PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from '@/domain/dose';
+import { hasFixedState } from '@/domain/dose-actions';
 import { assertValid, localDateTimeSchema, noteSchema } from '@/domain/field-schemas';
 import { siteSchema, type Site } from '@/domain/site';
 import { isInFuture, resolveEditedTimestamp, type Now } from '@/domain/time';
@@ -75,8 +76,7 @@ function applyTakenValues(context: WriteContext, dose: DoseDetail, values: Taken
 }
 
 function applyOutcome(context: WriteContext, dose: DoseDetail, outcome: DoseOutcome): Dose {
-  const hasFixedState = dose.state === 'rescheduled' || dose.origin === 'unplanned';
-  if (outcome.state !== dose.state && (hasFixedState || outcome.state === 'rescheduled')) {
+  if (outcome.state !== dose.state && (hasFixedState(dose) || outcome.state === 'rescheduled')) {
     throw new Error(
       `An edit cannot change dose ${dose.id} from "${dose.state}" to "${outcome.state}".`,
     );

@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { NamedComponent } from '@/domain/component';
 import type { LocalDateTime } from '@/domain/dates';
-import { getDoseStatus, type Dose, type DoseStatus } from '@/domain/dose';
+import { getDoseStatus, joinNotes, type Dose, type DoseStatus } from '@/domain/dose';
 import type { Now } from '@/domain/time';
 import type { NamedVial } from '@/domain/vial';
 
@@ -35,10 +35,6 @@ function memoizeById<Value>(getValue: (id: string) => Value): (id: string) => Va
     valuesById.set(id, value);
     return value;
   };
-}
-
-function joinNotes(first: string | null, second: string | null): string | null {
-  return first !== null && second !== null ? `${first}\n${second}` : (first ?? second);
 }
 
 /** Returns the doses of `cycleId`, or of every cycle, in time order. */

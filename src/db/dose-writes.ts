@@ -1,7 +1,8 @@
 import type { LocalDateTime } from '@/domain/dates';
 import {
   doseSchema,
-  getDoseDate,
+  getOriginalDate,
+  joinNotes,
   PENDING_DOSE_FIELDS,
   type Dose,
   type DoseDetail,
@@ -11,10 +12,9 @@ import {
   canUndoDose,
   getPlannedAmount,
   getPlannedTimestamp,
-  joinNotes,
   resetDose,
 } from '@/domain/dose-actions';
-import { assertValid, localDateTimeSchema } from '@/domain/field-schemas';
+import { assertValid, localDateTimeSchema, noteSchema } from '@/domain/field-schemas';
 import { groupByKey } from '@/domain/group-by';
 import { hasPassed } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
@@ -68,7 +68,7 @@ export function markDosesSkipped({ database }: WriteContext, doseIds: string[]):
   updateDoseRows(database, skippedDoses);
 }
 
-/** Returns a recorded dose to pending, and deletes the dose that it was moved to. */
+/** Returns a recorded dose to pending. It takes over the note of its moved dose, which is deleted. */
 export function undoDose(context: WriteContext, doseId: string): void {
   const { database, now } = context;
   const dose = getDose(database, doseId);
@@ -85,6 +85,12 @@ export function undoDose(context: WriteContext, doseId: string): void {
   const movedDoseId = dose.rescheduledToDoseId;
   const movedDoseNote = movedDoseId === null ? null : getDose(database, movedDoseId).note;
   const note = joinNotes(dose.note, movedDoseNote);
+  if (noteSchema.validate(note).error) {
+    throw new UserFacingError(
+      `The notes of doses ${doseId} and ${movedDoseId} together exceed the length limit.`,
+      'Shorten the note on this dose first',
+    );
+  }
   updateDoseRows(database, [{ ...getResetDose(context, dose), note }]);
   if (movedDoseId !== null) {
     deleteDoseRows(database, [movedDoseId]);
@@ -124,7 +130,7 @@ export function rescheduleDose(
   }
 
   const plan = getComponent(database, dose.componentId);
-  const amount = getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose));
+  const amount = getPlannedAmount(plan, getOriginalDate(dose));
   if (dose.origin === 'reschedule') {
     updateDoseRows(database, [{ ...dose, ...amount, scheduledAt }]);
   } else {

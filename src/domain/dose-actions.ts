@@ -1,10 +1,15 @@
 import type { CycleComponent } from './component';
 import { MINUTES_PER_HOUR, type LocalDate, type LocalDateTime, type Timestamp } from './dates';
-import { getDoseDate, isRecorded, PENDING_DOSE_FIELDS, type Dose, type DoseDetail } from './dose';
-import { noteSchema } from './field-schemas';
+import {
+  getDoseDate,
+  getOriginalDate,
+  isRecorded,
+  PENDING_DOSE_FIELDS,
+  type Dose,
+  type DoseDetail,
+} from './dose';
 import { getAmountForDay, getPlanDayIndex } from './schedule';
 import { convertToTimestamp, hasPassed, isInFuture, type Now } from './time';
-import { UserFacingError } from './user-facing-error';
 
 /** A dose this recent is recorded at the current time, even after midnight. */
 export const RECENT_DOSE_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -38,19 +43,9 @@ export function canUndoDose(dose: DoseDetail, now: Now): boolean {
   return dose.componentStoppedAt === null || hasPassed(dose.scheduledAt, now);
 }
 
-/** Undo deletes a moved dose, so its note is appended to that of its original. */
-export function joinNotes(originalNote: string | null, movedNote: string | null): string | null {
-  if (originalNote === null || movedNote === null) {
-    return originalNote ?? movedNote;
-  }
-  const note = `${originalNote}\n${movedNote}`;
-  if (noteSchema.validate(note).error) {
-    throw new UserFacingError(
-      `originalNote and movedNote have ${note.length} characters and exceed the length limit.`,
-      'Shorten the note on this dose first',
-    );
-  }
-  return note;
+/** Whether an edit must keep the state of `dose`. */
+export function hasFixedState(dose: Dose): boolean {
+  return dose.state === 'rescheduled' || dose.origin === 'unplanned';
 }
 
 export function canRescheduleDose(dose: DoseDetail): boolean {
@@ -82,5 +77,5 @@ export function resetDose(dose: DoseDetail, plan: DatedComponent, today: LocalDa
   if (!followsPlanAmount(pendingDose, today)) {
     return pendingDose;
   }
-  return { ...pendingDose, ...getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose)) };
+  return { ...pendingDose, ...getPlannedAmount(plan, getOriginalDate(dose)) };
 }

@@ -107,6 +107,18 @@ export function getDoseDate(dose: Pick<Dose, 'scheduledAt'>): LocalDate {
   return getDatePart(dose.scheduledAt);
 }
 
+/** Returns the date that the plan gave `dose`, which for a moved dose is that of its original. */
+export function getOriginalDate(dose: DoseDetail): LocalDate {
+  return getDoseDate(dose.originalDose ?? dose);
+}
+
+export function joinNotes(originalNote: string | null, movedNote: string | null): string | null {
+  if (originalNote === null || movedNote === null) {
+    return originalNote ?? movedNote;
+  }
+  return `${originalNote}\n${movedNote}`;
+}
+
 /** Returns the amount taken, or else the amount planned. */
 export function getDoseQuantity(dose: Dose): Quantity {
   return { amount: dose.amountTaken ?? dose.plannedAmount, unit: dose.unit };

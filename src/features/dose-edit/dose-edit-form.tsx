@@ -5,7 +5,7 @@ import { getComponent } from '@/db/components';
 import { editDose, type DoseOutcome } from '@/db/dose-edits';
 import { parseDecimal } from '@/domain/decimal';
 import type { DoseState, DoseWithVial } from '@/domain/dose';
-import { canUndoDose, resetDose } from '@/domain/dose-actions';
+import { canUndoDose, hasFixedState, resetDose } from '@/domain/dose-actions';
 import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
 import { DoseDraw, OpenVialRows } from '@/features/vials/dose-draw';
 import { useFormatter } from '@/state/formatter-context';
@@ -87,7 +87,6 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
   const [isReuseSelected, setIsReuseSelected] = useState(false);
   const reusesAmount = canReuseAmount && isReuseSelected;
 
-  const hasFixedState = dose.state === 'rescheduled' || dose.origin === 'unplanned';
   const isUnlogged = dose.state === 'pending' && state === 'pending';
   const canBePending = dose.state === 'pending' || canUndoDose(dose, now);
 
@@ -111,7 +110,7 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
       subtitle={subtitle}
       footer={<Button title="Save" onPress={() => void handleSubmit(saveDose)()} />}
     >
-      {!hasFixedState && (
+      {!hasFixedState(dose) && (
         <SegmentedControl
           label="State"
           options={canBePending ? ALL_OPTIONS : RECORDED_OPTIONS}

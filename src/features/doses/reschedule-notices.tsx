@@ -5,7 +5,7 @@ import { getComponent } from '@/db/components';
 import type { Database } from '@/db/database';
 import { findNextPendingDose, listDosesOnDate } from '@/db/dose-queries';
 import { combineDateAndTime, countDaysBetween, getTimePart, type LocalDate } from '@/domain/dates';
-import { getDoseDate, type DoseDetail } from '@/domain/dose';
+import { getDoseDate, getOriginalDate, type DoseDetail } from '@/domain/dose';
 import { getPlannedAmount } from '@/domain/dose-actions';
 import { formatCount } from '@/domain/plural';
 import { useFormatter } from '@/state/formatter-context';
@@ -43,7 +43,7 @@ export function RescheduleNotices({
     .filter((other) => other.itemKey === dose.itemKey && other.id !== dose.id)
     .filter((other) => other.state === 'pending' || other.state === 'taken')
     .map((other) => formatter.formatTime(getTimePart(other.scheduledAt)));
-  const { plannedAmount, unit } = getPlannedAmount(plan, getDoseDate(dose.originalDose ?? dose));
+  const { plannedAmount, unit } = getPlannedAmount(plan, getOriginalDate(dose));
 
   return (
     <>

@@ -5,7 +5,7 @@ import { getDose } from '@/db/dose-queries';
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent } from '@/domain/cycle';
 import { getDatePart } from '@/domain/dates';
-import { getDoseDate, type DoseDetail } from '@/domain/dose';
+import { getOriginalDate, type DoseDetail } from '@/domain/dose';
 import { applyAmountToLaterDoses, shiftLaterDoses } from '@/domain/dose-follow-ups';
 import type { Now } from '@/domain/time';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
@@ -18,10 +18,7 @@ export function findShiftedComponent(
   now: Now,
 ): NamedComponent | null {
   // A dose taken on its own day is the common case, and needs none of the component's doses.
-  if (
-    dose.actualAt === null ||
-    getDatePart(dose.actualAt) <= getDoseDate(dose.originalDose ?? dose)
-  ) {
+  if (dose.actualAt === null || getDatePart(dose.actualAt) <= getOriginalDate(dose)) {
     return null;
   }
   const saved = findSavedComponent(database, dose.componentId);
