@@ -24,6 +24,20 @@ import {
 import { Syringe } from './syringe';
 import { formatQuantity, formatResult, getSyringeUnitText } from './vial-text';
 
+/** The smaller words before or after the figure, nested in its text. */
+function FigureAffix({ text }: { text: string }): ReactElement {
+  return (
+    <Text
+      variant="title"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.affix}
+    >
+      {text}
+    </Text>
+  );
+}
+
 function DrawFigure({ draw, dateText }: { draw: Draw; dateText?: string }): ReactElement {
   const { dose, volumeMl, syringeCapacity } = draw;
   const formatter = useFormatter();
@@ -45,15 +59,9 @@ function DrawFigure({ draw, dateText }: { draw: Draw; dateText?: string }): Reac
       </View>
       <View style={styles.line}>
         <Text variant="hero" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {isRounded && (
-            <Text variant="title" color="textSecondary" style={styles.unit}>
-              {'about '}
-            </Text>
-          )}
+          {isRounded && <FigureAffix text="about " />}
           {formatter.formatNumber(value)}
-          <Text variant="title" color="textSecondary" style={styles.unit}>
-            {` ${getSyringeUnitText(value, dose.unit)}`}
-          </Text>
+          <FigureAffix text={` ${getSyringeUnitText(value, dose.unit)}`} />
         </Text>
         <Text color="textSecondary">
           {formatResult({ amount: volumeMl, unit: 'mL' }, formatter)}
@@ -181,5 +189,5 @@ const styles = StyleSheet.create({
   lines: { gap: spacing.xs },
   name: { flex: 1 },
   // On a phone, the line height of a nested text applies to its whole line.
-  unit: { lineHeight: typography.hero.lineHeight },
+  affix: { lineHeight: typography.hero.lineHeight },
 });
