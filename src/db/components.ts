@@ -8,6 +8,7 @@ import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
 import { listComponentDoses } from './dose-rows';
+import { NO_LIMIT } from './paging';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 
@@ -26,8 +27,12 @@ export interface ComponentInCycle {
   component: NamedComponent;
 }
 
-/** Returns the components of the newest cycle first. A `limit` of -1 is SQLite's "no limit". */
-function selectComponents(database: Database, condition?: SQL, limit = -1): ComponentInCycle[] {
+/** Returns the components of the newest cycle first. */
+function selectComponents(
+  database: Database,
+  condition?: SQL,
+  limit = NO_LIMIT,
+): ComponentInCycle[] {
   const rows = database
     .select({
       component: cycleComponents,
