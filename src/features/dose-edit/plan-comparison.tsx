@@ -121,9 +121,18 @@ const styles = StyleSheet.create({
   },
   actualTitle: { paddingRight: spacing.md },
   rowFrame: { paddingHorizontal: spacing.lg },
-  row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // A field that does not fit goes below, so that the planned number is never split.
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   title: { minWidth: TITLE_COLUMN_WIDTH },
-  planned: { flex: 1 },
-  actual: { maxWidth: '60%' },
+  planned: { flexGrow: 1 },
+  actual: { maxWidth: '100%', marginLeft: 'auto' },
   error: { paddingBottom: spacing.md },
 });
