@@ -58,6 +58,49 @@ describe('lastTakenDose', () => {
   });
 });
 
+describe('otherDateDose', () => {
+  it.each(['2027-02-04T08:00', '2027-02-06T08:00'])(
+    'is the dose of %s that was taken on 02-05',
+    async (scheduledAt) => {
+      const cycle = await createTestCycle();
+      cycle.clock.setDateTime('2027-02-05T21:00');
+
+      cycle.takeDose(scheduledAt);
+
+      expect(listDosesOnDate(cycle.database, '2027-02-05')).toMatchObject([
+        { otherDateDose: { scheduledAt, actualAt: '2027-02-05T21:00:00-05:00' } },
+      ]);
+    },
+  );
+
+  it('applies to every component of the item, and to no other item', async () => {
+    const cycle = await createTestCycle({}, { components: [{}, {}, { catalogId: 'kpv' }] });
+    cycle.clock.setDateTime('2027-02-05T07:00');
+
+    cycle.takeDose('2027-02-04T08:00');
+
+    const doses = listDosesOnDate(cycle.database, '2027-02-05');
+    expect(doses.map(({ otherDateDose }) => otherDateDose !== null)).toEqual([true, true, false]);
+  });
+
+  it('is null on the day after a late dose', async () => {
+    const cycle = await createTestCycle();
+    cycle.clock.setDateTime('2027-02-05T07:00');
+
+    cycle.takeDose('2027-02-04T08:00');
+
+    expect(listDosesOnDate(cycle.database, '2027-02-06')[0].otherDateDose).toBeNull();
+  });
+
+  it("is null after the day's own earlier dose", async () => {
+    const cycle = await createTestCycle({ timesOfDay: ['08:00', '20:00'] });
+
+    cycle.takeDosesUntil('2027-02-05T12:00');
+
+    expect(listDosesOnDate(cycle.database, '2027-02-05')[1].otherDateDose).toBeNull();
+  });
+});
+
 describe('findNextPendingDose', () => {
   it('passes over recorded doses', async () => {
     const cycle = await createTestCycle();

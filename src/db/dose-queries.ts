@@ -1,13 +1,25 @@
 import { and, asc, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { addDays, type DateRange, type LocalDate, type LocalDateTime } from '@/domain/dates';
-import type { DoseDetail, DoseTimeAndState, DoseWithVial } from '@/domain/dose';
+import {
+  addDays,
+  getDatePart,
+  type DateRange,
+  type LocalDate,
+  type LocalDateTime,
+} from '@/domain/dates';
+import {
+  getDoseDate,
+  type DoseDetail,
+  type DoseTimeAndState,
+  type DoseWithVial,
+} from '@/domain/dose';
 import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
 import { hasDoseIdIn, isScheduledIn } from './dose-rows';
 import { selectLastTakenDoseId } from './last-taken-dose';
+import { listOtherDateDoses } from './other-date-doses';
 import { NO_LIMIT } from './paging';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
@@ -59,7 +71,22 @@ function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[
   const details = selectDoseDetails(database, condition);
   const openVials = details.length === 0 ? [] : listOpenVials(database);
   const vialsByItemKey = new Map(openVials.map((vial) => [getItemKey(vial), vial]));
-  return details.map((dose) => ({ ...dose, openVial: vialsByItemKey.get(dose.itemKey) ?? null }));
+  const pendingDoses = details.filter(({ state }) => state === 'pending');
+  const otherDateDoses = listOtherDateDoses(database, pendingDoses);
+
+  return details.map((dose) => {
+    const otherDateDose = otherDateDoses.findLast(
+      ({ itemKey, actualAt }) =>
+        dose.state === 'pending' &&
+        itemKey === dose.itemKey &&
+        getDatePart(actualAt) === getDoseDate(dose),
+    );
+    return {
+      ...dose,
+      openVial: vialsByItemKey.get(dose.itemKey) ?? null,
+      otherDateDose: otherDateDose ?? null,
+    };
+  });
 }
 
 export function findDose(database: Database, doseId: string): DoseWithVial | undefined {

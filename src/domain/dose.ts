@@ -66,6 +66,8 @@ export interface DoseDetail extends Dose {
 export interface DoseWithVial extends DoseDetail {
   /** The vial that the dose's item has open now, which can differ from `vialId`. */
   openVial: VialDetail | null;
+  /** Of a pending dose: its item's latest dose that was taken on its date but planned for another. */
+  otherDateDose: { scheduledAt: LocalDateTime; actualAt: Timestamp } | null;
 }
 
 export const doseSchema = createRecordSchema<Dose>({

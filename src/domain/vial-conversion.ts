@@ -35,6 +35,14 @@ function convertUnit({ amount, unit }: Quantity, targetUnit: Unit): number | nul
   return unit === targetUnit ? amount : (amount * source.factor) / target.factor;
 }
 
+/** 0.5 mg and 500 mcg are the same quantity. */
+export function isSameQuantity(first: Quantity, second: Quantity): boolean {
+  const amount = convertUnit(first, second.unit);
+  return (
+    amount !== null && removeFloatingPointError(amount) === removeFloatingPointError(second.amount)
+  );
+}
+
 /** Returns the sum of `ingredients`, or null unless they are all masses or all IU. */
 export function sumContent(ingredients: Quantity[]): Quantity | null {
   const units = ingredients.map((ingredient) => ingredient.unit);

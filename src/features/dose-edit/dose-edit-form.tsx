@@ -31,6 +31,7 @@ import {
 } from './dose-form';
 import { DoseOptions } from './dose-options';
 import { InjectionFields } from './injection-fields';
+import { OtherDateBanner } from './other-date-banner';
 import { PlanComparison } from './plan-comparison';
 import { PlannedRows } from './planned-rows';
 import { useDoseSubtitle } from './use-dose-subtitle';
@@ -118,6 +119,7 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
           onChange={setState}
         />
       )}
+      <OtherDateBanner dose={dose} today={now.date} />
       {isUnlogged && <DoseDraw dose={dose} today={now.date} />}
       {state === 'taken' ? (
         <PlanComparison dose={doseToTake} now={now} control={control} />

@@ -13,6 +13,7 @@ import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { DoseEditForm } from './dose-edit-form';
+import { OtherDateBanner } from './other-date-banner';
 import { PlannedRows } from './planned-rows';
 import { useDoseSubtitle } from './use-dose-subtitle';
 
@@ -33,6 +34,7 @@ function UpcomingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate })
         />
       }
     >
+      <OtherDateBanner dose={dose} today={today} />
       <DoseDraw dose={dose} today={today} />
       <PlannedRows dose={dose} today={today} />
       <OpenVialRows dose={dose} today={today} />

@@ -22,7 +22,13 @@ import { Touchable } from '@/ui/touchable';
 import { DoseActionButtons } from './dose-action-buttons';
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
-import { describeStatus, formatDoseAmount, formatDoseLabel, isDueSoon } from './dose-text';
+import {
+  describeStatus,
+  formatDoseAmount,
+  formatDoseLabel,
+  isDueSoon,
+  preventTimeBreak,
+} from './dose-text';
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 
@@ -51,7 +57,7 @@ export function DoseCard({ dose, now }: { dose: DoseWithVial; now: Now }): React
                 {isPending ? planText : `${planText} · `}
                 {!isPending && (
                   <Text variant="secondary" color={status.tone}>
-                    {status.title}
+                    {preventTimeBreak(status.title)}
                   </Text>
                 )}
               </Text>

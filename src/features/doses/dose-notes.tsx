@@ -1,29 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
-import type { DoseDetail, DoseWithVial } from '@/domain/dose';
-import type { Formatter } from '@/domain/formatter';
+import type { DoseWithVial } from '@/domain/dose';
 import { SITE_NAMES } from '@/domain/site';
-import { listVialNotes } from '@/features/vials/dose-vial-text';
 import { useFormatter } from '@/state/formatter-context';
 import { Text } from '@/ui/text';
 
-function formatAmountChange(dose: DoseDetail, formatter: Formatter): string | null {
-  const { amountTaken = null, unit = dose.unit } = dose.lastTakenDose ?? {};
-  if (amountTaken === null || (amountTaken === dose.plannedAmount && unit === dose.unit)) {
-    return null;
-  }
-  return `Different amount: last taken was ${formatter.formatAmount(amountTaken, unit)}`;
-}
-
-export function listDoseWarnings(
-  dose: DoseWithVial,
-  formatter: Formatter,
-  today: LocalDate,
-): string[] {
-  const warnings = [formatAmountChange(dose, formatter), ...listVialNotes(dose, today)];
-  return warnings.filter((warning) => warning !== null);
-}
+import { preventTimeBreak } from './dose-text';
+import { listDoseWarnings } from './dose-warnings';
 
 /** The lines under a dose that say what is unusual about it, and its site. */
 export function DoseNotes({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
@@ -33,7 +17,7 @@ export function DoseNotes({ dose, today }: { dose: DoseWithVial; today: LocalDat
     <>
       {listDoseWarnings(dose, formatter, today).map((warning) => (
         <Text key={warning} variant="secondary" color="warning">
-          {warning}
+          {preventTimeBreak(warning)}
         </Text>
       ))}
       {dose.originalDose && (

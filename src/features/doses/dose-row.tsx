@@ -7,9 +7,10 @@ import { isRecorded, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import type { Now } from '@/domain/time';
 import { AddSiteButton } from '@/features/sites/add-site-button';
-import { ConversionText, NO_BREAK_SPACE } from '@/features/vials/conversion-text';
+import { ConversionText } from '@/features/vials/conversion-text';
 import { describeConversion } from '@/features/vials/dose-vial-text';
 import { useFormatter } from '@/state/formatter-context';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import { rowStyles } from '@/ui/row-styles';
 import { StableHeightView } from '@/ui/stable-height-view';
 import { Text } from '@/ui/text';
@@ -19,7 +20,13 @@ import { Touchable } from '@/ui/touchable';
 
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
-import { describeStatus, formatDoseAmount, formatDoseLabel, isDueSoon } from './dose-text';
+import {
+  describeStatus,
+  formatDoseAmount,
+  formatDoseLabel,
+  isDueSoon,
+  preventTimeBreak,
+} from './dose-text';
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useDoseActions } from './use-dose-actions';
@@ -76,7 +83,9 @@ export function DoseRow({ dose, now }: { dose: DoseWithVial; now: Now }): ReactE
                 <>
                   {' · '}
                   <Text variant="secondary" color={status.tone}>
-                    {isRecorded(dose) ? status.title : status.title.replaceAll(' ', NO_BREAK_SPACE)}
+                    {isRecorded(dose)
+                      ? preventTimeBreak(status.title)
+                      : status.title.replaceAll(' ', NO_BREAK_SPACE)}
                   </Text>
                 </>
               )}

@@ -9,6 +9,7 @@ import {
 } from '@/domain/dose';
 import type { Formatter } from '@/domain/formatter';
 import { countMinutesUntil, hasPassed, type Now } from '@/domain/time';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import type { Tone } from '@/ui/tone';
 
 import { STATUS_TITLES, STATUS_TONES } from './dose-status-style';
@@ -48,6 +49,11 @@ export function describeStatus(
     title: formatStatus(dose, formatter, now),
     tone: isLater ? 'neutral' : STATUS_TONES[getDoseStatus(dose, now)],
   };
+}
+
+/** Keeps "8:04" and "AM" on one line. */
+export function preventTimeBreak(text: string): string {
+  return text.replace(/ (?=[AP]M$)/, NO_BREAK_SPACE);
 }
 
 export function formatDoseAmount(dose: DoseDetail, formatter: Formatter): string {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listDosesOnDate } from '@/db/dose-queries';
 import { listComponentDoses } from '@/db/dose-rows';
@@ -100,6 +101,47 @@ describe('a dose row', () => {
 
     expect(screen.getByText('Different amount: last taken was 250 mcg')).toBeOnTheScreen();
   });
+
+  it('keeps the time taken on one line', async () => {
+    await openDay('2027-02-08');
+
+    await pressButton(TAKE);
+
+    expect(
+      screen.getByText('Taken 9:41\u00a0AM', { normalizer: (text) => text }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("today's pending dose, after yesterday's was taken today,", () => {
+  const WARNING = 'The dose for yesterday was taken today, 9:41 AM';
+
+  async function takeYesterdaysDose(timeOfDay: string) {
+    const app = await openDay('2027-02-07', { timesOfDay: [timeOfDay] });
+    await pressButton(/^Mark taken/);
+    await pressButton(/^Just now/);
+    return app;
+  }
+
+  it('says so on its row', async () => {
+    await takeYesterdaysDose('08:00');
+
+    await act(() => router.navigate('/day/2027-02-08'));
+
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it.each(['08:00', '20:00'])(
+    'says so in Dose Edit when it is planned for %s',
+    async (timeOfDay) => {
+      const { database } = await takeYesterdaysDose(timeOfDay);
+      const [dose] = listDosesOnDate(database, '2027-02-08');
+
+      await act(() => router.navigate(`/dose/${dose.id}`));
+
+      expect(screen.getByText(WARNING)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('rescheduling', () => {

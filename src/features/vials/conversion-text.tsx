@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import { Text } from '@/ui/text';
 
 import type { DoseConversion } from './dose-vial-text';
-
-export const NO_BREAK_SPACE = '\u00a0';
 
 /** Goes inside a line of secondary text. A line break never separates a number from its words. */
 export function ConversionText({ text, isSyringeMark }: DoseConversion): ReactElement {

@@ -1,0 +1,61 @@
+import { and, asc, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { addDays, type LocalDateTime, type Timestamp } from '@/domain/dates';
+import { getDoseDate, type Dose } from '@/domain/dose';
+import { getItemKey } from '@/domain/item';
+
+import type { Database } from './database';
+import { isScheduledIn } from './dose-rows';
+import { cycleComponents } from './schema/cycles';
+import { doses } from './schema/doses';
+
+/** `actualAt` has no index, so the search covers this many days of `scheduledAt` on each side. */
+const SEARCH_DAY_COUNT = 35;
+
+interface OtherDateDose {
+  itemKey: string;
+  scheduledAt: LocalDateTime;
+  actualAt: Timestamp;
+}
+
+// SQLite's `date` would convert a timestamp to UTC first.
+function selectDatePart(column: SQLWrapper): SQL {
+  return sql`substr(${column}, 1, 10)`;
+}
+
+/**
+ * Returns the doses near `pendingDoses`, which are in time order, that were taken on another date
+ * than planned. The one taken last comes last.
+ */
+export function listOtherDateDoses(database: Database, pendingDoses: Dose[]): OtherDateDose[] {
+  const [firstDose] = pendingDoses;
+  const lastDose = pendingDoses.at(-1);
+  if (!firstDose || !lastDose) {
+    return [];
+  }
+  const range = {
+    startDate: addDays(getDoseDate(firstDose), -SEARCH_DAY_COUNT),
+    endDate: addDays(getDoseDate(lastDose), SEARCH_DAY_COUNT),
+  };
+  const { catalogId, blendId, customName } = cycleComponents;
+
+  // `actualAt` is never null on a taken dose.
+  const rows = database
+    .select({
+      item: { catalogId, blendId, customName },
+      scheduledAt: doses.scheduledAt,
+      actualAt: sql<Timestamp>`${doses.actualAt}`,
+    })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .where(
+      and(
+        isScheduledIn(range),
+        eq(doses.state, 'taken'),
+        ne(selectDatePart(doses.actualAt), selectDatePart(doses.scheduledAt)),
+      ),
+    )
+    .orderBy(asc(doses.actualAt))
+    .all();
+  return rows.map(({ item, ...times }) => ({ ...times, itemKey: getItemKey(item) }));
+}
