@@ -63,6 +63,8 @@ test('import on a new phone', async ({ page }) => {
   const file = await downloadExport(page);
   await openApp(page, { sample: 'empty' });
   await pressButton(page, 'I understand');
+  await page.getByText('Import from another phone').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-import-link');
   await pressButton(page, 'Import from another phone');
   await captureScreen(page, 'import');
   await chooseFile(page, file);
@@ -95,6 +97,23 @@ test('merge', async ({ page }) => {
   await captureScreen(page, 'import-preview-merge');
   await pressButton(page, 'Merge');
   await captureAtText(page, 'Import complete', 'import-merged');
+});
+
+test('a file with nothing new, and one that is too large', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/export' });
+  const file = await downloadExport(page);
+  await openApp(page, { path: '/import' });
+  await chooseFile(page, file);
+  await pressButton(page, 'Merge');
+  await captureAtText(page, 'Nothing to add', 'import-nothing-new');
+  await openApp(page, { path: '/import' });
+  await page.evaluate(() => {
+    window.preview.services.archiver.listEntries = async () => [
+      { path: 'data.json', byteCount: 200_000_000, isDirectory: false, isEncrypted: false },
+    ];
+  });
+  await chooseFile(page, file);
+  await captureAtText(page, 'This file is too large', 'import-too-large');
 });
 
 test('replace', async ({ page }) => {

@@ -19,6 +19,7 @@ import {
 } from '../../test/archives/zip-files';
 import { buildJournalEntry } from '../../test/build-log-entries';
 import { createTestApp } from '../../test/create-test-app';
+import { createTestCycle } from '../../test/create-test-cycle';
 
 let archive: Uint8Array;
 
@@ -202,4 +203,16 @@ it('refuses an archive that exceeds the free space', async () => {
   app.services.fileSystem.freeByteCount = 1000;
 
   expect(await stageArchive(app, archive)).toMatchObject({ failure: 'diskFull' });
+});
+
+it('validates 374 rows in two batches', async () => {
+  const app = await createTestCycle({ durationDays: 365 });
+  const steps: string[] = [];
+
+  await stageArchive(
+    { ...app, onProgress: ({ step }) => steps.push(step) },
+    await exportArchive(app),
+  );
+
+  expect(steps.filter((step) => step === 'checkingRecords')).toHaveLength(2);
 });

@@ -32,7 +32,7 @@ export function listColumnsByTable(database: Database) {
 }
 
 /** Returns the raw values of each table. Only for doses does the order of insertion not matter. */
-export function readRows(database: Database) {
+function readRows(database: Database) {
   const rowsByTable: Record<string, Record<string, unknown>[]> = {};
   for (const [tableName, columnNames] of Object.entries(listColumnsByTable(database))) {
     const order = tableName === 'doses' ? 'id' : 'rowid';

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { countStoredTables } from '@/db/all-tables';
@@ -41,6 +42,8 @@ export function ExportScreen(): ReactElement {
     password: '',
     repeatedPassword: '',
   });
+  // On a small phone, the password fields need the room that the counts take.
+  const showsCounts = !useWatch({ control: form.control, name: 'isProtected' });
 
   function submitForm(): void {
     void form.handleSubmit(({ isProtected, password }) => {
@@ -71,7 +74,7 @@ export function ExportScreen(): ReactElement {
       <FileCard
         name={getArchiveFileName(today)}
         description="Everything, in one file"
-        counts={counts}
+        counts={showsCounts ? counts : undefined}
       />
       {progress === null && <ProtectionFields form={form} onSubmit={submitForm} />}
       <Footnote>
