@@ -17,6 +17,7 @@ import { getCyclePlan } from './cycle-queries';
 import type { WriteContext } from './database';
 import { applyComponentEdit, listPlanEdits, loadSavedComponent } from './plan-edits';
 import { cycles } from './schema/cycles';
+import { applyRenamesToVials } from './vial-renames';
 import { closeVials, listOpenCycleVialIds } from './vial-writes';
 
 function assertPlanComplete(plan: CyclePlan, edits: ComponentEdit[]): void {
@@ -63,6 +64,7 @@ export function saveCycle(context: WriteContext, input: SaveCycleInput): void {
     const correctsUnit = unitCorrectionIds.includes(edit.component.id);
     applyComponentEdit(context, correctsUnit ? correctPastUnits(edit) : edit);
   }
+  applyRenamesToVials(context, edits);
   unarchiveIfUpcoming(context, plan.id);
 }
 
