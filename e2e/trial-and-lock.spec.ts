@@ -41,13 +41,13 @@ test('a new user gets reminders, reaches the end of the trial and buys the app',
     await pressButton(page, 'Buy for $14.99');
     await pressButton(page, 'Continue');
     await pressButton(page, /^Mark taken: BPC-157/);
-    await expect(page.getByText(/Taken 8:05 AM/)).toBeVisible();
+    await expect(page.getByText('Taken 8:05 AM')).toBeVisible();
   });
 
   await test.step('log a dose on a later launch without the store', async () => {
     await openApp(page, { now: '2027-01-24T08:10', store: 'unavailable' });
     await pressButton(page, /^Mark taken: BPC-157/);
-    await expect(page.getByText(/Taken 8:10 AM/)).toBeVisible();
+    await expect(page.getByText('Taken 8:10 AM')).toBeVisible();
   });
 });
 

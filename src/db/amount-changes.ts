@@ -1,10 +1,10 @@
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { MCG_PER_MG, type Unit } from '@/domain/amount';
+import type { Quantity } from '@/domain/amount';
 import { getDatePart, type DateRange, type LocalDate } from '@/domain/dates';
-import { removeFloatingPointError } from '@/domain/decimal';
 import { getItemName } from '@/domain/item';
+import { isSameQuantity } from '@/domain/vial-conversion';
 
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
@@ -15,23 +15,11 @@ import { doses } from './schema/doses';
 
 const previousDoses = alias(doses, 'previousDoses');
 
-interface TakenAmount {
-  amount: number;
-  unit: Unit;
-}
-
 export interface AmountChange {
   date: LocalDate;
   itemName: string;
-  previous: TakenAmount;
-  current: TakenAmount;
-}
-
-/** 0.5 mg and 500 mcg have the same key. */
-function getAmountKey({ amount, unit }: TakenAmount): string {
-  return unit === 'mg'
-    ? `${removeFloatingPointError(amount * MCG_PER_MG)} mcg`
-    : `${amount} ${unit}`;
+  previous: Quantity;
+  current: Quantity;
 }
 
 /**
@@ -64,7 +52,7 @@ export function listAmountChanges(database: Database, range: DateRange): AmountC
     .all();
 
   return rows
-    .filter(({ previous, current }) => getAmountKey(previous) !== getAmountKey(current))
+    .filter(({ previous, current }) => !isSameQuantity(previous, current))
     .map(({ scheduledAt, item, blendName, previous, current }) => ({
       date: getDatePart(scheduledAt),
       itemName: getItemName(item, blendName),
