@@ -36,5 +36,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'benchmark/screens', testMatch: '*.benchmark.ts', timeout: 0 },
   ],
 });

@@ -24,7 +24,7 @@ const DOM_IDLE_MS = 100;
 const DOM_IDLE_TIMEOUT_MS = 2_000;
 
 /** Resolves once the DOM stops changing, or at the timeout if an animation never ends. */
-async function waitUntilDomIsIdle(page: Page) {
+export async function waitUntilDomIsIdle(page: Page) {
   await page.evaluate(
     async ({ idleMs, timeoutMs }) => {
       await document.fonts.ready;
