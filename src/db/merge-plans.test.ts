@@ -4,6 +4,7 @@ import type { TestCycle } from '../../test/create-test-cycle';
 import { readTables } from './all-tables';
 import { endCycle, saveCycle } from './cycle-writes';
 import { editDose } from './dose-edits';
+import { rescheduleDose } from './dose-writes';
 
 const FIRST_DOSE = '2027-02-01T08:00';
 
@@ -143,6 +144,18 @@ describe('a component that both phones have', () => {
       { itemName: 'BPC-157', stoppedAt: '2027-01-31T12:00:00-05:00' },
     ]);
   });
+
+  it("puts a taken dose in place of the pending one of a stopped component's replacement", async () => {
+    const { local, other, mergeOther } = await createPhonePair();
+    local.takeDose(FIRST_DOSE);
+    const replacement = buildComponent({ id: 'added', startOffsetDays: 1, timesOfDay: ['20:00'] });
+    local.editPlan({ components: [replacement] });
+    other.takeDose('2027-02-02T08:00');
+
+    mergeOther();
+
+    expect(describeAllDoses(local, '2027-02-02')).toEqual(['08:00 taken']);
+  });
 });
 
 describe('a component that only the archive has', () => {
@@ -169,6 +182,18 @@ describe('a component that only the archive has', () => {
   it("puts its taken dose in place of the replacement's pending one", async () => {
     const { local, other, mergeOther } = await createPhonePair();
     local.editPlan({ components: [added] });
+    other.takeDose(FIRST_DOSE);
+
+    mergeOther();
+
+    expect(describeAllDoses(local, '2027-02-01')).toEqual(['08:00 taken']);
+  });
+
+  it("removes the replacement's moved dose if it has that dose as taken", async () => {
+    const { local, other, mergeOther } = await createPhonePair({ durationDays: 1 });
+    local.editPlan({ components: [{ ...added, durationDays: 1 }] });
+    const [{ id: doseId }] = readTables(local.database).doses;
+    local.commitWrite(rescheduleDose, { doseId, scheduledAt: '2027-02-01T22:00' });
     other.takeDose(FIRST_DOSE);
 
     mergeOther();

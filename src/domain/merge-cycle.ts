@@ -1,10 +1,10 @@
 import { isStopped, type NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
 import { MAX_COMPONENT_COUNT } from './cycle';
-import { getDoseDate, isRecorded, type Dose } from './dose';
+import { getDoseDate, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { getItemKey } from './item';
-import { mergeDoses, type DoseChanges } from './merge-doses';
+import { listReplaceableDoses, mergeDoses, type DoseChanges } from './merge-doses';
 import {
   findCounterpart,
   listLocalOnlyDoses,
@@ -50,13 +50,34 @@ function fitsLocalCycle(archived: SavedComponent, context: CycleContext): boolea
   );
 }
 
-/** Returns the local doses that `archived` would repeat, as when one component replaced another. */
+/**
+ * Returns the local doses that `archived` would repeat, as when one component replaced another, and
+ * their moved doses.
+ */
 function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dose[] {
   const dates = new Set(listPlanDoses(archived).map(getDoseDate));
-  return context.localCycle.components
-    .filter(({ component }) => getItemKey(component) === getItemKey(archived.component))
+  const itemComponents = context.localCycle.components.filter(
+    ({ component }) => getItemKey(component) === getItemKey(archived.component),
+  );
+  const planDoses = itemComponents
     .flatMap((local) => listLocalOnlyDoses(local, context.archiveCycle))
     .filter((dose) => dates.has(getDoseDate(dose)));
+  const movedIds = new Set(planDoses.map(({ rescheduledToDoseId }) => rescheduledToDoseId));
+  const movedDoses = itemComponents
+    .flatMap(({ doses }) => doses)
+    .filter(({ id }) => movedIds.has(id));
+  return [...planDoses, ...movedDoses];
+}
+
+/** Returns the pending doses that another component plans on dates where `stopped` has none. */
+function listReplacementDoses(
+  stopped: SavedComponent,
+  archived: SavedComponent,
+  context: CycleContext,
+): Dose[] {
+  const keptDates = new Set(listPlanDoses(stopped).map(getDoseDate));
+  const doses = archived.doses.filter((dose) => !keptDates.has(getDoseDate(dose)));
+  return listReplaceableDoses(listRepeatedDoses({ ...archived, doses }, context));
 }
 
 /**
@@ -80,8 +101,7 @@ function addComponent(archived: SavedComponent, context: CycleContext): Componen
 
   const id = isIdInUse ? generateId() : component.id;
   const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
-  const pendingDoses = repeatedDoses.filter((dose) => !isRecorded(dose));
-  const { addedDoses, removedDoses } = mergeDoses(pendingDoses, newDoses);
+  const { addedDoses, removedDoses } = mergeDoses(listReplaceableDoses(repeatedDoses), newDoses);
   return {
     addedComponent: addedDoses.length > 0 ? stoppedComponent : undefined,
     conflictingComponent: component,
@@ -96,7 +116,10 @@ function mergeComponent(archived: SavedComponent, context: CycleContext): Compon
     return addComponent(archived, context);
   }
   const conflictingComponent = isSamePlan(local, archived) ? undefined : local.component;
-  return { ...mergeDoses(local.doses, archived.doses), conflictingComponent };
+  const localDoses = isStopped(local.component)
+    ? [...local.doses, ...listReplacementDoses(local, archived, context)]
+    : local.doses;
+  return { ...mergeDoses(localDoses, archived.doses), conflictingComponent };
 }
 
 /** Returns the changes for each component of `archiveCycle`. */

@@ -36,6 +36,13 @@ function isTakenOrSkipped({ original, moved }: LinkedDose): boolean {
   return isRecorded(moved ?? original);
 }
 
+/** Returns the `plan` doses that are not taken or skipped, each with its moved dose. */
+export function listReplaceableDoses(doses: Dose[]): Dose[] {
+  return linkDoses(doses)
+    .filter((dose) => !isTakenOrSkipped(dose))
+    .flatMap(listLinkedRows);
+}
+
 /** Maps each archive dose to its local one: by id, then the rest of each date in time order. */
 function pairDoses(
   localDoses: LinkedDose[],
