@@ -26,6 +26,7 @@ export function TextInput({
   variant = 'body',
   style,
   ref,
+  onChangeText,
   ...inputProps
 }: TextInputProps): ReactElement {
   const styles = useStyles();
@@ -48,6 +49,8 @@ export function TextInput({
       style={[styles.input, { fontFamily, fontSize }, style]}
       onFocus={() => scrollIntoView?.setFocusedInput(inputRef.current)}
       onBlur={() => scrollIntoView?.setFocusedInput(null)}
+      // The database drops NUL characters, so a form must validate the text without them.
+      onChangeText={(text) => onChangeText?.(text.replaceAll('\0', ''))}
       {...inputProps}
     />
   );
