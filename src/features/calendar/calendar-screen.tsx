@@ -20,7 +20,7 @@ import { CalendarGrid } from './calendar-grid';
 import { TodayDoses } from './today-doses';
 
 /** A date in the middle week. Null follows today, across midnight too. */
-const swipedDateAtom = atom<LocalDate | null>(null);
+export const swipedDateAtom = atom<LocalDate | null>(null);
 
 export function CalendarScreen(): ReactElement {
   const now = useNow();

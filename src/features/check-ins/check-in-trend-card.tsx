@@ -1,4 +1,4 @@
-import { atom, useAtom } from 'jotai';
+import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,15 +6,10 @@ import { findFirstCheckInDate, listCheckInValues } from '@/db/check-ins';
 import { countDaysInRange, type DateRange, type LocalDate } from '@/domain/dates';
 import { formatCount } from '@/domain/plural';
 import type { Rating } from '@/domain/rating';
-import {
-  averageByMonth,
-  getAverageValue,
-  getTrendRange,
-  type TrendPeriod,
-  type TrendPoint,
-} from '@/domain/trend';
+import { averageByMonth, getAverageValue, getTrendRange, type TrendPoint } from '@/domain/trend';
 import type { ChartSeries } from '@/features/trend-chart/chart-option';
 import type { Readout } from '@/features/trend-chart/chart-readout';
+import { checkInPeriodAtom } from '@/features/trend-chart/period-atoms';
 import { PeriodControl } from '@/features/trend-chart/period-control';
 import { TrendChart } from '@/features/trend-chart/trend-chart';
 import { useFormatter } from '@/state/formatter-context';
@@ -32,8 +27,6 @@ const PLOT_HEIGHT = 92;
 const MAX_DAILY_RANGE_DAYS = 180;
 const MOOD_TICKS = [1, 3, 5];
 const MIN_SLEEP_AXIS_HOURS = 10;
-
-const periodAtom = atom<TrendPeriod>(30);
 
 function getSleepTicks(points: TrendPoint[]): number[] {
   const step = Math.ceil(Math.max(MIN_SLEEP_AXIS_HOURS, ...points.map(({ value }) => value)) / 2);
@@ -90,7 +83,7 @@ function CheckInChart(props: CheckInChartProps): ReactElement {
 export function CheckInTrendCard(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
-  const [period, setPeriod] = useAtom(periodAtom);
+  const [period, setPeriod] = useAtom(checkInPeriodAtom);
   const range = getTrendRange(period, today, useDatabaseQuery(findFirstCheckInDate));
   const checkIns = useDatabaseQuery(listCheckInValues, range);
   const moodPoints = checkIns.flatMap(({ date, mood }) =>

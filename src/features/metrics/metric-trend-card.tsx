@@ -1,11 +1,12 @@
-import { atom, useAtom } from 'jotai';
+import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findFirstMetricDate, listDailyMetricValues } from '@/db/metric-entries';
 import type { MetricEntry, MetricType } from '@/domain/metric';
 import { convertFromSI, getMetricChange, type MetricUnit } from '@/domain/metric-units';
-import { getTrendRange, type TrendPeriod } from '@/domain/trend';
+import { getTrendRange } from '@/domain/trend';
+import { metricPeriodAtom } from '@/features/trend-chart/period-atoms';
 import { PeriodControl } from '@/features/trend-chart/period-control';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -17,8 +18,6 @@ import { MAX_COMPACT_FONT_SCALE } from '@/ui/tokens';
 import { MetricChart } from './metric-chart';
 import { describeChange } from './metric-text';
 
-const periodAtom = atom<TrendPeriod>(30);
-
 interface MetricTrendCardProps {
   type: MetricType;
   unit: MetricUnit;
@@ -28,7 +27,7 @@ interface MetricTrendCardProps {
 export function MetricTrendCard({ type, unit, latestEntry }: MetricTrendCardProps): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
-  const [period, setPeriod] = useAtom(periodAtom);
+  const [period, setPeriod] = useAtom(metricPeriodAtom);
   const range = getTrendRange(period, today, useDatabaseQuery(findFirstMetricDate, type.id));
   const pointsSI = useDatabaseQuery(listDailyMetricValues, type.id, range);
 

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { createStore } from 'jotai';
 
 import { countStoredTables } from '@/db/all-tables';
+import { swipedDateAtom } from '@/features/calendar/calendar-screen';
+import { resetAtoms } from '@/features/clear-data/reset-atoms';
+import { checkInPeriodAtom, metricPeriodAtom } from '@/features/trend-chart/period-atoms';
 
 import { createFilledApp } from '../../../test/archives/fill-every-table';
 import { exportArchive, PASSWORD } from '../../../test/archives/transfer-actions';
@@ -318,6 +322,19 @@ describe('Clear all data', () => {
     await openTab('Log');
 
     expect(screen.getByRole('radio', { name: 'Weight' })).toBeChecked();
+  });
+
+  it.each([
+    ['calendar week', swipedDateAtom, '2027-03-05', null],
+    ['metric period', metricPeriodAtom, 90, 30],
+    ['check-in period', checkInPeriodAtom, 'all', 30],
+  ])('resets the %s', (_, atom, value, expectedValue) => {
+    const store = createStore();
+    store.set(atom, value);
+
+    resetAtoms(store);
+
+    expect(store.get(atom)).toBe(expectedValue);
   });
 
   it('empties the image cache', async () => {
