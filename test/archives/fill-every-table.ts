@@ -92,19 +92,15 @@ function addLogEntries(app: TestApp) {
 }
 
 /**
- * Adds 1 cycle with 12 doses, 5 log entries, 2 photos, a blend, a vial and a custom metric, through
- * the app's own writes. The clock must read 2027-01-08T09:41.
+ * Returns an app with 1 cycle of 12 doses, 5 log entries, 2 photos, a blend, a vial and a custom
+ * metric, all added through its own writes.
  */
-export function fillEveryTable(app: TestApp) {
+export async function createFilledApp() {
+  const app = await createTestApp();
   app.commitWrite(acceptDisclaimer, undefined);
   app.commitWrite(updatePreferences, { massUnit: 'kg', weekStart: 6, reminderLeadMin: 10 });
   addPlan(app);
   recordDoses(app);
   addLogEntries(app);
-}
-
-export async function createFilledApp() {
-  const app = await createTestApp();
-  fillEveryTable(app);
   return app;
 }

@@ -11,7 +11,7 @@ interface PhoneStorage {
 }
 
 /** Returns `id-1`, `id-2` and so on, so that two runs produce equal data. */
-export function createSequentialIdGenerator() {
+function createSequentialIdGenerator() {
   let idCount = 0;
   return () => {
     idCount += 1;
