@@ -13,6 +13,7 @@ import { DatabaseContext } from '@/state/database-context';
 import { FormatterProvider } from '@/state/formatter-context';
 import { RuntimeContext } from '@/state/runtime-context';
 import { useLaunch } from '@/state/use-launch';
+import { ColorSchemeProvider } from '@/ui/theme';
 import { useAppFonts } from '@/ui/use-app-fonts';
 import { logError } from '@/workflows/log-error';
 
@@ -28,7 +29,7 @@ interface AppProps {
   routeContext?: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-export function App({
+function AppContent({
   services,
   routeContext = require.context('./app'),
 }: AppProps): ReactElement | null {
@@ -66,5 +67,13 @@ export function App({
         </DatabaseContext>
       </ServicesContext>
     </RuntimeContext>
+  );
+}
+
+export function App(props: AppProps): ReactElement {
+  return (
+    <ColorSchemeProvider>
+      <AppContent {...props} />
+    </ColorSchemeProvider>
   );
 }

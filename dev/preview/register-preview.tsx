@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/app-root';
-import { useColors } from '@/ui/theme';
+import { ColorSchemeProvider, useColors } from '@/ui/theme';
 
 import { ControlPanel } from './control-panel';
 import { PhoneFrame } from './phone-frame';
@@ -37,7 +37,11 @@ export function registerPreview(launchParameters: Record<string, string>): void 
   startPreview(launchParameters).then(
     (controller) => {
       window.preview = controller;
-      registerRootComponent(() => <Preview controller={controller} />);
+      registerRootComponent(() => (
+        <ColorSchemeProvider>
+          <Preview controller={controller} />
+        </ColorSchemeProvider>
+      ));
     },
     (error: unknown) => {
       console.error(error);

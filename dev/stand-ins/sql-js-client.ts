@@ -38,7 +38,7 @@ export class SqlJsClient implements SqliteClient {
   /** Returns the database file. It must not be called inside a transaction. */
   exportBytes(): Uint8Array {
     // `export` reopens the connection, which frees every statement and resets the pragmas.
-    this.statementCache.finalizeStatement();
+    this.statementCache.finalizeAllStatements();
     const bytes = this.database.export();
     for (const assignment of this.pragmaAssignments) {
       this.database.run(assignment);
@@ -48,7 +48,7 @@ export class SqlJsClient implements SqliteClient {
 
   /** Releases the WebAssembly memory, which the garbage collector cannot. */
   close(): void {
-    this.statementCache.finalizeStatement();
+    this.statementCache.finalizeAllStatements();
     this.database.close();
   }
 

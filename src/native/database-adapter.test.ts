@@ -4,6 +4,8 @@ import { requireNativeModule } from 'expo';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
+import { MAX_STATEMENT_COUNT } from '@/services/statement-cache';
+
 import { createDatabaseAdapter } from './database-adapter';
 
 jest.mock('expo', () => {
@@ -56,11 +58,13 @@ it('prepares a statement once for repeated executions', () => {
   expect(prepareSync).toHaveBeenCalledTimes(1);
 });
 
-it('finalizes a statement when another one executes', () => {
+it('finalizes the least recently used statement when the cache is full', () => {
   const { client, firstStatement } = openClient();
 
   client.prepareSync('select 1').executeSync([]);
-  client.prepareSync('select 2').executeSync([]);
+  for (let index = 0; index < MAX_STATEMENT_COUNT; index += 1) {
+    client.prepareSync(`select 2, ${index}`).executeSync([]);
+  }
 
   expect(firstStatement.finalizeSync).toHaveBeenCalledTimes(1);
 });

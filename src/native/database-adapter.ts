@@ -42,7 +42,7 @@ function createClient(database: SQLiteDatabase): SqliteClient {
     } catch (error) {
       // Finalizing a failed statement throws its error again. If it stayed in the cache, that
       // would happen while preparing the ROLLBACK, and the transaction would stay open.
-      statementCache.finalizeStatement();
+      statementCache.finalizeStatement(query);
       throw error;
     }
   }

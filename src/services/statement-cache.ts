@@ -1,34 +1,44 @@
+/** More than the distinct queries of the four tabs together. */
+export const MAX_STATEMENT_COUNT = 100;
+
 interface StatementCache<Statement> {
   getStatement: (query: string) => Statement;
-  finalizeStatement: () => void;
+  finalizeStatement: (query: string) => void;
+  finalizeAllStatements: () => void;
 }
 
 /**
- * Keeps the most recently used statement prepared and finalizes its predecessor. Drizzle never
- * finalizes a statement, and a bulk insert executes the same one for every row.
+ * Keeps the most recently used statements prepared. Drizzle prepares one for every call and never
+ * finalizes it, and a screen repeats its queries after each write.
  */
 export function createStatementCache<Statement>(
   prepare: (query: string) => Statement,
   finalize: (statement: Statement) => void,
 ): StatementCache<Statement> {
-  let entry: { query: string; statement: Statement } | null = null;
+  // A Map iterates in insertion order, so its first key is the least recently used.
+  const statementsByQuery = new Map<string, Statement>();
 
-  function finalizeStatement(): void {
-    if (entry === null) {
-      return;
+  function finalizeStatement(query: string): void {
+    const statement = statementsByQuery.get(query);
+    if (statement !== undefined) {
+      statementsByQuery.delete(query);
+      finalize(statement);
     }
-    const { statement } = entry;
-    entry = null;
-    finalize(statement);
+  }
+
+  function finalizeAllStatements(): void {
+    [...statementsByQuery.keys()].forEach(finalizeStatement);
   }
 
   function getStatement(query: string): Statement {
-    if (entry?.query !== query) {
-      finalizeStatement();
-      entry = { query, statement: prepare(query) };
+    const statement = statementsByQuery.get(query) ?? prepare(query);
+    statementsByQuery.delete(query);
+    statementsByQuery.set(query, statement);
+    if (statementsByQuery.size > MAX_STATEMENT_COUNT) {
+      [...statementsByQuery.keys()].slice(0, -MAX_STATEMENT_COUNT).forEach(finalizeStatement);
     }
-    return entry.statement;
+    return statement;
   }
 
-  return { getStatement, finalizeStatement };
+  return { getStatement, finalizeStatement, finalizeAllStatements };
 }

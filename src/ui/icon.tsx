@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useColors } from './theme';
 import { sizes, type ColorName } from './tokens';
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   color = 'text',
   size = sizes.icon,
@@ -22,4 +22,4 @@ export function Icon({
 }: IconProps): ReactElement {
   const colors = useColors();
   return <Source aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
-}
+});

@@ -89,7 +89,7 @@ function ComponentEditor({
     if (saved && hasRecordedDoses) {
       onSubmit({ ...saved.component, stoppedAt: now.timestamp });
     } else {
-      onRemove(draft.id);
+      onRemove?.(draft.id);
     }
     returnToCycle();
   }

@@ -12,7 +12,7 @@ export interface ComponentEditorRequest {
   /** The start date in the cycle's editor, which may not be saved yet. */
   startDate: LocalDate;
   onSubmit: (component: NamedComponent) => void;
-  onRemove: (componentId: string) => void;
+  onRemove?: (componentId: string) => void;
 }
 
 export const componentEditorRequestAtom = atom<ComponentEditorRequest | null>(null);

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -9,7 +10,6 @@ import {
   type ComponentDraft,
 } from '@/features/component-editor/use-component-editor';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
-import { ItemPicker } from '@/features/item-picker/item-picker';
 import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-item-picker';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
@@ -30,9 +30,11 @@ import { CycleFields } from './cycle-fields';
 import {
   createComponentDraft,
   cycleFormSchema,
+  PICKER_OPTIONS,
   type CycleFormControl,
   type CycleFormValues,
 } from './cycle-form';
+import { FirstItemPicker } from './first-item-picker';
 import { OverlapNotices } from './overlap-notices';
 import { PlanOverview } from './plan-overview';
 import { useInitialPlan } from './use-initial-plan';
@@ -49,15 +51,13 @@ function CycleEditor({
   isNew: boolean;
 }): ReactElement {
   const now = useNow();
+  const navigation = useNavigation();
   const database = useDatabase();
   const { generateId } = useServices();
   const openItemPicker = useItemPicker();
   const openComponentEditor = useComponentEditor();
   const openPreview = usePlanPreview();
   const { isSaving, commitCycle } = useSaveCycle();
-  const [isChoosingFirstItem, setIsChoosingFirstItem] = useState(
-    initialPlan.components.length === 0,
-  );
 
   const { control, formState, handleSubmit, setValue } = useSchemaForm<CycleFormValues, CyclePlan>(
     cycleFormSchema,
@@ -66,7 +66,7 @@ function CycleEditor({
       notes: initialPlan.notes ?? '',
     },
   );
-  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
+  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(isNew || formState.isDirty);
   const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
   const draftPlan = { ...initialPlan, startDate, components };
 
@@ -75,7 +75,6 @@ function CycleEditor({
       shouldDirty: true,
       shouldValidate: formState.isSubmitted,
     });
-    setIsChoosingFirstItem(false);
   }
 
   function editComponent(draft: ComponentDraft): void {
@@ -101,6 +100,12 @@ function CycleEditor({
     return edits.length > 0 || refusalMessage !== undefined;
   }
 
+  /** The guard dispatches the action again, which works only if the root stack is its source. */
+  function replaceWithTimeline(cycleId: string): void {
+    disableGuard();
+    navigation.getParent()?.dispatch(StackActions.replace('cycle/[cycleId]', { cycleId }));
+  }
+
   async function submitPlan(plan: CyclePlan): Promise<void> {
     if (!isNew && requiresPreview(plan)) {
       openPreview({ plan, onSaved: closeWithoutPrompt });
@@ -109,16 +114,13 @@ function CycleEditor({
     if (!(await commitCycle({ plan }))) {
       return;
     }
-    closeWithoutPrompt();
     if (isNew) {
-      router.navigate(`/cycle/${plan.id}`);
+      replaceWithTimeline(plan.id);
+    } else {
+      closeWithoutPrompt();
     }
   }
 
-  const pickerRequest = { title: 'Add to cycle', includesBlends: true, onSelect: addComponent };
-  if (isChoosingFirstItem) {
-    return <ItemPicker {...pickerRequest} leading="close" />;
-  }
   return (
     <Screen
       header={<StackHeader leading="close" title={isNew ? 'New cycle' : 'Edit cycle'} />}
@@ -133,7 +135,7 @@ function CycleEditor({
       <CycleFields control={control} cycleId={initialPlan.id} today={now.date} />
       <ComponentRows
         control={control}
-        onAdd={() => openItemPicker(pickerRequest)}
+        onAdd={() => openItemPicker({ ...PICKER_OPTIONS, onSelect: addComponent })}
         onEdit={editComponent}
       />
       <OverlapNotices plan={draftPlan} today={now.date} />
@@ -145,5 +147,14 @@ function CycleEditor({
 
 export function CycleEditorScreen(): ReactElement {
   const { plan, isNew } = useInitialPlan();
-  return plan ? <CycleEditor initialPlan={plan} isNew={isNew} /> : <MissingScreen />;
+  const [firstComponent, setFirstComponent] = useState<NamedComponent>();
+
+  if (!plan) {
+    return <MissingScreen />;
+  }
+  const initialPlan = firstComponent ? upsertComponent(plan, firstComponent) : plan;
+  if (initialPlan.components.length === 0) {
+    return <FirstItemPicker plan={plan} onSubmit={setFirstComponent} />;
+  }
+  return <CycleEditor initialPlan={initialPlan} isNew={isNew} />;
 }

@@ -11,6 +11,8 @@ import type { ItemSelection } from '@/features/item-picker/use-item-picker';
 const INITIAL_TIME = '08:00';
 const INITIAL_DURATION_DAYS = 28;
 
+export const PICKER_OPTIONS = { title: 'Add to cycle', includesBlends: true };
+
 export interface CycleFormValues extends CyclePlan {
   notes: string;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { getComponent } from '@/db/components';
@@ -50,7 +50,10 @@ interface DoseEditFormProps {
   initialState: DoseState;
 }
 
-export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactElement {
+export const DoseEditForm = memo(function DoseEditForm({
+  dose,
+  initialState,
+}: DoseEditFormProps): ReactElement {
   const now = useNow();
   const formatter = useFormatter();
   const subtitle = useDoseSubtitle(dose);
@@ -146,4 +149,4 @@ export function DoseEditForm({ dose, initialState }: DoseEditFormProps): ReactEl
       </Footnote>
     </Sheet>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTimePart } from '@/domain/dates';
 import type { DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
+import { isJsonEqual } from '@/domain/equality';
 import type { Now } from '@/domain/time';
 import { AddSiteButton } from '@/features/sites/add-site-button';
 import { ConversionText } from '@/features/vials/conversion-text';
@@ -33,7 +34,13 @@ import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 
 /** A dose with all its actions. Undo and Site sit above them, so a double tap reaches neither. */
-export function DoseCard({ dose, now }: { dose: DoseWithVial; now: Now }): ReactElement {
+export const DoseCard = memo(function DoseCard({
+  dose,
+  now,
+}: {
+  dose: DoseWithVial;
+  now: Now;
+}): ReactElement {
   const formatter = useFormatter();
   const isPending = dose.state === 'pending';
   const amountText = formatDoseAmount(dose, formatter);
@@ -90,7 +97,7 @@ export function DoseCard({ dose, now }: { dose: DoseWithVial; now: Now }): React
       </Card>
     </StableHeightView>
   );
-}
+}, isJsonEqual);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },

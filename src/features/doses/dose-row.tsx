@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getTimePart } from '@/domain/dates';
 import { isRecorded, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
+import { isJsonEqual } from '@/domain/equality';
 import type { Now } from '@/domain/time';
 import { AddSiteButton } from '@/features/sites/add-site-button';
 import { ConversionText } from '@/features/vials/conversion-text';
@@ -40,7 +41,13 @@ const SITE_BUTTON_WIDTH = 56;
  * A dose on one line, with a check that marks it taken. The controls align to the top, so they keep
  * their position when a note appears or disappears.
  */
-export function DoseRow({ dose, now }: { dose: DoseWithVial; now: Now }): ReactElement {
+export const DoseRow = memo(function DoseRow({
+  dose,
+  now,
+}: {
+  dose: DoseWithVial;
+  now: Now;
+}): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const { takeDose } = useDoseActions();
@@ -114,7 +121,7 @@ export function DoseRow({ dose, now }: { dose: DoseWithVial; now: Now }): ReactE
       </View>
     </StableHeightView>
   );
-}
+}, isJsonEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: spacing.md },

@@ -21,6 +21,7 @@ import { spacing } from '@/ui/tokens';
 
 import { newBlendRequestAtom, type ItemPickerRequest } from './use-item-picker';
 
+const LIST_WINDOW_SCREEN_COUNT = 5;
 const NO_ITEM = { catalogId: null, blendId: null, customName: null };
 
 interface SectionProps extends Pick<ItemPickerRequest, 'onSelect'> {
@@ -107,6 +108,7 @@ export function ItemPicker({
       </View>
       <FlatList
         data={peptides}
+        windowSize={LIST_WINDOW_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}

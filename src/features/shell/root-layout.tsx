@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { FirstLaunchScreen } from '@/features/first-launch/first-launch-screen';
 import { useSettings } from '@/state/use-settings';
+import { useIsDarkTheme } from '@/ui/theme';
 import { darkColors, lightColors, type Colors } from '@/ui/tokens';
 
 import { AppStack } from './app-stack';
@@ -24,11 +24,11 @@ const DARK_THEME = createNavigationTheme(DarkTheme, darkColors);
 const APP_STACK = <AppStack />;
 
 export function RootLayout(): ReactElement {
-  const colorScheme = useColorScheme();
+  const isDarkTheme = useIsDarkTheme();
   const { disclaimerAcceptedAt } = useSettings();
 
   return (
-    <ThemeProvider value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+    <ThemeProvider value={isDarkTheme ? DARK_THEME : LIGHT_THEME}>
       <AppLockGate>{disclaimerAcceptedAt === null ? <FirstLaunchScreen /> : APP_STACK}</AppLockGate>
     </ThemeProvider>
   );

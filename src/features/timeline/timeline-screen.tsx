@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { listCycleComponents } from '@/db/components';
 import { countCycleDoses } from '@/db/cycle-doses';
@@ -33,7 +33,12 @@ function formatCycleState(cycle: CycleWithDates, today: LocalDate): string {
   return progress ?? status;
 }
 
-function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
+/** Memoized, because the router renders a screen that reads its parameters twice as it opens. */
+const CycleTimeline = memo(function CycleTimeline({
+  cycle,
+}: {
+  cycle: CycleWithDates;
+}): ReactElement {
   const now = useNow();
   const rangeText = useFormatter().formatDateRange(getCycleRange(cycle), now.date);
   const components = useDatabaseQuery(listCycleComponents, cycle.id);
@@ -75,7 +80,7 @@ function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
       )}
     </Screen>
   );
-}
+});
 
 export function TimelineScreen(): ReactElement {
   const cycle = useRouteCycle();

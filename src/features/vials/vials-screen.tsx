@@ -32,6 +32,9 @@ import { LevelBar } from './level-bar';
 import { describeCondition, listSupplyStats } from './supply-text';
 import { formatMixedDate, formatMixture } from './vial-text';
 
+/** The open vials fill most of the first screen. */
+const INITIAL_CLOSED_ROW_COUNT = 3;
+
 function formatSubtitle(vial: NamedVial, formatter: Formatter, today: LocalDate): string {
   return `${formatMixture(vial, formatter)} · ${formatMixedDate(vial, formatter, today)}`;
 }
@@ -75,6 +78,7 @@ export function VialsScreen(): ReactElement {
       <FlatList
         data={closedVials}
         contentContainerStyle={contentStyle}
+        initialNumToRender={INITIAL_CLOSED_ROW_COUNT}
         onEndReached={loadMoreRows}
         ListHeaderComponent={
           <>
