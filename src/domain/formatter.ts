@@ -62,15 +62,21 @@ export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean
 /** Writes dates, times and numbers the way that the phone is set to. */
 export class Formatter {
   readonly locale: Locale;
-  // Constructing an `Intl.DateTimeFormat` takes milliseconds on Hermes.
+  // Constructing an `Intl.DateTimeFormat` takes milliseconds on Hermes, and each use is a native call.
   private readonly dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+  private readonly dateTexts = new Map<string, string>();
 
   constructor(locale: Locale) {
     this.locale = locale;
   }
 
   formatDate(date: LocalDate, style: DateStyle): string {
-    return this.getDateFormat(style).format(convertToUtcDate(combineDateAndTime(date, '00:00')));
+    const cacheKey = `${date} ${style}`;
+    const text =
+      this.dateTexts.get(cacheKey) ??
+      this.getDateFormat(style).format(convertToUtcDate(combineDateAndTime(date, '00:00')));
+    this.dateTexts.set(cacheKey, text);
+    return text;
   }
 
   /** Like `formatDate`, but a distant date in another year reads "Jan 8, 2025". */

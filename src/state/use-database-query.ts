@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { useStore } from 'jotai';
 import { useCallback, useMemo, useState } from 'react';
 
@@ -6,20 +5,16 @@ import type { Database } from '@/db/database';
 
 import { useDatabase } from './database-context';
 import { databaseRevisionAtom } from './database-revision-atom';
+import { useFocusedSubscription } from './use-focused-subscription';
 
 /** Follows the revision only while the screen has focus, so a covered screen runs no query. */
 function useFocusedRevision(): number {
   const store = useStore();
   const [revision, setRevision] = useState(() => store.get(databaseRevisionAtom));
 
-  useFocusEffect(
-    useCallback(() => {
-      function updateRevision(): void {
-        setRevision(store.get(databaseRevisionAtom));
-      }
-      updateRevision();
-      return store.sub(databaseRevisionAtom, updateRevision);
-    }, [store]),
+  useFocusedSubscription(
+    useCallback((listener) => store.sub(databaseRevisionAtom, listener), [store]),
+    useCallback(() => setRevision(store.get(databaseRevisionAtom)), [store]),
   );
 
   return revision;

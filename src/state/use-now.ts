@@ -1,9 +1,10 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
 import type { Now } from '@/domain/time';
 import { useServices } from '@/services/services-context';
+
+import { useFocusedSubscription } from './use-focused-subscription';
 
 function isSameMinute(first: Now, second: Now): boolean {
   return first.dateTime === second.dateTime && first.timeZone === second.timeZone;
@@ -17,16 +18,11 @@ function useClockReading(isEquivalent: (first: Now, second: Now) => boolean): No
   const { clock } = useServices();
   const [now, setNow] = useState(() => clock.getNow());
 
-  useFocusEffect(
-    useCallback(() => {
-      function updateNow(): void {
-        const currentNow = clock.getNow();
-        setNow((previousNow) => (isEquivalent(previousNow, currentNow) ? previousNow : currentNow));
-      }
-      updateNow();
-      return clock.addListener(updateNow);
-    }, [clock, isEquivalent]),
-  );
+  const updateNow = useCallback(() => {
+    const currentNow = clock.getNow();
+    setNow((previousNow) => (isEquivalent(previousNow, currentNow) ? previousNow : currentNow));
+  }, [clock, isEquivalent]);
+  useFocusedSubscription(clock.addListener, updateNow);
 
   return now;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getCycleSummary } from '@/db/cycle-summary';
@@ -22,7 +22,7 @@ import { PhotosSection } from './photos-section';
 import { SideEffectsSection } from './side-effects-section';
 import { formatCycleLength } from './summary-text';
 
-const Summary = memo(function Summary({ cycle }: { cycle: CycleWithDates }): ReactElement {
+function Summary({ cycle }: { cycle: CycleWithDates }): ReactElement {
   const now = useNow();
   const rangeText = useFormatter().formatDateRange(getCycleRange(cycle), now.date);
   const summary = useDatabaseQuery(getCycleSummary, cycle, now);
@@ -52,7 +52,7 @@ const Summary = memo(function Summary({ cycle }: { cycle: CycleWithDates }): Rea
       {summary.photos.length > 0 && <PhotosSection summary={summary} />}
     </Screen>
   );
-});
+}
 
 export function SummaryScreen(): ReactElement {
   const cycle = useRouteCycle();

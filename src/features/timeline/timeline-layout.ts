@@ -1,5 +1,5 @@
 import type { NamedComponent } from '@/domain/component';
-import { countDaysBetween, type LocalDate } from '@/domain/dates';
+import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates';
 
 export const AXIS_HEIGHT = 44;
 export const LABEL_HEIGHT = 28;
@@ -95,4 +95,13 @@ export function createTimelineLayout(input: LayoutInput): TimelineLayout {
 /** Returns the x coordinate of the left edge of `date`. */
 export function getDateLeft({ firstDate, dayWidth }: TimelineLayout, date: LocalDate): number {
   return PANE_PADDING + countDaysBetween(firstDate, date) * dayWidth;
+}
+
+/** Returns the day at the x coordinate `left`, or the nearest one in the timeline. */
+export function getDateAt(
+  { firstDate, dayCount, dayWidth }: TimelineLayout,
+  left: number,
+): LocalDate {
+  const dayIndex = Math.floor((left - PANE_PADDING) / dayWidth);
+  return addDays(firstDate, Math.min(Math.max(0, dayIndex), dayCount - 1));
 }

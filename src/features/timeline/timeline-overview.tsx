@@ -52,9 +52,9 @@ export function TimelineOverview({
   });
 
   function zoomToTouch({ nativeEvent }: GestureResponderEvent): void {
-    const dayIndex = Math.floor((nativeEvent.locationX - PANE_PADDING) / dayWidth);
     // A screen reader or keyboard activates the control without a location.
-    onZoomIn(Number.isNaN(dayIndex) ? now.date : addDays(firstDate, dayIndex));
+    const hasLocation = Number.isFinite(nativeEvent.locationX);
+    onZoomIn(hasLocation ? getDateAt(layout, nativeEvent.locationX) : now.date);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { listCycleComponents } from '@/db/components';
 import { countCycleDoses } from '@/db/cycle-doses';
@@ -33,12 +33,7 @@ function formatCycleState(cycle: CycleWithDates, today: LocalDate): string {
   return progress ?? status;
 }
 
-/** Memoized, because the router renders a screen that reads its parameters twice as it opens. */
-const CycleTimeline = memo(function CycleTimeline({
-  cycle,
-}: {
-  cycle: CycleWithDates;
-}): ReactElement {
+function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
   const now = useNow();
   const rangeText = useFormatter().formatDateRange(getCycleRange(cycle), now.date);
   const components = useDatabaseQuery(listCycleComponents, cycle.id);
@@ -80,7 +75,7 @@ const CycleTimeline = memo(function CycleTimeline({
       )}
     </Screen>
   );
-});
+}
 
 export function TimelineScreen(): ReactElement {
   const cycle = useRouteCycle();

@@ -2,42 +2,26 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Cycle } from '@/domain/cycle';
-import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@/domain/dates';
+import { countDaysBetween, type DateRange, type LocalDate } from '@/domain/dates';
 import type { Now } from '@/domain/time';
+import { useHasPainted } from '@/state/use-has-painted';
 import { createThemedStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 
 import { DayColumns } from './day-columns';
 import { TimelineBar } from './timeline-bar';
-import { AXIS_HEIGHT, getDateLeft, type TimelineLayout } from './timeline-layout';
+import { AXIS_HEIGHT, getDateAt, getDateLeft, type TimelineLayout } from './timeline-layout';
 import { TimelineOverview } from './timeline-overview';
 
-/** The drawn range moves in steps of this many days, and extends one step past each edge. */
-const PAGE_DAY_COUNT = 4;
+/** The drawn range moves in steps of this many points, and extends two steps past each edge. */
+const SCROLL_STEP = 64;
 const MIN_MARKER_WIDTH = 3;
 const MAX_MARKER_WIDTH = 22;
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
-function getPageIndex(layout: TimelineLayout, scrollOffset: number): number {
-  const dayIndex = Math.min(Math.max(0, scrollOffset / layout.dayWidth), layout.dayCount - 1);
-  return Math.floor(dayIndex / PAGE_DAY_COUNT);
-}
-
-function getDrawnRange(
-  layout: TimelineLayout,
-  pageIndex: number,
-  viewportWidth: number,
-): DateRange {
-  const visibleDayCount = Math.ceil(viewportWidth / layout.dayWidth);
-  const firstIndex = Math.max(0, (pageIndex - 1) * PAGE_DAY_COUNT);
-  const lastIndex = Math.min(
-    layout.dayCount - 1,
-    (pageIndex + 2) * PAGE_DAY_COUNT + visibleDayCount,
-  );
-  return {
-    startDate: addDays(layout.firstDate, firstIndex),
-    endDate: addDays(layout.firstDate, lastIndex),
-  };
+/** Returns the days between the x coordinates `left` and `right`. */
+function getDrawnRange(layout: TimelineLayout, left: number, right: number): DateRange {
+  return { startDate: getDateAt(layout, left), endDate: getDateAt(layout, right) };
 }
 
 function TodayMarker({
@@ -73,7 +57,15 @@ export function TimelineScroller(props: TimelineScrollerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const centeredOffset = getDateLeft(layout, initialDate) + (layout.dayWidth - viewportWidth) / 2;
   const initialOffset = Math.max(0, Math.min(centeredOffset, layout.width - viewportWidth));
-  const [pageIndex, setPageIndex] = useState(getPageIndex(layout, initialOffset));
+  const [drawnOffset, setDrawnOffset] = useState(initialOffset);
+  // The first frame draws only what is visible.
+  const margin = useHasPainted() ? 2 * SCROLL_STEP : 0;
+
+  function followScroll(scrollOffset: number): void {
+    if (Math.abs(scrollOffset - drawnOffset) >= SCROLL_STEP) {
+      setDrawnOffset(scrollOffset);
+    }
+  }
 
   return (
     <ScrollView
@@ -86,7 +78,7 @@ export function TimelineScroller(props: TimelineScrollerProps): ReactElement {
       onContentSizeChange={() =>
         scrollViewRef.current?.scrollTo({ x: initialOffset, animated: false })
       }
-      onScroll={(event) => setPageIndex(getPageIndex(layout, event.nativeEvent.contentOffset.x))}
+      onScroll={(event) => followScroll(event.nativeEvent.contentOffset.x)}
     >
       {layout.bars.map((bar) => (
         <TimelineBar key={bar.component.id} bar={bar} layout={layout} startDate={cycle.startDate} />
@@ -96,7 +88,7 @@ export function TimelineScroller(props: TimelineScrollerProps): ReactElement {
         <DayColumns
           cycleId={cycle.id}
           layout={layout}
-          range={getDrawnRange(layout, pageIndex, viewportWidth)}
+          range={getDrawnRange(layout, drawnOffset - margin, drawnOffset + viewportWidth + margin)}
           now={now}
         />
       ) : (

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { waitForPaint } from '@/state/wait-for-paint';
+import { useHasPainted } from '@/state/use-has-painted';
 
 import type * as CanvasModule from './chart-canvas';
 
@@ -9,13 +9,9 @@ import type * as CanvasModule from './chart-canvas';
  * The rest of the screen is drawn first.
  */
 export function LazyChartCanvas(props: CanvasModule.ChartCanvasProps): ReactElement | null {
-  const [isScreenDrawn, setIsScreenDrawn] = useState(false);
+  const hasPainted = useHasPainted();
 
-  useEffect(() => {
-    void waitForPaint().then(() => setIsScreenDrawn(true));
-  }, []);
-
-  if (!isScreenDrawn) {
+  if (!hasPainted) {
     return null;
   }
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
