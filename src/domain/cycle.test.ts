@@ -64,7 +64,12 @@ it.each([
 describe('copyCyclePlan', () => {
   function copyComponents(components: ComponentOverrides[]) {
     let idCount = 0;
-    return copyCyclePlan(buildCyclePlan({ components }), '2027-04-01', () => `id-${idCount++}`);
+    return copyCyclePlan({
+      plan: buildCyclePlan({ components }),
+      doses: [],
+      startDate: '2027-04-01',
+      generateId: () => `id-${idCount++}`,
+    });
   }
 
   it('has new ids and the new start date', () => {

@@ -6,6 +6,7 @@ import {
   type LocalDate,
   type Timestamp,
 } from './dates';
+import type { Dose } from './dose';
 import {
   createRecordSchema,
   idSchema,
@@ -15,6 +16,7 @@ import {
   timestampSchema,
 } from './field-schemas';
 import { getItemKey } from './item';
+import { createRepeatedComponent } from './repeat-schedule';
 
 export const MAX_COMPONENT_COUNT = 20;
 export const ENDING_NOTICE_DAYS = 3;
@@ -118,20 +120,21 @@ function truncateReplacedComponents(components: NamedComponent[]): NamedComponen
     .filter(({ durationDays }) => durationDays > 0);
 }
 
+interface CycleCopyInput {
+  plan: CyclePlan;
+  /** The saved doses of `plan`. */
+  doses: Dose[];
+  startDate: LocalDate;
+  generateId: () => string;
+}
+
 /** Copies a plan under new ids, without its pauses, anchors or stops. */
-export function copyCyclePlan(
-  plan: CyclePlan,
-  startDate: LocalDate,
-  generateId: () => string,
-): CyclePlan {
+export function copyCyclePlan({ plan, doses, startDate, generateId }: CycleCopyInput): CyclePlan {
   const cycleId = generateId();
-  const components = truncateReplacedComponents(plan.components).map((component) => ({
-    ...component,
-    id: generateId(),
-    cycleId,
-    pauses: [],
-    anchorDate: null,
-    stoppedAt: null,
-  }));
+  const components = truncateReplacedComponents(plan.components).map((component) => {
+    const componentDoses = doses.filter(({ componentId }) => componentId === component.id);
+    const source = { startDate: plan.startDate, component, doses: componentDoses };
+    return { ...createRepeatedComponent(source, startDate), id: generateId(), cycleId };
+  });
   return { id: cycleId, name: plan.name, notes: plan.notes, startDate, components };
 }

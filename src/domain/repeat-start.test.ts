@@ -11,11 +11,7 @@ const FIVE_ON_TWO_OFF: ComponentOverrides = {
 };
 
 function getStartDate(cycle: TestCycle) {
-  return getRepeatStartDate(
-    cycle.getCycle(),
-    [cycle.getSavedComponent()],
-    cycle.clock.getNow().date,
-  );
+  return getRepeatStartDate(cycle.getCycle(), [cycle.getSavedComponent()], cycle.clock.getNow());
 }
 
 describe('getRepeatStartDate', () => {
@@ -59,8 +55,16 @@ describe('getRepeatStartDate', () => {
   it('is today once the interval has elapsed', async () => {
     const cycle = await createTestCycle(WEEKLY);
 
-    cycle.clock.setDateTime('2027-04-01T12:00');
+    cycle.clock.setDateTime('2027-04-01T07:00');
 
     expect(getStartDate(cycle)).toBe('2027-04-01');
+  });
+
+  it('is tomorrow once the first time of today has passed', async () => {
+    const cycle = await createTestCycle(WEEKLY);
+
+    cycle.clock.setDateTime('2027-04-01T10:00');
+
+    expect(getStartDate(cycle)).toBe('2027-04-02');
   });
 });

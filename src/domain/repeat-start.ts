@@ -1,20 +1,28 @@
 import type { SavedComponent } from './component-edit';
 import { getCycleRange, type CycleWithDates } from './cycle';
 import { addDays, getLaterDate, type LocalDate } from './dates';
-import { findLatestDoseDate, getNextDoseDate } from './frequency-change';
+import { findLatestDoseDate, getFirstWholeDate, getNextDoseDate } from './frequency-change';
+import type { Now } from './time';
 
 /**
  * Returns the default start of a repeat of `cycle`: today or later, after the cycle's end, and late
- * enough that each component's first dose follows its last one by the plan's own interval.
+ * enough that each component's first dose is still ahead and follows its last one by the plan's own
+ * interval.
  */
 export function getRepeatStartDate(
   cycle: CycleWithDates,
   savedComponents: SavedComponent[],
-  today: LocalDate,
+  now: Now,
 ): LocalDate {
-  let repeatStartDate = getLaterDate(today, addDays(getCycleRange(cycle).endDate, 1));
+  let repeatStartDate = getLaterDate(now.date, addDays(getCycleRange(cycle).endDate, 1));
 
   for (const { startDate, component, doses } of savedComponents) {
+    const firstWholeDate = getFirstWholeDate(component.timesOfDay, now);
+    repeatStartDate = getLaterDate(
+      repeatStartDate,
+      addDays(firstWholeDate, -component.startOffsetDays),
+    );
+
     const latestDoseDate = findLatestDoseDate(doses);
     // The dose days of a `weekdays` pattern do not depend on the start date.
     if (latestDoseDate === undefined || component.frequency === 'weekdays') {

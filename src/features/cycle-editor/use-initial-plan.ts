@@ -25,7 +25,8 @@ export function useInitialPlan(): { plan: CyclePlan | undefined; isNew: boolean 
   const { clock, generateId } = useServices();
 
   function loadPlan(): CyclePlan | undefined {
-    const today = clock.getNow().date;
+    const now = clock.getNow();
+    const today = now.date;
     if (cycleId !== undefined) {
       return findCyclePlan(database, cycleId);
     }
@@ -42,9 +43,10 @@ export function useInitialPlan(): { plan: CyclePlan | undefined; isNew: boolean 
     const savedComponents = sourcePlan.components.map((component) =>
       loadSavedComponent(database, sourcePlan, component),
     );
-    const startDate = getRepeatStartDate(sourceCycle, savedComponents, today);
+    const startDate = getRepeatStartDate(sourceCycle, savedComponents, now);
     const name = getNameForStartDate(sourcePlan, startDate, formatter);
-    return copyCyclePlan({ ...sourcePlan, name }, startDate, generateId);
+    const doses = savedComponents.flatMap((saved) => saved.doses);
+    return copyCyclePlan({ plan: { ...sourcePlan, name }, doses, startDate, generateId });
   }
 
   const [plan] = useState(loadPlan);

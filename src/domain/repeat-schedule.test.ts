@@ -1,0 +1,95 @@
+import { endCycle } from '@/db/cycle-writes';
+
+import {
+  createTestCycle,
+  requireValue,
+  WEEKLY,
+  type TestCycle,
+} from '../../test/create-test-cycle';
+import { shiftLaterDoses } from './dose-follow-ups';
+import { pauseComponent } from './pause';
+import { createRepeatedComponent } from './repeat-schedule';
+import { generateDoses } from './schedule';
+
+const REPEAT_START_DATE = '2027-06-02';
+
+function repeatComponent(cycle: TestCycle) {
+  return createRepeatedComponent(cycle.getSavedComponent(), REPEAT_START_DATE);
+}
+
+function listRepeatedAmounts(cycle: TestCycle) {
+  return generateDoses(REPEAT_START_DATE, repeatComponent(cycle)).map((dose) => dose.plannedAmount);
+}
+
+function pauseTenDays(cycle: TestCycle) {
+  const range = { startDate: '2027-02-04', endDate: '2027-02-13' };
+  const options = { startDate: '2027-02-01', keepsDoseCount: true, now: cycle.clock.getNow() };
+  cycle.editComponent(pauseComponent(cycle.getComponent(), range, options));
+}
+
+describe('createRepeatedComponent', () => {
+  it('has the dose count of a paused source', async () => {
+    const cycle = await createTestCycle({ durationDays: 56, timesOfDay: ['08:00', '20:00'] });
+
+    pauseTenDays(cycle);
+
+    expect(listRepeatedAmounts(cycle)).toHaveLength(112);
+  });
+
+  it('starts a step at the same dose when the copy starts on another weekday', async () => {
+    const cycle = await createTestCycle({
+      frequency: 'weekdays',
+      weekdays: [1, 5],
+      durationDays: 14,
+      amountSteps: [{ startDayIndex: 7, amount: 500 }],
+    });
+
+    pauseTenDays(cycle);
+
+    expect(listRepeatedAmounts(cycle)).toEqual([250, 250, 500, 500]);
+  });
+
+  it('starts a step at the same dose as a shifted source', async () => {
+    const cycle = await createTestCycle({
+      ...WEEKLY,
+      amountSteps: [{ startDayIndex: 14, amount: 500 }],
+    });
+    cycle.clock.setDateTime('2027-02-10T09:00');
+    cycle.takeDose('2027-02-08T08:00');
+    const lateDose = cycle.getDoseAt('2027-02-08T08:00');
+
+    cycle.editComponent(
+      requireValue(shiftLaterDoses(cycle.getSavedComponent(), lateDose, cycle.clock.getNow())),
+    );
+
+    expect(listRepeatedAmounts(cycle)).toEqual([250, 250, 500, 500]);
+  });
+
+  it('keeps the duration of a source that was never paused or shifted', async () => {
+    const cycle = await createTestCycle({ ...WEEKLY, durationDays: 25 });
+
+    expect(repeatComponent(cycle).durationDays).toBe(25);
+  });
+
+  it('has the planned duration of a paused source that was ended early', async () => {
+    const cycle = await createTestCycle({ durationDays: 56 });
+    pauseTenDays(cycle);
+    cycle.takeDosesUntil('2027-02-20T12:00');
+
+    cycle.commitWrite(endCycle, cycle.cycleId);
+
+    expect(repeatComponent(cycle).durationDays).toBe(56);
+  });
+
+  it.each([
+    [{ durationDays: 28 }, WEEKLY],
+    [WEEKLY, { frequency: 'daily', everyN: null } as const],
+  ])('keeps the duration after %j changes to %j', async (overrides, changes) => {
+    const cycle = await createTestCycle(overrides);
+    cycle.takeDosesUntil('2027-02-10T12:00');
+
+    cycle.editComponent(changes);
+
+    expect(repeatComponent(cycle).durationDays).toBe(28);
+  });
+});

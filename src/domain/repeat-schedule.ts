@@ -1,0 +1,71 @@
+import { MAX_DURATION_DAYS, type NamedComponent } from './component';
+import type { SavedComponent } from './component-edit';
+import type { LocalDate } from './dates';
+import { getDoseDate } from './dose';
+import { setAmountSteps } from './dose-count';
+import { getPlanDayIndex, listDoseDayIndexes } from './schedule';
+
+/** Returns the day indexes of the saved doses, followed by those that a stop removed. */
+function listPlannedDays({ startDate, component, doses }: SavedComponent): number[] {
+  const dates = new Set(doses.filter(({ origin }) => origin === 'plan').map(getDoseDate));
+  const savedDays = [...dates]
+    .map((date) => getPlanDayIndex(startDate, component, date))
+    .filter((dayIndex) => dayIndex < component.durationDays);
+  const lastSavedDay = Math.max(-1, ...savedDays);
+  const removedDays = listDoseDayIndexes(startDate, { ...component, stoppedAt: null }).filter(
+    (dayIndex) => dayIndex > lastSavedDay,
+  );
+  return [...savedDays, ...removedDays];
+}
+
+/**
+ * A shift and a frequency change both set `anchorDate`. Only an `everyNDays` plan can be shifted,
+ * and its doses then still fit its duration, give or take one interval.
+ */
+function hasChangedFrequency(component: NamedComponent, doseDayCount: number): boolean {
+  const { anchorDate, everyN, durationDays } = component;
+  if (anchorDate === null) {
+    return false;
+  }
+  return everyN === null || (doseDayCount - 1) * everyN >= durationDays + everyN;
+}
+
+/** Doses of an earlier frequency do not count; the current pattern stands in for them. */
+function listSourceDays(source: SavedComponent): number[] {
+  const { startDate, component } = source;
+  const plannedDays = listPlannedDays(source);
+  return hasChangedFrequency(component, plannedDays.length)
+    ? listDoseDayIndexes(startDate, { ...component, anchorDate: null, stoppedAt: null })
+    : plannedDays;
+}
+
+/**
+ * Returns the component of `source` for a cycle that starts on `startDate`, without its pauses,
+ * anchor or stop. Where those moved doses, the duration and steps are fitted so that the number of
+ * dose days stays and each step starts at the same dose.
+ */
+export function createRepeatedComponent(
+  source: SavedComponent,
+  startDate: LocalDate,
+): NamedComponent {
+  const { component } = source;
+  const copy = { ...component, pauses: [], anchorDate: null, stoppedAt: null };
+  if (component.pauses.length === 0 && component.anchorDate === null) {
+    return copy;
+  }
+
+  const sourceDays = listSourceDays(source);
+  if (sourceDays.length === 0) {
+    return copy;
+  }
+  const copyDays = listDoseDayIndexes(startDate, { ...copy, durationDays: MAX_DURATION_DAYS });
+  const lastDoseDay = copyDays[sourceDays.length - 1] ?? MAX_DURATION_DAYS - 1;
+  const firstSurplusDay = copyDays[sourceDays.length] ?? MAX_DURATION_DAYS;
+  const durationDays = Math.min(Math.max(component.durationDays, lastDoseDay + 1), firstSurplusDay);
+
+  const steps = component.amountSteps.map((step) => {
+    const doseDayIndex = sourceDays.filter((dayIndex) => dayIndex < step.startDayIndex).length;
+    return { ...step, startDayIndex: copyDays[doseDayIndex] ?? MAX_DURATION_DAYS };
+  });
+  return setAmountSteps({ ...copy, durationDays }, steps);
+}
