@@ -260,6 +260,16 @@ describe('the preview', () => {
     ]);
   });
 
+  it('gives a dose that is due now as the next dose', async () => {
+    const { local, previewMerge } = await createPhonePair();
+    local.editComponent({ timesOfDay: ['20:00'] });
+    local.clock.setDateTime('2027-02-02T20:20');
+
+    expect(previewMerge().planNotices).toMatchObject([
+      { nextDose: { scheduledAt: '2027-02-02T20:00' } },
+    ]);
+  });
+
   it('says when separate cycles plan one item on the same days', async () => {
     const { local, other, previewMerge } = await createPhonePair();
     local.commitWrite(saveCycle, {

@@ -49,6 +49,15 @@ describe('the preview of an edit', () => {
     });
   });
 
+  it('has a dose that is due now as the next dose', async () => {
+    const cycle = await createRunningCycle();
+    cycle.clock.setDateTime('2027-02-03T08:20');
+
+    const edit = cycle.previewEdit({ amount: 300 });
+
+    expect(findNextDose(edit, cycle.clock.getNow())?.scheduledAt).toBe('2027-02-03T08:00');
+  });
+
   it('writes nothing', async () => {
     const cycle = await createRunningCycle();
     const savedComponent = cycle.getSavedComponent();

@@ -1,8 +1,8 @@
 import type { ComponentEdit } from './component-edit';
 import { getWallClockTime, type LocalDateTime } from './dates';
-import { isUpcoming, type Dose } from './dose';
+import { getDoseStatus, type Dose } from './dose';
 import type { GeneratedDose } from './schedule';
-import { hasPassed, type Now } from './time';
+import type { Now } from './time';
 
 export function findLastTakenTime({ keptDoses }: ComponentEdit): LocalDateTime | undefined {
   const takenTimes = keptDoses.flatMap(({ actualAt }) =>
@@ -11,10 +11,13 @@ export function findLastTakenTime({ keptDoses }: ComponentEdit): LocalDateTime |
   return takenTimes.sort().at(-1);
 }
 
+/** Returns the first dose that is due now or later. */
 export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | undefined {
   const candidates = [
-    ...edit.keptDoses.filter((dose) => isUpcoming(dose, now)),
-    ...edit.addedDoses.filter((dose) => !hasPassed(dose.scheduledAt, now)),
+    ...edit.keptDoses.filter((dose) => getDoseStatus(dose, now) === 'planned'),
+    ...edit.addedDoses.filter(
+      (dose) => getDoseStatus({ ...dose, state: 'pending' }, now) === 'planned',
+    ),
   ];
   return candidates.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
 }

@@ -1,5 +1,5 @@
 import { getWallClockTime, type LocalDateTime } from './dates';
-import { getDoseDate, isUpcoming, type Dose } from './dose';
+import { getDoseDate, getDoseStatus, isUpcoming, type Dose } from './dose';
 import { getItemKey, type Item, type NamedItem } from './item';
 import { computeMergeChanges, type MergeChanges } from './merge';
 import { listLocalOnlyDoses, listSavedCycles, type MergeContext } from './merge-sources';
@@ -99,7 +99,7 @@ function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNoti
     const doses = listMergedDoses(itemKey, context.local, changes);
     const takenTimes = doses.flatMap(({ actualAt }) => actualAt ?? []).map(getWallClockTime);
     const [nextDose] = doses
-      .filter((dose) => isUpcoming(dose, context.now))
+      .filter((dose) => getDoseStatus(dose, context.now) === 'planned')
       .sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
     const kind = overlappingKeys.has(itemKey) ? 'overlap' : 'conflict';
     return { itemKey, itemName, kind, lastTakenAt: takenTimes.sort().at(-1), nextDose };
