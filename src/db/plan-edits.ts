@@ -76,7 +76,14 @@ export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): Co
     } else if (startDate !== savedPlan.startDate || !isSameComponent(previous, component)) {
       const saved = loadSavedComponent(database, savedPlan, previous);
       const edit = createUpdateEdit(saved, { startDate, component }, now);
-      assertChangeAllowed({ previous, edited: edit.component, doses: saved.doses, plan, now });
+      assertChangeAllowed({
+        previous,
+        edited: edit.component,
+        doses: saved.doses,
+        plan,
+        shiftedDoseId: component.shiftedDoseId,
+        now,
+      });
       if (requiresRebuild(saved, { startDate, component })) {
         assertNoReplacedDayRepeated(edit);
       }

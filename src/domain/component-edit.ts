@@ -115,12 +115,13 @@ export function createUpdateEdit(
   if (isStopped(edited.component) && !isStopped(saved.component)) {
     return createStopEdit(saved, now);
   }
-  const component = {
+  const component: NamedComponent = {
     ...edited.component,
     anchorDate: isRebuild ? null : resolveAnchorDate(saved, edited.component, now),
     // A draft that was opened before a stop must not restart the component.
     stoppedAt: saved.component.stoppedAt,
   };
+  delete component.shiftedDoseId;
 
   const previous = { previousComponent: saved.component, previousDoses: saved.doses };
   if (isRebuild) {

@@ -27,7 +27,10 @@ export interface CycleComponent extends Item, Required<Plan> {
   reminderOn: boolean;
 }
 
-export interface NamedComponent extends CycleComponent, NamedItem {}
+export interface NamedComponent extends CycleComponent, NamedItem {
+  /** Only in a draft: the dose that the user moved to `anchorDate`. It is never stored. */
+  shiftedDoseId?: string;
+}
 
 export const dayCountSchema = createIntegerSchema(1, MAX_DURATION_DAYS);
 export const timesPerWeekSchema = createIntegerSchema(1, DAYS_PER_WEEK);

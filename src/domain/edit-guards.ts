@@ -5,6 +5,7 @@ import { getDoseDate, isUpcoming, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { findFrequencyChangeBlocker, getFirstWholeDate, isSamePattern } from './frequency-change';
 import { getItemKey } from './item';
+import { findShiftableDose } from './next-dose-shift';
 import { findPauseBlocker, isDatePaused } from './pause';
 import type { GeneratedDose } from './schedule';
 import type { Now } from './time';
@@ -17,6 +18,8 @@ interface ComponentChange {
   doses: Dose[];
   /** The edited cycle. */
   plan: CyclePlan;
+  /** The dose that the user moved to the edited `anchorDate`. */
+  shiftedDoseId?: string;
   now: Now;
 }
 
@@ -51,6 +54,23 @@ function assertFrequencyAllowed({ previous, edited, doses, now }: ComponentChang
     throw new UserFacingError(
       `Dose ${blocker.id} blocks a frequency change of component ${edited.id}.`,
       'A later dose is already logged or moved',
+    );
+  }
+}
+
+/** The dose whose date the user chose must still be the next one, and follow the latest dose. */
+function assertChosenDateAllowed({ edited, doses, shiftedDoseId, now }: ComponentChange): void {
+  const dose = findShiftableDose(doses, now);
+  if (!dose || dose.id !== shiftedDoseId) {
+    throw new UserFacingError(
+      `Dose ${shiftedDoseId} is no longer the next dose of component ${edited.id}.`,
+      'That dose is already due or logged',
+    );
+  }
+  if (edited.anchorDate === null || edited.anchorDate < dose.minimumDate) {
+    throw new UserFacingError(
+      `anchorDate is ${edited.anchorDate}; expected ${dose.minimumDate} or later.`,
+      'Choose a day after the last dose',
     );
   }
 }
@@ -145,7 +165,11 @@ export function assertChangeAllowed(change: ComponentChange): void {
   assertDurationAllowed(change);
   assertUnitAllowed(change);
   assertFrequencyAllowed(change);
-  assertShiftAllowed(change);
+  if (change.shiftedDoseId === undefined) {
+    assertShiftAllowed(change);
+  } else {
+    assertChosenDateAllowed(change);
+  }
   assertAnchorDateAllowed(change);
   assertPausesAllowed(change);
   assertNoPauseOverlap(change);

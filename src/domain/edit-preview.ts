@@ -1,6 +1,7 @@
 import type { ComponentEdit } from './component-edit';
-import { getWallClockTime, type LocalDateTime } from './dates';
-import { getDoseStatus, type Dose } from './dose';
+import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
+import { getDoseDate, getDoseStatus, type Dose } from './dose';
+import { findLatestDoseDate } from './frequency-change';
 import type { GeneratedDose } from './schedule';
 import type { Now } from './time';
 
@@ -20,6 +21,34 @@ export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | und
     ),
   ];
   return candidates.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
+}
+
+interface ScheduleStart {
+  firstDoseDate: LocalDate;
+  /** Of the latest earlier dose that is taken or still planned. */
+  previousDoseDate?: LocalDate;
+}
+
+/** Returns where the doses continue after an edit that sets a new `anchorDate`. */
+export function findScheduleStart(edit: ComponentEdit, now: Now): ScheduleStart | undefined {
+  const { component, previousComponent, keptDoses, addedDoses } = edit;
+  const { anchorDate } = component;
+  if (anchorDate === null || anchorDate === previousComponent?.anchorDate) {
+    return undefined;
+  }
+  const [firstDoseDate] = [...keptDoses.filter(({ state }) => state === 'pending'), ...addedDoses]
+    .map(getDoseDate)
+    .filter((date) => date >= anchorDate)
+    .sort();
+  if (firstDoseDate === undefined) {
+    return undefined;
+  }
+  const earlierDoses = keptDoses.filter(
+    (dose) =>
+      dose.state === 'taken' ||
+      (getDoseDate(dose) < firstDoseDate && getDoseStatus(dose, now) === 'planned'),
+  );
+  return { firstDoseDate, previousDoseDate: findLatestDoseDate(earlierDoses) };
 }
 
 /** Detects a change between mg and mcg that keeps the number, which is a factor of 1,000. */

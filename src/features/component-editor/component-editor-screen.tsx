@@ -55,15 +55,15 @@ function ComponentEditor({
     ComponentFormValues,
     ComponentFormOutput
   >(componentFormSchema, getComponentFormValues(draft, formatter));
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
   const [item, reminderOn] = useWatch({ control, name: ['item', 'reminderOn'] });
-  const { preview, summary, chooseAnchorDate } = useSchedulePreview({
+  const { preview, summary, isAnchorDirty, chooseAnchorDate } = useSchedulePreview({
     control,
     draft,
     startDate,
     saved,
     now,
   });
+  const { disableGuard } = useDiscardGuard(formState.isDirty || isAnchorDirty);
   const range = preview && getPlanRange(startDate, preview.component);
 
   /** Also closes the picker, which lies between this screen and the cycle for a new component. */

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { WEEKLY } from '../../../test/create-test-cycle';
 import { startApp } from '../../../test/render-app';
 import {
   fillField,
@@ -189,6 +190,38 @@ describe('a new frequency for a running component', () => {
     await pressButton('Done');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^A dose was moved to tomorrow, 8:00 AM\./);
+  });
+});
+
+describe('the weekday of a weekly component', () => {
+  it('is chosen directly for a new one', async () => {
+    await openNewComponent();
+    await selectOption('Weekly');
+
+    await selectOption('Monday');
+
+    expect(screen.getByText('4 doses · Feb 8 – Mar 1')).toBeOnTheScreen();
+  });
+
+  it('follows the next dose of a running one, with the gap in the preview', async () => {
+    await openRunningComponent('2027-02-10T12:00', WEEKLY);
+
+    await fillField('Next dose', '2027-02-13');
+    await pressButton('Done');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText(/Sat, Feb 13, 5 days after the one before$/)).toBeOnTheScreen();
+  });
+
+  it('is previewed by its first dose after a change to Set days', async () => {
+    await openRunningComponent('2027-02-10T12:00', WEEKLY);
+    await selectOption('Set days');
+    await toggleCheckbox('Thursday');
+
+    await pressButton('Done');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText(/^First dose on the new schedule: Thu, Feb 18/)).toBeOnTheScreen();
   });
 });
 

@@ -21,7 +21,7 @@ import { spacing } from '@/ui/tokens';
 import type { ComponentFormControl, FrequencyChoice } from './component-form';
 import { CountRow } from './count-row';
 import type { SchedulePreview } from './schedule-preview';
-import { WeekdayPicker } from './weekday-picker';
+import { StartWeekdayPicker, WeekdayPicker } from './weekday-picker';
 
 const CHOICES: { choice: FrequencyChoice; title: string }[] = [
   { choice: 'daily', title: 'Daily' },
@@ -38,7 +38,7 @@ function formatBlocker(blocker: Dose, formatter: Formatter, today: LocalDate): s
     blocker.state === 'pending'
       ? `A dose was moved to ${timeText}`
       : `The dose for ${timeText} is already ${blocker.state}`;
-  return `${reason}. Undo that, or wait until it has passed, to change how often.`;
+  return `${reason}. Undo that, or wait until it has passed, to change the schedule.`;
 }
 
 function formatResultingWeekdays(
@@ -67,6 +67,7 @@ export function FrequencyFields({
   const { field } = useController({ control, name: 'frequencyChoice' });
   const { value: selectedChoice, onChange: setChoice, ref: errorRef } = field;
   const repeatsWeekly = selectedChoice === 'weekly' || selectedChoice === 'timesPerWeek';
+  const canChooseWeekday = selectedChoice === 'weekly' && !preview?.hasStarted;
 
   return (
     <RowGroup>
@@ -99,7 +100,30 @@ export function FrequencyFields({
       {selectedChoice === 'intermittent' && (
         <CountRow control={control} name="inactiveDayCount" title="Then off for" noun="day" />
       )}
-      {preview && !preview.blocker && repeatsWeekly && (
+      {preview && canChooseWeekday && (
+        <StartWeekdayPicker
+          control={control}
+          firstDate={preview.anchorDate}
+          startOffsetDays={preview.component.startOffsetDays}
+        />
+      )}
+      {preview?.nextDose && (
+        <FieldRow title="Next dose" hint="Choose another day, and later doses follow it.">
+          <DateField
+            label="Next dose"
+            value={preview.nextDose.date}
+            minimumDate={preview.nextDose.minimumDate}
+            onChange={onChooseAnchorDate}
+          />
+        </FieldRow>
+      )}
+      {preview?.shiftBlocker && (
+        <ListRow
+          title="Next dose"
+          subtitle={formatBlocker(preview.shiftBlocker, formatter, now.date)}
+        />
+      )}
+      {preview && !preview.blocker && !preview.nextDose && repeatsWeekly && !canChooseWeekday && (
         <ListRow title="Falls on" value={formatResultingWeekdays(preview, formatter)} />
       )}
       {preview?.hasNewAnchor && (

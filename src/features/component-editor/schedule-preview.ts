@@ -9,6 +9,12 @@ import {
   isSamePattern,
 } from '@/domain/frequency-change';
 import {
+  findShiftableDose,
+  replaceAnchorDate,
+  shiftNextDose,
+  type ShiftableDose,
+} from '@/domain/next-dose-shift';
+import {
   generateDoses,
   getPlanRange,
   type FrequencyPattern,
@@ -20,6 +26,8 @@ import type { Now } from '@/domain/time';
 export interface AnchorChoice {
   pattern: FrequencyPattern;
   date: LocalDate;
+  /** The dose that moves to `date`, where the pattern is the saved one. */
+  doseId?: string;
 }
 
 interface ScheduleInput {
@@ -40,6 +48,12 @@ export interface SchedulePreview {
   anchorDate: LocalDate;
   /** Whether a running component gets a new frequency, whose start the user can choose. */
   hasNewAnchor: boolean;
+  /** Whether a dose that stays is past or recorded. */
+  hasStarted: boolean;
+  /** Of a running `everyNDays` component: its next dose, on the date that the user chose. */
+  nextDose?: ShiftableDose;
+  /** The dose that prevents a choice of `nextDose`. */
+  shiftBlocker?: Dose;
   /** The dose that prevents the new frequency. */
   blocker?: Dose;
   /** The doses that the component would have, a rescheduled one counted once. */
@@ -53,28 +67,60 @@ function getChosenAnchorDate({ component, anchorChoice, now }: ScheduleInput): L
   return getLaterDate(anchorChoice.date, getFirstWholeDate(component.timesOfDay, now));
 }
 
+/** Applies the chosen date of the next dose to a component that keeps its saved pattern. */
+function applyNextDoseChoice(
+  { component, anchorChoice, now }: ScheduleInput,
+  saved: SavedComponent,
+): Pick<SchedulePreview, 'component' | 'nextDose' | 'shiftBlocker'> {
+  const unshifted = replaceAnchorDate(component, saved.component.anchorDate);
+  if (component.frequency !== 'everyNDays') {
+    return { component: unshifted };
+  }
+  const dose = findShiftableDose(saved.doses, now);
+  if (!dose) {
+    return { component: unshifted, shiftBlocker: findFrequencyChangeBlocker(saved.doses, now) };
+  }
+
+  const minimumDate = getLaterDate(dose.minimumDate, getFirstWholeDate(component.timesOfDay, now));
+  const date =
+    anchorChoice?.doseId === dose.id ? getLaterDate(anchorChoice.date, minimumDate) : dose.date;
+  return {
+    component: shiftNextDose({ saved, draft: component, dose, date }),
+    nextDose: { id: dose.id, date, minimumDate },
+  };
+}
+
+function applyAnchorChoice(input: ScheduleInput): Pick<SchedulePreview, 'component'> {
+  return { component: replaceAnchorDate(input.component, getChosenAnchorDate(input)) };
+}
+
 export function previewSchedule(input: ScheduleInput): SchedulePreview {
   const { startDate, saved, now } = input;
   const firstDate = getPlanRange(startDate, input.component).startDate;
-  const defaults = { component: input.component, anchorDate: firstDate, hasNewAnchor: false };
+  const defaults = {
+    component: input.component,
+    anchorDate: firstDate,
+    hasNewAnchor: false,
+    hasStarted: false,
+  };
 
   if (!saved || requiresRebuild(saved, input)) {
-    const component = { ...input.component, anchorDate: null };
+    const component = replaceAnchorDate(input.component, null);
     return { ...defaults, component, doses: generateDoses(startDate, component) };
   }
 
-  const hasNewAnchor =
-    !isSamePattern(saved.component, input.component) && isRunning(saved.doses, now);
+  const hasStarted = isRunning(saved.doses, now);
+  const hasNewAnchor = hasStarted && !isSamePattern(saved.component, input.component);
   const blocker = hasNewAnchor ? findFrequencyChangeBlocker(saved.doses, now) : undefined;
   if (blocker) {
-    return { ...defaults, blocker, doses: saved.doses };
+    return { ...defaults, hasStarted, blocker, doses: saved.doses };
   }
 
-  const anchorDate = hasNewAnchor ? getChosenAnchorDate(input) : saved.component.anchorDate;
-  const component = { ...input.component, anchorDate };
-  const edit = createUpdateEdit(saved, { startDate, component }, now);
+  const choice = hasNewAnchor ? applyAnchorChoice(input) : applyNextDoseChoice(input, saved);
+  const edit = createUpdateEdit(saved, { startDate, component: choice.component }, now);
   return {
-    component,
+    ...choice,
+    hasStarted,
     anchorDate: edit.component.anchorDate ?? firstDate,
     hasNewAnchor,
     doses: [...edit.keptDoses.filter((dose) => dose.origin === 'plan'), ...edit.addedDoses],

@@ -30,12 +30,15 @@ interface LiveSchedule {
   /** Null while a schedule field is invalid. */
   preview: SchedulePreview | null;
   summary: string;
+  isAnchorDirty: boolean;
   chooseAnchorDate: (date: LocalDate) => void;
 }
 
 function getInitialAnchorChoice({ draft, saved }: SchedulePreviewOptions): AnchorChoice | null {
   const date = draft.anchorDate;
-  return date === null || date === saved?.component.anchorDate ? null : { pattern: draft, date };
+  return date === null || date === saved?.component.anchorDate
+    ? null
+    : { pattern: draft, date, doseId: draft.shiftedDoseId };
 }
 
 /** Follows the form, and returns the component and doses that its current values give. */
@@ -68,5 +71,10 @@ export function useSchedulePreview(options: SchedulePreviewOptions): LiveSchedul
   });
   const pattern = preview?.component ?? draft;
 
-  return { preview, summary, chooseAnchorDate: (date) => setAnchorChoice({ pattern, date }) };
+  return {
+    preview,
+    summary,
+    isAnchorDirty: anchorChoice?.date !== getInitialAnchorChoice(options)?.date,
+    chooseAnchorDate: (date) => setAnchorChoice({ pattern, date, doseId: preview?.nextDose?.id }),
+  };
 }

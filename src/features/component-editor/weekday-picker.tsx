@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { listWeekdays, type Weekday } from '@/domain/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  listWeekdays,
+  type LocalDate,
+  type Weekday,
+} from '@/domain/dates';
 import { useFormatter } from '@/state/formatter-context';
 import { useSettings } from '@/state/use-settings';
 import { FieldError } from '@/ui/field-error';
@@ -13,10 +20,48 @@ import { Touchable } from '@/ui/touchable';
 
 import type { ComponentFormControl } from './component-form';
 
-export function WeekdayPicker({ control }: { control: ComponentFormControl }): ReactElement {
+interface WeekdayRowProps {
+  role: 'checkbox' | 'radio';
+  weekdays: Weekday[];
+  onPress: (weekday: Weekday) => void;
+}
+
+function WeekdayRow({ role, weekdays, onPress }: WeekdayRowProps): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const { weekStart } = useSettings();
+
+  return (
+    <View style={styles.row}>
+      {listWeekdays(weekStart).map((weekday) => {
+        const isSelected = weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            role={role}
+            label={formatter.formatWeekday(weekday, 'weekday')}
+            aria-checked={isSelected}
+            style={styles.touchTarget}
+            onPress={() => onPress(weekday)}
+          >
+            <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'onAccent' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
+                {formatter.formatWeekday(weekday, 'narrowWeekday')}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function WeekdayPicker({ control }: { control: ComponentFormControl }): ReactElement {
+  const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const { value: weekdays, onChange: setWeekdays, ref: errorRef } = field;
 
@@ -27,32 +72,37 @@ export function WeekdayPicker({ control }: { control: ComponentFormControl }): R
 
   return (
     <View style={styles.picker}>
-      <View style={styles.row}>
-        {listWeekdays(weekStart).map((weekday) => {
-          const isSelected = weekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              label={formatter.formatWeekday(weekday, 'weekday')}
-              aria-checked={isSelected}
-              style={styles.touchTarget}
-              onPress={() => toggleWeekday(weekday)}
-            >
-              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-                <Text
-                  variant="bodyStrong"
-                  color={isSelected ? 'onAccent' : 'textSecondary'}
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
-                  {formatter.formatWeekday(weekday, 'narrowWeekday')}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <WeekdayRow role="checkbox" weekdays={weekdays} onPress={toggleWeekday} />
       <FieldError ref={errorRef} message={fieldState.error?.message} style={styles.error} />
+    </View>
+  );
+}
+
+interface StartWeekdayPickerProps {
+  control: ComponentFormControl;
+  /** The component's first day, which is `startOffsetDays` after the cycle's. */
+  firstDate: LocalDate;
+  startOffsetDays: number;
+}
+
+/** Moves the component's first day to a weekday in the same week of its cycle. */
+export function StartWeekdayPicker({
+  control,
+  firstDate,
+  startOffsetDays,
+}: StartWeekdayPickerProps): ReactElement {
+  const styles = useStyles();
+  const { onChange: setStartDay } = useController({ control, name: 'startDay' }).field;
+
+  function selectWeekday(weekday: Weekday): void {
+    const cycleWeekdays = listWeekdays(getWeekday(addDays(firstDate, -startOffsetDays)));
+    const weekOffsetDays = startOffsetDays - (startOffsetDays % DAYS_PER_WEEK);
+    setStartDay(String(weekOffsetDays + cycleWeekdays.indexOf(weekday) + 1));
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Day of the week" style={styles.picker}>
+      <WeekdayRow role="radio" weekdays={[getWeekday(firstDate)]} onPress={selectWeekday} />
     </View>
   );
 }

@@ -65,7 +65,7 @@ export function ComponentEditCard({
       <Card>
         <View>
           <Text variant="bodyStrong">{component.itemName}</Text>
-          {describeEdit(edit, formatter, now.date).map((description) => (
+          {describeEdit(edit, formatter, now).map((description) => (
             <Text key={description} variant="secondary" color="textSecondary">
               {description}
             </Text>

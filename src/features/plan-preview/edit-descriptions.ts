@@ -1,6 +1,7 @@
 import type { NamedComponent } from '@/domain/component';
 import type { ComponentEdit } from '@/domain/component-edit';
-import { addDays, type LocalDate } from '@/domain/dates';
+import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates';
+import { findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
 import {
@@ -9,6 +10,8 @@ import {
   formatPlanSpan,
   formatTimesOfDay,
 } from '@/domain/plan-text';
+import { formatCount } from '@/domain/plural';
+import type { Now } from '@/domain/time';
 
 function formatStepDays({ amountSteps }: NamedComponent): string {
   const dayNumbers = amountSteps.map((step) => step.startDayIndex + 1);
@@ -43,12 +46,23 @@ function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: Loca
     : [`paused ${formatter.formatDateRange(changedPause, today)}`];
 }
 
+/** Names the first dose instead of `anchorDate`, on which no dose has to fall. */
+function describeScheduleStart(edit: ComponentEdit, formatter: Formatter, now: Now): string[] {
+  const start = findScheduleStart(edit, now);
+  if (!start) {
+    return [];
+  }
+  const { firstDoseDate, previousDoseDate } = start;
+  const startText = `First dose on the new schedule: ${formatter.formatInlineDate(firstDoseDate, now.date)}`;
+  if (previousDoseDate === undefined) {
+    return [startText];
+  }
+  const gapText = formatCount(countDaysBetween(previousDoseDate, firstDoseDate), 'day');
+  return [`${startText}, ${gapText} after the one before`];
+}
+
 /** Returns one line for each thing that `edit` changes, such as "28 days → 35 days". */
-export function describeEdit(
-  edit: ComponentEdit,
-  formatter: Formatter,
-  today: LocalDate,
-): string[] {
+export function describeEdit(edit: ComponentEdit, formatter: Formatter, now: Now): string[] {
   const { kind, component, previousComponent } = edit;
   if (previousComponent === null) {
     return [
@@ -59,7 +73,7 @@ export function describeEdit(
     return [kind === 'stop' ? 'Stopped. Its history stays.' : 'Removed from the cycle'];
   }
 
-  const descriptions = listPauseChanges(edit, formatter, today);
+  const descriptions = listPauseChanges(edit, formatter, now.date);
   for (const formatField of FIELD_FORMATTERS) {
     const previousText = formatField(previousComponent, formatter);
     const text = formatField(component, formatter);
@@ -67,10 +81,5 @@ export function describeEdit(
       descriptions.push(`${previousText} → ${text}`);
     }
   }
-  if (component.anchorDate !== null && component.anchorDate !== previousComponent.anchorDate) {
-    descriptions.push(
-      `new schedule starts ${formatter.formatInlineDate(component.anchorDate, today)}`,
-    );
-  }
-  return descriptions;
+  return [...descriptions, ...describeScheduleStart(edit, formatter, now)];
 }
