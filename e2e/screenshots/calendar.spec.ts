@@ -71,3 +71,16 @@ test('doses with the longest names', async ({ page }) => {
   await pressButton(page, /^Compounded.*7:00 AM,/);
   await captureScreen(page, 'dose-edit-long-names');
 });
+
+test('logging a due dose from its sheet', async ({ page }) => {
+  await openApp(page, { sample: 'design', now: '2027-01-08T10:05' });
+  await pressButton(page, /^TB-500/);
+  await captureScreen(page, 'dose-due');
+  await pressButton(page, 'Other amount, time or note');
+  await captureScreen(page, 'dose-due-form');
+  await pressButton(page, 'Mark taken');
+  await pressButton(page, /^TB-500/);
+  await fillField(page, 'Note', 'Left side');
+  await pressButton(page, 'Undo');
+  await captureScreen(page, 'dose-undo-confirmation');
+});

@@ -135,7 +135,7 @@ describe('a dose of today', () => {
     await startApp({ cycles });
 
     await pressButton(/^BPC-157, 9:30 AM/);
-    await pressButton('Reschedule');
+    await pressButton('Reschedule: BPC-157, 9:30 AM');
     await fillField('Time', '20:00');
     await pressButton('Move to tomorrow, 8:00 PM');
 

@@ -7,7 +7,7 @@ import { parseDecimal } from '@/domain/decimal';
 import type { DoseState, DoseWithVial } from '@/domain/dose';
 import { canUndoDose, hasFixedState, resetDose } from '@/domain/dose-actions';
 import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
-import { DoseDraw, OpenVialRows } from '@/features/vials/dose-draw';
+import { useServices } from '@/services/services-context';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -45,23 +45,18 @@ const ALL_OPTIONS: SegmentOption<DoseState>[] = [
   { value: 'pending', title: 'Not logged' },
 ];
 
-interface DoseEditFormProps {
-  dose: DoseWithVial;
-  initialState: DoseState;
-}
-
+/** Corrects a recorded dose, or records a pending one with values other than the plan's. */
 export const DoseEditForm = memo(function DoseEditForm({
   dose,
-  initialState,
-}: DoseEditFormProps): ReactElement {
+}: {
+  dose: DoseWithVial;
+}): ReactElement {
+  const { toast } = useServices();
   const now = useNow();
   const formatter = useFormatter();
   const subtitle = useDoseSubtitle(dose);
   const { offerShift, offerAmount } = useFollowUpOffers();
-  const writeEdit = useDatabaseMutation(editDose, {
-    successMessage: 'Dose saved',
-    isSingleUse: true,
-  });
+  const writeEdit = useDatabaseMutation(editDose, { isSingleUse: true });
 
   // Taking a skipped dose undoes the skip first, which can give it a newer amount and unit.
   const plan = useDatabaseQuery(getComponent, dose.componentId);
@@ -70,7 +65,7 @@ export const DoseEditForm = memo(function DoseEditForm({
   const { control, formState, handleSubmit } = useSchemaForm<DoseFormValues, DoseFormOutput>(
     doseFormSchema,
     {
-      state: initialState,
+      state: dose.state === 'pending' ? 'taken' : dose.state,
       amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
       takenAt: getInitialTakenAt(dose, now),
       site: dose.site,
@@ -91,15 +86,29 @@ export const DoseEditForm = memo(function DoseEditForm({
   const [isReuseSelected, setIsReuseSelected] = useState(false);
   const reusesAmount = canReuseAmount && isReuseSelected;
 
-  const isUnlogged = dose.state === 'pending' && state === 'pending';
+  const staysPending = dose.state === 'pending' && state === 'pending';
+  const submitTitle = dose.state === 'pending' && state === 'taken' ? 'Mark taken' : 'Save';
   const canBePending = dose.state === 'pending' || canUndoDose(dose, now);
 
+  function hasChanges(note: string | null): boolean {
+    if (state !== dose.state) {
+      return true;
+    }
+    // The note is the only field of a dose that is not taken.
+    return state === 'taken' ? formState.isDirty || reusesAmount : note !== dose.note;
+  }
+
   function saveDose({ note, ...values }: DoseFormOutput): void {
+    if (!hasChanges(note)) {
+      closeWithoutPrompt();
+      return;
+    }
     const outcome: DoseOutcome =
       state === 'taken' ? { ...values, state, unit: doseToTake.unit } : { state };
     if (!writeEdit({ doseId: dose.id, outcome, note }).isSuccess) {
       return;
     }
+    toast.showSuccess(staysPending ? 'Note saved' : 'Dose saved');
     closeWithoutPrompt();
     if (reusesAmount) {
       offerAmount(dose.id);
@@ -112,7 +121,7 @@ export const DoseEditForm = memo(function DoseEditForm({
     <Sheet
       title={dose.itemName}
       subtitle={subtitle}
-      footer={<Button title="Save" onPress={() => void handleSubmit(saveDose)()} />}
+      footer={<Button title={submitTitle} onPress={() => void handleSubmit(saveDose)()} />}
     >
       {!hasFixedState(dose) && (
         <SegmentedControl
@@ -123,7 +132,6 @@ export const DoseEditForm = memo(function DoseEditForm({
         />
       )}
       <OtherDateBanner dose={dose} today={now.date} />
-      {isUnlogged && <DoseDraw dose={dose} today={now.date} />}
       {state === 'taken' ? (
         <PlanComparison dose={doseToTake} now={now} control={control} />
       ) : (
@@ -141,9 +149,13 @@ export const DoseEditForm = memo(function DoseEditForm({
       {state === 'taken' && (
         <InjectionFields item={plan.component} savedDose={dose} now={now} control={control} />
       )}
-      {isUnlogged && <OpenVialRows dose={dose} today={now.date} />}
       <NoteField label="Note" {...noteField} />
-      <DoseOptions dose={dose} now={now} onDone={closeWithoutPrompt} />
+      <DoseOptions
+        dose={dose}
+        now={now}
+        hasUnsavedChanges={formState.isDirty}
+        onDone={closeWithoutPrompt}
+      />
       <Footnote>
         {reusesAmount ? 'You will see the change to your plan first.' : 'Your plan stays as it is.'}
       </Footnote>

@@ -1,14 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
-import { isUpcoming, type DoseWithVial } from '@/domain/dose';
+import { getDoseDate, type DoseWithVial } from '@/domain/dose';
 import { DoseActionButtons } from '@/features/doses/dose-action-buttons';
 import { useRouteDose } from '@/features/doses/use-route-dose';
 import { DoseDraw, OpenVialRows } from '@/features/vials/dose-draw';
 import { useNow } from '@/state/use-now';
 import { Footnote } from '@/ui/footnote';
+import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
+import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
@@ -17,7 +20,7 @@ import { OtherDateBanner } from './other-date-banner';
 import { PlannedRows } from './planned-rows';
 import { useDoseSubtitle } from './use-dose-subtitle';
 
-function UpcomingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
+function PendingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
   const subtitle = useDoseSubtitle(dose);
   const closeScreen = useCloseScreen();
 
@@ -29,13 +32,22 @@ function UpcomingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate })
         <DoseActionButtons
           dose={dose}
           isPrimary
-          onReschedule={() => router.replace(`/reschedule/${dose.id}`)}
+          onOpenRoute={router.replace}
           onRecorded={closeScreen}
         />
       }
     >
       <OtherDateBanner dose={dose} today={today} />
       <DoseDraw dose={dose} today={today} />
+      {getDoseDate(dose) <= today && (
+        <RowGroup>
+          <ListRow
+            icon={Pencil}
+            title="Other amount, time or note"
+            onPress={() => router.setParams({ state: 'taken' })}
+          />
+        </RowGroup>
+      )}
       <PlannedRows dose={dose} today={today} />
       <OpenVialRows dose={dose} today={today} />
       {dose.note !== null && <Footnote>{dose.note}</Footnote>}
@@ -51,9 +63,8 @@ export function DoseEditSheet(): ReactElement {
   if (!dose) {
     return <MissingScreen />;
   }
-  if (isUpcoming(dose, now)) {
-    return <UpcomingDose dose={dose} today={now.date} />;
+  if (dose.state === 'pending' && state !== 'taken') {
+    return <PendingDose dose={dose} today={now.date} />;
   }
-  const startsAsTaken = state === 'taken' && dose.state === 'pending';
-  return <DoseEditForm dose={dose} initialState={startsAsTaken ? 'taken' : dose.state} />;
+  return <DoseEditForm dose={dose} />;
 }

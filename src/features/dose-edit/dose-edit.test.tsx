@@ -25,7 +25,91 @@ async function openRecordedDose(action: 'Mark taken' | 'Skip') {
   return app;
 }
 
+describe('Dose Edit for a pending dose', () => {
+  const TAKE = 'Mark taken: BPC-157, 8:00 AM';
+
+  async function openForm() {
+    const app = await startApp(OPTIONS);
+    await pressButton(/^BPC-157/);
+    await pressButton('Other amount, time or note');
+    return app;
+  }
+
+  it.each(['07:30', '08:05', '15:00'])('marks the dose taken with one tap at %s', async (time) => {
+    const { database } = await startApp({ ...OPTIONS, now: `2027-02-08T${time}` });
+    await pressButton(/^BPC-157/);
+
+    await pressButton(TAKE);
+
+    expect(listDosesOnDate(database, '2027-02-08')[0].state).toBe('taken');
+  });
+
+  it("closes once the time of an earlier day's dose is chosen", async () => {
+    await startApp({ ...OPTIONS, path: '/day/2027-02-06' });
+    await pressButton(/^BPC-157/);
+
+    await pressButton(TAKE);
+    await pressButton(/^As planned/);
+
+    expect(screen.getByRole('button', { name: 'Undo: BPC-157, 8:00 AM' })).toBeOnTheScreen();
+  });
+
+  it('records another amount and time, with a note', async () => {
+    const { database } = await openForm();
+
+    await fillField('Amount taken', '200');
+    await fillField('Time taken', '07:45');
+    await fillField('Note', 'Left side');
+    await pressButton('Mark taken');
+
+    expect(listDosesOnDate(database, '2027-02-08')).toMatchObject([
+      { amountTaken: 200, actualAt: '2027-02-08T07:45:00-05:00', note: 'Left side' },
+    ]);
+  });
+
+  it.each([
+    ['', []],
+    ['Out of syringes', ['Note saved']],
+  ])('left unlogged with the note "%s" shows the toasts %j', async (note, expectedMessages) => {
+    const { services } = await openForm();
+
+    await selectOption('Not logged');
+    await fillField('Note', note);
+    await pressButton('Save');
+
+    expect(services.toast.messages).toEqual(expectedMessages);
+  });
+});
+
 describe('Dose Edit', () => {
+  it('shows no toast for Save when nothing changed', async () => {
+    const { services } = await openRecordedDose('Mark taken');
+
+    await pressButton('Save');
+
+    expect(services.toast.messages).toEqual(['Dose marked taken']);
+  });
+
+  it('keeps an unsaved note when Undo is cancelled', async () => {
+    await openRecordedDose('Mark taken');
+    await fillField('Note', 'Left side');
+
+    await pressButton('Undo');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Left side');
+  });
+
+  it('returns a dose with unsaved changes to pending once Undo is confirmed', async () => {
+    await openRecordedDose('Mark taken');
+    await fillField('Note', 'Left side');
+
+    await pressButton('Undo');
+    await pressButton('Undo and discard');
+
+    expect(screen.getByText('Missed')).toBeOnTheScreen();
+  });
+
   it('offers the three actions for a future dose', async () => {
     await startApp({ ...OPTIONS, path: '/day/2027-02-09' });
 

@@ -30,17 +30,38 @@ function OptionButton(props: {
 interface DoseOptionsProps {
   dose: DoseDetail;
   now: Now;
+  hasUnsavedChanges: boolean;
   /** Closes the form without asking about its unsaved changes. */
   onDone: () => void;
 }
 
 /** The actions in Dose Edit that apply at once, apart from the form's Save. */
-export function DoseOptions({ dose, now, onDone }: DoseOptionsProps): ReactElement {
+export function DoseOptions({
+  dose,
+  now,
+  hasUnsavedChanges,
+  onDone,
+}: DoseOptionsProps): ReactElement {
   const requestConfirmation = useConfirmation();
   const { revertDose } = useDoseActions(onDone);
   const { offerShift } = useFollowUpOffers();
   const canShift = useDatabaseQuery(findShiftedComponent, dose, now) !== null;
   const writeDeletion = useDatabaseMutation(deleteExtraDose, { successMessage: 'Dose deleted' });
+
+  function requestUndo(): void {
+    if (!hasUnsavedChanges) {
+      revertDose(dose.id);
+      return;
+    }
+    requestConfirmation({
+      title: 'Undo and discard changes?',
+      message: 'What you entered has not been saved.',
+      confirmTitle: 'Undo and discard',
+      cancelTitle: 'Keep editing',
+      isDestructive: true,
+      onConfirm: () => revertDose(dose.id),
+    });
+  }
 
   function confirmDeletion(): void {
     requestConfirmation({
@@ -58,9 +79,7 @@ export function DoseOptions({ dose, now, onDone }: DoseOptionsProps): ReactEleme
 
   return (
     <View style={styles.row}>
-      {canUndoDose(dose, now) && (
-        <OptionButton icon={Undo2} title="Undo" onPress={() => revertDose(dose.id)} />
-      )}
+      {canUndoDose(dose, now) && <OptionButton icon={Undo2} title="Undo" onPress={requestUndo} />}
       {canRescheduleDose(dose) && (
         <OptionButton
           icon={CalendarClock}

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,8 @@ import { useDoseActions } from './use-dose-actions';
 interface DoseActionButtonsProps {
   dose: DoseDetail;
   isPrimary: boolean;
-  onReschedule: () => void;
+  /** Opens the sheet of an action that needs a time. */
+  onOpenRoute: (href: Href) => void;
   onRecorded?: () => void;
 }
 
@@ -21,7 +23,7 @@ interface DoseActionButtonsProps {
 export function DoseActionButtons({
   dose,
   isPrimary,
-  onReschedule,
+  onOpenRoute,
   onRecorded,
 }: DoseActionButtonsProps): ReactElement {
   const doseLabel = formatDoseLabel(dose, useFormatter());
@@ -35,7 +37,7 @@ export function DoseActionButtons({
         size="medium"
         variant={isPrimary ? 'primary' : 'tonal'}
         style={[styles.button, styles.takeButton]}
-        onPress={() => takeDose(dose)}
+        onPress={() => takeDose(dose, onOpenRoute)}
       />
       <Button
         title="Skip"
@@ -52,7 +54,7 @@ export function DoseActionButtons({
           size="medium"
           variant="neutral"
           style={styles.button}
-          onPress={onReschedule}
+          onPress={() => onOpenRoute(`/reschedule/${dose.id}`)}
         />
       )}
     </View>

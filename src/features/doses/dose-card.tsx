@@ -91,7 +91,7 @@ export const DoseCard = memo(function DoseCard({
           <DoseActionButtons
             dose={dose}
             isPrimary={isDueSoon(dose, now)}
-            onReschedule={() => router.navigate(`/reschedule/${dose.id}`)}
+            onOpenRoute={router.navigate}
           />
         )}
       </Card>

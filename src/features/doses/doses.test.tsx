@@ -62,7 +62,7 @@ describe('marking a dose taken', () => {
     await pressButton(TAKE);
     await pressButton(/^Another time/);
     await fillField('Time taken', '11:15');
-    await pressButton('Save');
+    await pressButton('Mark taken');
 
     expect(screen.getByText('Taken 11:15 AM')).toBeOnTheScreen();
   });

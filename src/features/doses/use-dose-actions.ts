@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { markDosesSkipped, markDosesTaken, undoDose } from '@/db/dose-writes';
 import type { DoseDetail } from '@/domain/dose';
@@ -13,8 +13,11 @@ import { useFollowUpOffers } from './use-follow-up-offers';
 type TakenAt = 'now' | 'plannedTime';
 
 interface DoseActions {
-  /** Asks first if the dose is on a later day, or too old to have been taken just now. */
-  takeDose: (dose: DoseDetail) => void;
+  /**
+   * Asks first if the dose is on a later day, or too old to have been taken just now. `openRoute`
+   * opens the sheet that asks for the time, and defaults to `router.navigate`.
+   */
+  takeDose: (dose: DoseDetail, openRoute?: (href: Href) => void) => void;
   takeDoses: (doseIds: string[], takenAt: TakenAt) => void;
   skipDoses: (doseIds: string[]) => void;
   revertDose: (doseId: string) => void;
@@ -46,13 +49,13 @@ export function useDoseActions(onSaved?: () => void): DoseActions {
     }
   }
 
-  function takeDose(dose: DoseDetail): void {
+  function takeDose(dose: DoseDetail, openRoute: (href: Href) => void = router.navigate): void {
     const now = clock.getNow();
     const prompt = getTakePrompt(dose, now);
     if (prompt === 'none') {
       takeDoses([dose.id], 'now');
     } else if (prompt === 'chooseTime') {
-      router.navigate(`/taken-time/${dose.id}`);
+      openRoute(`/taken-time/${dose.id}`);
     } else {
       const plannedText = formatter.formatInlineDateTime(dose.scheduledAt, now.date);
       requestConfirmation({
