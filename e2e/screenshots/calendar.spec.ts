@@ -84,3 +84,15 @@ test('logging a due dose from its sheet', async ({ page }) => {
   await pressButton(page, 'Undo');
   await captureScreen(page, 'dose-undo-confirmation');
 });
+
+test('a dose of another day that was taken today', async ({ page }) => {
+  await openApp(page, { sample: 'design', account: 'purchased' });
+  await openApp(page, { now: '2027-01-30T09:41', path: '/day/2027-01-25' });
+  await pressButton(page, /^Mark taken: TB-500/);
+  await pressButton(page, /^Just now/);
+  await pressButton(page, 'Back');
+  await page.getByText('Planned for Mon, Jan 25').waitFor();
+  await captureScreen(page, 'calendar-other-date-dose');
+  await pressButton(page, 'Today');
+  await captureScreen(page, 'day-other-date-dose');
+});

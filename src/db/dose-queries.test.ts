@@ -6,6 +6,7 @@ import {
   getDosePosition,
   listDosesById,
   listDosesOnDate,
+  listDosesPlannedOrTakenOn,
   listDoseStates,
   listUnloggedDoseIds,
 } from './dose-queries';
@@ -56,6 +57,26 @@ describe('lastTakenDose', () => {
 
     expect(listDosesOnDate(cycle.database, '2027-02-05')[0]?.lastTakenDose).toBeNull();
   });
+});
+
+describe('listDosesPlannedOrTakenOn', () => {
+  it.each([
+    ['2027-02-03T08:00', '2027-02-05T00:00', ['2027-02-03T08:00', '2027-02-05T08:00']],
+    ['2027-02-07T08:00', '2027-02-05T23:59', ['2027-02-05T08:00', '2027-02-07T08:00']],
+    ['2027-02-03T08:00', '2027-02-06T00:00', ['2027-02-05T08:00']],
+    ['2027-02-05T08:00', '2027-02-06T09:00', ['2027-02-05T08:00']],
+  ])(
+    'for 02-05, after the dose of %s is taken at %s, returns %j',
+    async (scheduledAt, takenAt, expectedTimes) => {
+      const cycle = await createTestCycle();
+      cycle.clock.setDateTime(takenAt);
+
+      cycle.takeDose(scheduledAt);
+
+      const doses = listDosesPlannedOrTakenOn(cycle.database, '2027-02-05');
+      expect(doses.map((dose) => dose.scheduledAt)).toEqual(expectedTimes);
+    },
+  );
 });
 
 describe('otherDateDose', () => {

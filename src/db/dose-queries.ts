@@ -1,4 +1,4 @@
-import { and, asc, count, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -27,6 +27,9 @@ import { doses } from './schema/doses';
 import { listOpenVials } from './vial-queries';
 
 export const CATCH_UP_DAY_COUNT = 14;
+
+/** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
+const SEARCH_DAY_COUNT = 35;
 
 const movedDoses = alias(doses, 'movedDoses');
 const originalDoses = alias(doses, 'originalDoses');
@@ -67,12 +70,16 @@ function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT
   }));
 }
 
-function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[] {
-  const details = selectDoseDetails(database, condition);
+type OtherDateDoses = ReturnType<typeof listOtherDateDoses>;
+
+/** `otherDateDoses` is in order of `actualAt`. */
+function buildDosesWithVials(
+  database: Database,
+  details: DoseDetail[],
+  otherDateDoses: OtherDateDoses,
+): DoseWithVial[] {
   const openVials = details.length === 0 ? [] : listOpenVials(database);
   const vialsByItemKey = new Map(openVials.map((vial) => [getItemKey(vial), vial]));
-  const pendingDoses = details.filter(({ state }) => state === 'pending');
-  const otherDateDoses = listOtherDateDoses(database, pendingDoses);
 
   return details.map((dose) => {
     const otherDateDose = otherDateDoses.findLast(
@@ -87,6 +94,12 @@ function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[
       otherDateDose: otherDateDose ?? null,
     };
   });
+}
+
+function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[] {
+  const details = selectDoseDetails(database, condition);
+  const pendingDoses = details.filter(({ state }) => state === 'pending');
+  return buildDosesWithVials(database, details, listOtherDateDoses(database, pendingDoses));
 }
 
 export function findDose(database: Database, doseId: string): DoseWithVial | undefined {
@@ -107,6 +120,25 @@ export function listDosesById(database: Database, doseIds: string[]): DoseWithVi
 
 export function listDosesOnDate(database: Database, date: LocalDate): DoseWithVial[] {
   return selectDosesWithVials(database, isScheduledIn({ startDate: date, endDate: date }));
+}
+
+/**
+ * Returns the doses that are planned for `date` or were taken on it. `otherDateDose` is null on
+ * each, because the list itself holds that dose.
+ */
+export function listDosesPlannedOrTakenOn(database: Database, date: LocalDate): DoseWithVial[] {
+  const searchRange = {
+    startDate: addDays(date, -SEARCH_DAY_COUNT),
+    endDate: addDays(date, SEARCH_DAY_COUNT),
+  };
+  const isPlannedOnDate = isScheduledIn({ startDate: date, endDate: date });
+  const isTakenOnDate = and(
+    eq(doses.state, 'taken'),
+    gt(doses.actualAt, date),
+    lt(doses.actualAt, addDays(date, 1)),
+  );
+  const condition = and(isScheduledIn(searchRange), or(isPlannedOnDate, isTakenOnDate));
+  return buildDosesWithVials(database, selectDoseDetails(database, condition), []);
 }
 
 /** Returns the first pending dose after `dateTime`, of one component if `componentId` is given. */

@@ -114,6 +114,17 @@ export function getOriginalDate(dose: DoseDetail): LocalDate {
   return getDoseDate(dose.originalDose ?? dose);
 }
 
+/** Separates the doses that are planned for `date` from the others, keeping their order. */
+export function partitionDosesByDate<Row extends Dose>(
+  doses: Row[],
+  date: LocalDate,
+): { plannedDoses: Row[]; otherDateDoses: Row[] } {
+  return {
+    plannedDoses: doses.filter((dose) => getDoseDate(dose) === date),
+    otherDateDoses: doses.filter((dose) => getDoseDate(dose) !== date),
+  };
+}
+
 export function joinNotes(originalNote: string | null, movedNote: string | null): string | null {
   if (originalNote === null || movedNote === null) {
     return originalNote ?? movedNote;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listDosesOnDate, listUnloggedDoseIds } from '@/db/dose-queries';
+import { listDosesPlannedOrTakenOn, listUnloggedDoseIds } from '@/db/dose-queries';
 import { getTimePart, type LocalTime } from '@/domain/dates';
-import type { DoseDetail } from '@/domain/dose';
+import { partitionDosesByDate, type DoseDetail } from '@/domain/dose';
 import { groupByKey } from '@/domain/group-by';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
@@ -53,9 +53,10 @@ function formatProgress(doses: DoseDetail[]): string {
 
 export function TodayDoses({ now }: { now: Now }): ReactElement {
   const formatter = useFormatter();
-  const doses = useDatabaseQuery(listDosesOnDate, now.date);
+  const doses = useDatabaseQuery(listDosesPlannedOrTakenOn, now.date);
   const unloggedCount = useDatabaseQuery(listUnloggedDoseIds, now.date).length;
-  const dosesByTime = groupByKey(doses, (dose) => getTimePart(dose.scheduledAt));
+  const { plannedDoses, otherDateDoses } = partitionDosesByDate(doses, now.date);
+  const dosesByTime = groupByKey(plannedDoses, (dose) => getTimePart(dose.scheduledAt));
 
   return (
     <>
@@ -73,16 +74,18 @@ export function TodayDoses({ now }: { now: Now }): ReactElement {
           detail={formatProgress(doses)}
         />
       )}
-      {doses.length === 0 ? (
-        <NextDose now={now} />
-      ) : (
-        <RowGroup>
-          {[...dosesByTime].flatMap(([time, group]) => [
-            group.length > 1 && <TakeAllRow key={time} time={time} doses={group} />,
-            ...group.map((dose) => <DoseRow key={dose.id} dose={dose} now={now} />),
-          ])}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {[...dosesByTime].flatMap(([time, group]) => [
+          group.length > 1 && <TakeAllRow key={time} time={time} doses={group} />,
+          ...group.map((dose) => (
+            <DoseRow key={dose.id} dose={dose} listDate={now.date} now={now} />
+          )),
+        ])}
+        {otherDateDoses.map((dose) => (
+          <DoseRow key={dose.id} dose={dose} listDate={now.date} now={now} />
+        ))}
+      </RowGroup>
+      {plannedDoses.length === 0 && <NextDose now={now} />}
     </>
   );
 }

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { listCyclesWithDosesIn } from '@/db/cycle-queries';
-import { listDosesOnDate } from '@/db/dose-queries';
 import { isSameYear } from '@/domain/formatter';
 import { isDatePaused } from '@/domain/pause';
 import { formatCycleProgress } from '@/features/cycles/cycle-text';
 import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
 import { DoseCard } from '@/features/doses/dose-card';
+import { DoseRow } from '@/features/doses/dose-row';
 import { QuickAddTiles } from '@/features/log-entries/quick-add-tiles';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -20,13 +20,15 @@ import { Screen } from '@/ui/screen';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 
+import { listDayDoses } from './day-doses';
 import { DayEntries } from './day-entries';
 
 export function DayScreen(): ReactElement {
   const date = useRouteDate();
   const now = useNow();
   const formatter = useFormatter();
-  const doses = useDatabaseQuery(listDosesOnDate, date);
+  const { plannedDoses, otherDateDoses } = useDatabaseQuery(listDayDoses, date);
+  const hasDoses = plannedDoses.length + otherDateDoses.length > 0;
   const cycles = useDatabaseQuery(listCyclesWithDosesIn, { startDate: date, endDate: date });
   const components = useDatabaseQuery(listExtraDoseTargets, date).map(({ component }) => component);
   const pausedComponents = components.filter(({ pauses }) => isDatePaused(pauses, date));
@@ -42,11 +44,16 @@ export function DayScreen(): ReactElement {
         title={formatter.formatDate(date, 'medium')}
         subtitle={cycleLines.length > 0 ? cycleLines.join('\n') : undefined}
       />
-      {doses.map((dose) => (
+      {plannedDoses.map((dose) => (
         <DoseCard key={dose.id} dose={dose} now={now} />
       ))}
       <RowGroup>
-        {doses.length === 0 && <ListRow title="No doses on this day" />}
+        {otherDateDoses.map((dose) => (
+          <DoseRow key={dose.id} dose={dose} listDate={date} now={now} />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        {!hasDoses && <ListRow title="No doses on this day" />}
         {pausedComponents.map(({ id, itemName }) => (
           <ListRow key={id} title={itemName} value="Paused" />
         ))}

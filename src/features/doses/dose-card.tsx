@@ -43,6 +43,7 @@ export const DoseCard = memo(function DoseCard({
 }): ReactElement {
   const formatter = useFormatter();
   const isPending = dose.state === 'pending';
+  const doseLabel = formatDoseLabel(dose, formatter);
   const amountText = formatDoseAmount(dose, formatter);
   const timeText = formatter.formatTime(getTimePart(dose.scheduledAt));
   const planText = dose.state === 'taken' ? amountText : `${amountText} · ${timeText}`;
@@ -82,9 +83,9 @@ export const DoseCard = memo(function DoseCard({
             )}
           </Touchable>
           {dose.state === 'taken' && dose.site === null && (
-            <AddSiteButton doseId={dose.id} doseLabel={formatDoseLabel(dose, formatter)} />
+            <AddSiteButton doseId={dose.id} doseLabel={doseLabel} />
           )}
-          {canUndoDose(dose, now) && <UndoButton dose={dose} />}
+          {canUndoDose(dose, now) && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
           <DoseCheck state={dose.state} />
         </View>
         {isPending && (

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getTimePart } from '@/domain/dates';
-import { isRecorded, type DoseWithVial } from '@/domain/dose';
+import { getTimePart, type LocalDate } from '@/domain/dates';
+import { getDoseDate, isRecorded, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import { isJsonEqual } from '@/domain/equality';
 import type { Now } from '@/domain/time';
@@ -43,16 +43,25 @@ const SITE_BUTTON_WIDTH = 56;
  */
 export const DoseRow = memo(function DoseRow({
   dose,
+  listDate,
   now,
 }: {
   dose: DoseWithVial;
+  /** The date that the row is listed under. A dose of another date names its own. */
+  listDate: LocalDate;
   now: Now;
 }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const { takeDose } = useDoseActions();
   const [clockTime, dayPeriod] = formatter.formatTime(getTimePart(dose.scheduledAt)).split(' ');
-  const doseLabel = formatDoseLabel(dose, formatter);
+  const plannedDate = getDoseDate(dose);
+  const plannedDateText =
+    plannedDate === listDate
+      ? null
+      : `Planned for ${formatter.formatInlineDate(plannedDate, now.date)}`;
+  const labelSuffix = plannedDateText === null ? '' : `, ${plannedDateText}`;
+  const doseLabel = formatDoseLabel(dose, formatter) + labelSuffix;
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
   const conversion = describeConversion(dose, formatter);
@@ -64,7 +73,7 @@ export const DoseRow = memo(function DoseRow({
     <StableHeightView style={styles.row}>
       <View style={styles.content}>
         <Touchable
-          label={formatSummaryLabel(dose, formatter, now)}
+          label={formatSummaryLabel(dose, formatter, now) + labelSuffix}
           style={[rowStyles.row, styles.summary]}
           onPress={() => router.navigate(`/dose/${dose.id}`)}
         >
@@ -97,6 +106,11 @@ export const DoseRow = memo(function DoseRow({
                 </>
               )}
             </Text>
+            {plannedDateText !== null && (
+              <Text variant="secondary" color="textSecondary">
+                {plannedDateText}
+              </Text>
+            )}
             <DoseNotes dose={dose} today={now.date} />
           </View>
         </Touchable>
@@ -109,7 +123,7 @@ export const DoseRow = memo(function DoseRow({
         )}
       </View>
       <View style={styles.controls}>
-        {canUndoDose(dose, now) && <UndoButton dose={dose} />}
+        {canUndoDose(dose, now) && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
         <DoseCheck state={dose.state} />
         {dose.state === 'pending' && (
           <Touchable
