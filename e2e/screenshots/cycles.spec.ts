@@ -1,4 +1,4 @@
-import { pressButton, selectOption } from '../support/actions';
+import { fillField, pressButton, selectOption } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
@@ -35,6 +35,17 @@ test('pause and resume', async ({ page }) => {
   await captureScreen(page, 'calendar-paused');
   await pressButton(page, 'Resume');
   await captureScreen(page, 'resume');
+});
+
+test('extension', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/cycle/winter' });
+  await pressButton(page, 'Extend');
+  await pressButton(page, 'Review extension');
+  await captureScreen(page, 'extend-error');
+  await fillField(page, 'Extend by', '2');
+  await captureScreen(page, 'extend');
+  await pressButton(page, 'Review extension');
+  await captureScreen(page, 'extend-preview');
 });
 
 test('largest cycle', async ({ page }) => {

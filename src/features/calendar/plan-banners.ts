@@ -22,7 +22,7 @@ export function useEndingBanner(now: Now): BannerProps | null {
     message: `${cycle.name} ends ${formatter.formatInlineDate(cycle.lastDoseDate, now.date)}`,
     action: {
       title: 'Extend',
-      onPress: () => router.navigate(`/editor/cycle?cycleId=${cycle.id}`),
+      onPress: () => router.navigate(`/extend/${cycle.id}`),
     },
   };
 }

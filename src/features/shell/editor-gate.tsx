@@ -20,6 +20,7 @@ const EDITOR_ROUTES: EditorRoute[] = [
   { name: '(sheets)/add-photo' },
   { name: '(sheets)/check-in', idParameter: 'entryId' },
   { name: '(sheets)/custom-metric', idParameter: 'entryId' },
+  { name: '(sheets)/extend/[cycleId]' },
   { name: '(sheets)/extra-dose' },
   { name: '(sheets)/metric', idParameter: 'entryId' },
   { name: '(sheets)/pause/[cycleId]' },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import Pause from 'lucide-react-native/icons/pause';
@@ -29,6 +30,7 @@ export function PlanActions({ cycle, components, now }: PlanActionsProps): React
   const canResume = components.some(
     (component) => !isStopped(component) && findResumablePause(component, now),
   );
+  const canExtend = cycle.archivedAt === null && !components.every(isStopped);
   const canLogExtraDose = useDatabaseQuery(listExtraDoseTargets, now.date).some(
     ({ component }) => component.cycleId === cycleId,
   );
@@ -40,6 +42,13 @@ export function PlanActions({ cycle, components, now }: PlanActionsProps): React
           icon={Pencil}
           title="Edit plan"
           onPress={() => router.navigate(`/editor/cycle?cycleId=${cycleId}`)}
+        />
+      )}
+      {canExtend && (
+        <ListRow
+          icon={CalendarPlus}
+          title="Extend"
+          onPress={() => router.navigate(`/extend/${cycleId}`)}
         />
       )}
       {canResume && (

@@ -1,0 +1,1 @@
+export { ExtendSheet as default } from '@/features/extend/extend-sheet';

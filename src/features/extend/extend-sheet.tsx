@@ -1,0 +1,140 @@
+import Joi from 'joi';
+import { useState, type ReactElement } from 'react';
+
+import { dayCountSchema } from '@/domain/component';
+import type { CyclePlan } from '@/domain/cycle';
+import { DAYS_PER_WEEK } from '@/domain/dates';
+import {
+  extendComponent,
+  listComponentsRunningToEnd,
+  listExtendableComponents,
+} from '@/domain/extension';
+import { createNumberTextSchema } from '@/domain/field-schemas';
+import { OverlapNotices } from '@/features/cycle-editor/overlap-notices';
+import { ScopeChips } from '@/features/pause/pause-controls';
+import { useRoutePlan } from '@/features/pause/use-route-plan';
+import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
+import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { useNow } from '@/state/use-now';
+import { useSchemaForm } from '@/state/use-schema-form';
+import { Button } from '@/ui/button';
+import { Footnote } from '@/ui/footnote';
+import { HeroNumberField } from '@/ui/hero-number-field';
+import { MissingScreen } from '@/ui/missing-screen';
+import { RowGroup } from '@/ui/row-group';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Sheet } from '@/ui/sheet';
+import { useCloseScreen } from '@/ui/use-close-screen';
+import { useTextField } from '@/ui/use-text-field';
+
+import { ExtensionRow } from './extension-row';
+
+const UNIT_OPTIONS = [
+  { value: 'week', title: 'Weeks' },
+  { value: 'day', title: 'Days' },
+] as const;
+
+const extensionFormSchema = Joi.object<{ count: number }>({
+  count: createNumberTextSchema(dayCountSchema),
+});
+
+/** Returns null while `text` is invalid. */
+function parseCount(text: string, decimalSeparator: string): number | null {
+  const result = extensionFormSchema.validate({ count: text }, { context: { decimalSeparator } });
+  return result.error ? null : result.value.count;
+}
+
+function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
+  const now = useNow();
+  const { decimalSeparator } = useFormatter().locale;
+  const closeScreen = useCloseScreen();
+  const openPreview = usePlanPreview();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [unit, setUnit] = useState<'week' | 'day'>('week');
+  const { control, handleSubmit, setError, clearErrors } = useSchemaForm<
+    { count: string },
+    { count: number }
+  >(extensionFormSchema, { count: '' });
+  const countField = useTextField(control, 'count');
+
+  const extendableComponents = listExtendableComponents(plan);
+  const listedComponents = extendableComponents.filter(
+    ({ id }) => selectedId === null || id === selectedId,
+  );
+  const targetComponents =
+    selectedId === null ? listComponentsRunningToEnd(plan) : listedComponents;
+  const count = parseCount(countField.value, decimalSeparator);
+  const daysPerUnit = unit === 'week' ? DAYS_PER_WEEK : 1;
+  const components = plan.components.map((component) =>
+    count !== null && targetComponents.includes(component)
+      ? extendComponent(component, count * daysPerUnit, { startDate: plan.startDate, now })
+      : component,
+  );
+  const extendedPlan = { ...plan, components };
+  const { edits, refusalMessage } = useDatabaseQuery(getPlanPreview, extendedPlan, now);
+
+  function reviewExtension(): void {
+    if (edits.some(({ addedDoses }) => addedDoses.length > 0)) {
+      openPreview({ plan: extendedPlan, onSaved: closeScreen });
+    } else {
+      setError('count', { message: refusalMessage ?? 'No dose falls in these days' });
+    }
+  }
+
+  return (
+    <Sheet
+      title="Extend"
+      subtitle={plan.name}
+      footer={
+        <Button title="Review extension" onPress={() => void handleSubmit(reviewExtension)()} />
+      }
+    >
+      <ScopeChips
+        components={extendableComponents}
+        selectedId={selectedId}
+        onSelect={(componentId) => {
+          setSelectedId(componentId);
+          clearErrors();
+        }}
+      />
+      <HeroNumberField
+        label="Extend by"
+        inputMode="numeric"
+        suffix={count === 1 ? unit : `${unit}s`}
+        autoFocus
+        {...countField}
+        error={refusalMessage ?? countField.error}
+      >
+        <SegmentedControl
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={(newUnit) => {
+            setUnit(newUnit);
+            clearErrors();
+          }}
+        />
+      </HeroNumberField>
+      <RowGroup>
+        {listedComponents.map((component) => (
+          <ExtensionRow
+            key={component.id}
+            component={component}
+            addedDoses={edits.find((edit) => edit.component.id === component.id)?.addedDoses ?? []}
+          />
+        ))}
+      </RowGroup>
+      {targetComponents.length < listedComponents.length && (
+        <Footnote>An item that ends earlier stays as it is. Choose it above to extend it.</Footnote>
+      )}
+      <OverlapNotices plan={extendedPlan} today={now.date} />
+    </Sheet>
+  );
+}
+
+export function ExtendSheet(): ReactElement {
+  const plan = useRoutePlan();
+  return plan ? <ExtendForm plan={plan} /> : <MissingScreen />;
+}

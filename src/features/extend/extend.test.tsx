@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { listCycleComponents } from '@/db/components';
+
+import { WEEKLY } from '../../../test/create-test-cycle';
+import { startApp } from '../../../test/render-app';
+import { fillField, pressButton, selectOption } from '../../../test/screen-actions';
+import { startRunningCycle } from '../../../test/start-running-cycle';
+
+async function openExtendSheet(...components: object[]) {
+  const app = await startRunningCycle({ path: '/cycle/cycle-1', components });
+  await pressButton('Extend');
+  return app;
+}
+
+describe('Extend', () => {
+  it('opens from the banner of an ending cycle', async () => {
+    await startApp({ cycles: [{ startDate: '2027-01-02' }] });
+
+    await pressButton('Extend');
+
+    expect(screen.getByLabelText('Extend by')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['Weeks', 'New last dose Wed, Feb 24'],
+    ['Days', 'New last dose Fri, Feb 12'],
+  ])('by 2 %s shows "%s"', async (unit, expectedText) => {
+    await openExtendSheet({});
+
+    await fillField('Extend by', '2');
+    await selectOption(unit);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Whole cycle', [17, 7]],
+    ['KPV', [10, 14]],
+  ])('of %s saves the durations %j', async (scope, expectedDurations) => {
+    const { database } = await openExtendSheet({}, { catalogId: 'kpv', durationDays: 7 });
+    await selectOption(scope);
+    await fillField('Extend by', '1');
+
+    await pressButton('Review extension');
+    await pressButton('Save changes');
+
+    const components = listCycleComponents(database, 'cycle-1');
+    expect(components.map(({ durationDays }) => durationDays)).toEqual(expectedDurations);
+  });
+
+  it.each([
+    ['', 'Enter a number'],
+    ['2', 'No dose falls in these days'],
+    ['350', 'An item runs for at most 365 days'],
+  ])('refuses "%s" days with "%s"', async (text, expectedMessage) => {
+    await openExtendSheet({ ...WEEKLY, durationDays: 22 });
+    await selectOption('Days');
+
+    await fillField('Extend by', text);
+    await pressButton('Review extension');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+});
