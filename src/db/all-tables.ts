@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { sumCounts, type TableCounts } from '@/domain/table-counts';
@@ -6,6 +6,7 @@ import { createTables, TABLE_NAMES, type Row, type TableName, type Tables } from
 
 import type { Database } from './database';
 import { insertBuiltInMetricTypes } from './metric-types';
+import { countAllDoses, countRows } from './record-counts';
 import { rowId } from './row-id';
 import { blendIngredients, blends } from './schema/blends';
 import { checkIns } from './schema/check-ins';
@@ -80,19 +81,15 @@ export function resetTables(database: Database): void {
 
 /** Equals `countTables(readTables(database))`, without reading the rows. */
 export function countStoredTables(database: Database): TableCounts {
-  function countRows(table: SQLiteTable, condition?: SQL): number {
-    return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
-  }
-
   const entryTables = [metricEntries, checkIns, sideEffects, journalEntries];
   return {
-    cycleCount: countRows(cycles),
-    doseCount: countRows(doses, ne(doses.state, 'rescheduled')),
-    entryCount: entryTables.reduce((total, table) => total + countRows(table), 0),
-    photoCount: countRows(photos),
-    blendCount: countRows(blends, isNull(blends.deletedAt)),
-    vialCount: countRows(vials),
-    customMetricCount: countRows(metricTypes, eq(metricTypes.builtIn, false)),
+    cycleCount: countRows(database, cycles),
+    doseCount: countAllDoses(database),
+    entryCount: entryTables.reduce((total, table) => total + countRows(database, table), 0),
+    photoCount: countRows(database, photos),
+    blendCount: countRows(database, blends, isNull(blends.deletedAt)),
+    vialCount: countRows(database, vials),
+    customMetricCount: countRows(database, metricTypes, eq(metricTypes.builtIn, false)),
   };
 }
 

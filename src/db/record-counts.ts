@@ -1,4 +1,4 @@
-import { count, eq, type SQL } from 'drizzle-orm';
+import { count, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
@@ -14,8 +14,15 @@ interface RecordCounts {
   cycleCount: number;
 }
 
-function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
   return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
+}
+
+/** A rescheduled dose and its moved dose count as one. */
+export function countAllDoses(database: Database): number {
+  // SQLite counts a whole table, and this partial index, without reading each dose.
+  const rescheduledCount = countRows(database, doses, isNotNull(doses.rescheduledToDoseId));
+  return countRows(database, doses) - rescheduledCount;
 }
 
 export function countRecords(database: Database): RecordCounts {
