@@ -3,7 +3,7 @@ import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate, type Weekday } from
 export const CALENDAR_WEEK_COUNT = 5;
 const WEEKS_BEFORE_CENTER = 2;
 
-export function getWeekStartDate(date: LocalDate, weekStart: Weekday): LocalDate {
+function getWeekStartDate(date: LocalDate, weekStart: Weekday): LocalDate {
   const daysIntoWeek = (getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -daysIntoWeek);
 }

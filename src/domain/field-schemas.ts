@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { convertFromEpochDay, convertToEpochDay, getDatePart } from './dates';
 import { parseDecimal } from './decimal';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 const MAX_NOTE_LENGTH = 2000;
 
 const DATE_SOURCE = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { PANE_PADDING, type TimelineLayout } from './timeline-layout';
+import { getDateAt, PANE_PADDING, type TimelineLayout } from './timeline-layout';
 
 const MIN_LABEL_SPACING = 54;
 
