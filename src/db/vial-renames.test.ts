@@ -1,6 +1,7 @@
 import { createVialCycle } from '../../test/vial-builders';
 import { listComponentDoses } from './dose-rows';
 import { markDosesTaken } from './dose-writes';
+import { listClosingVialNames } from './vial-renames';
 
 const RENAME_TIME = '2027-02-01T09:00';
 const CLOSED_AT = '2027-02-01T09:00:00-05:00';
@@ -100,3 +101,31 @@ describe('renaming a component that has no taken dose', () => {
     expect(cycle.getVial().closedAt).toBeNull();
   });
 });
+
+it('leaves one vial open when two names are corrected to the same one', async () => {
+  const cycle = await createMistypedCycle([MISTYPED, { customName: 'Imx' }]);
+  cycle.saveVial({ customName: 'Imx', id: 'vial-2' });
+  cycle.takeDosesUntil(RENAME_TIME);
+  const [dose] = listComponentDoses(cycle.database, 'cycle-1-1');
+  cycle.commitWrite(markDosesTaken, { doseIds: [dose.id], takenAt: 'now' });
+  const components = cycle.getPlan().components.map((saved) => ({ ...saved, ...CORRECTED }));
+
+  cycle.editPlan({ components });
+
+  expect([cycle.getVial().closedAt, cycle.getVial('vial-2').closedAt]).toEqual([null, CLOSED_AT]);
+});
+
+it.each([
+  [[MISTYPED], []],
+  [[MISTYPED, MISTYPED], ['Mxi']],
+])(
+  'predicts that correcting the first of %j closes the vials %j',
+  async (components, expectedNames) => {
+    const cycle = await createMistypedCycle(components);
+    cycle.takeDosesUntil(RENAME_TIME);
+
+    const edit = cycle.previewEdit(CORRECTED);
+
+    expect(listClosingVialNames(cycle.database, [edit], '2027-02-01')).toEqual(expectedNames);
+  },
+);

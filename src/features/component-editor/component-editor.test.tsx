@@ -162,7 +162,7 @@ describe('a new frequency for a running component', () => {
     await pressButton('Done');
     await pressButton('Save cycle');
 
-    expect(screen.getByText('Sat, Feb 20, 8:00 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Feb 20, 8:00 AM 250 mcg')).toBeOnTheScreen();
   });
 
   it('counts a dose that falls due before the plan is saved', async () => {
@@ -173,7 +173,7 @@ describe('a new frequency for a running component', () => {
     await moveClock(app, '2027-02-10T08:05');
     await pressButton('Save cycle');
 
-    expect(screen.getByText('Wed, Feb 17, 8:00 AM')).toBeOnTheScreen();
+    expect(screen.getByText(/^First dose on the new schedule: Wed, Feb 17/)).toBeOnTheScreen();
   });
 
   it('names the moved dose that prevents it', async () => {

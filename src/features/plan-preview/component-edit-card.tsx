@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { listChangedDoses, listRemovedDoses, type ComponentEdit } from '@/domain/component-edit';
 import type { LocalDate } from '@/domain/dates';
+import { findDoseShift } from '@/domain/dose-changes';
 import {
   findLastTakenTime,
   findNextDose,
@@ -11,7 +12,7 @@ import {
   listUnitCorrectableDoses,
 } from '@/domain/edit-preview';
 import { formatCount } from '@/domain/plural';
-import { getPlanRange } from '@/domain/schedule';
+import { getPlanRange, type GeneratedDose } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { Banner } from '@/ui/banner';
@@ -47,17 +48,35 @@ export function ComponentEditCard({
   const lastTakenTime = findLastTakenTime(edit);
   const nextDose = findNextDose(edit, now);
 
-  const stats: Stat[] = [
-    { value: addedDoses.length, caption: addedDoses.length === 1 ? 'dose added' : 'doses added' },
-    { value: listRemovedDoses(edit).length, caption: 'removed' },
-    {
-      value: listChangedDoses(edit).length + (correctsUnit ? correctableCount : 0),
-      caption: 'changed',
-    },
-  ];
-  if (previousComponent && previousComponent.durationDays !== component.durationDays) {
-    const { endDate } = getPlanRange(startDate, component);
-    stats.push({ value: formatter.formatDate(endDate, 'monthDay'), caption: 'new end' });
+  function listStats(): Stat[] {
+    const shift = findDoseShift(edit);
+    if (shift) {
+      return [
+        { value: shift.doseCount, caption: shift.doseCount === 1 ? 'dose moved' : 'doses moved' },
+        { value: formatter.formatDate(shift.lastDoseDate, 'monthDay'), caption: 'final dose' },
+      ];
+    }
+
+    const stats: Stat[] = [
+      { value: addedDoses.length, caption: addedDoses.length === 1 ? 'dose added' : 'doses added' },
+      { value: listRemovedDoses(edit).length, caption: 'removed' },
+      {
+        value: listChangedDoses(edit).length + (correctsUnit ? correctableCount : 0),
+        caption: 'changed',
+      },
+    ];
+    if (previousComponent && previousComponent.durationDays !== component.durationDays) {
+      const { endDate } = getPlanRange(startDate, component);
+      stats.push({ value: formatter.formatDate(endDate, 'monthDay'), caption: 'new end' });
+    }
+    return stats;
+  }
+
+  function formatNextDose({ scheduledAt, plannedAmount }: GeneratedDose): string {
+    const timeText = formatter.formatRelativeDateTime(scheduledAt, now.date);
+    // A dose that is due from before midnight keeps its own unit.
+    const { unit } = edit.keptDoses.find((dose) => dose === nextDose) ?? component;
+    return `${timeText}\n${formatter.formatAmount(plannedAmount, unit)}`;
   }
 
   return (
@@ -65,7 +84,7 @@ export function ComponentEditCard({
       <Card>
         <View>
           <Text variant="bodyStrong">{component.itemName}</Text>
-          {describeEdit(edit, formatter, now).map((description) => (
+          {describeEdit(edit, { startDate, formatter, now }).map((description) => (
             <Text key={description} variant="secondary" color="textSecondary">
               {description}
             </Text>
@@ -78,7 +97,7 @@ export function ComponentEditCard({
             message={`${amountText} is 1,000 times ${scaleChange} than before`}
           />
         )}
-        <StatRow stats={stats} />
+        <StatRow stats={listStats()} />
       </Card>
       {correctableCount > 0 && (
         <SwitchRow
@@ -94,10 +113,7 @@ export function ComponentEditCard({
           lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None taken'
         }
       />
-      <ListRow
-        title="Next dose"
-        value={nextDose ? formatter.formatRelativeDateTime(nextDose.scheduledAt, now.date) : 'None'}
-      />
+      <ListRow title="Next dose" value={nextDose ? formatNextDose(nextDose) : 'None'} />
     </RowGroup>
   );
 }

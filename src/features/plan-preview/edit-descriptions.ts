@@ -1,6 +1,7 @@
 import type { NamedComponent } from '@/domain/component';
-import type { ComponentEdit } from '@/domain/component-edit';
+import { listChangedDoses, type ComponentEdit } from '@/domain/component-edit';
 import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates';
+import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/domain/dose-changes';
 import { findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
@@ -13,18 +14,17 @@ import {
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
 
-function formatStepDays({ amountSteps }: NamedComponent): string {
-  const dayNumbers = amountSteps.map((step) => step.startDayIndex + 1);
-  return dayNumbers.length === 0 ? 'no steps' : `steps on day ${dayNumbers.join(', ')}`;
+interface DescriptionContext {
+  /** The edited cycle's start date. */
+  startDate: LocalDate;
+  formatter: Formatter;
+  now: Now;
 }
 
 const FIELD_FORMATTERS: ((component: NamedComponent, formatter: Formatter) => string)[] = [
   (component): string => component.itemName,
-  formatPlanAmounts,
-  formatStepDays,
   formatFrequency,
   formatTimesOfDay,
-  formatPlanSpan,
   (component): string => (component.reminderOn ? 'reminders on' : 'reminders off'),
 ];
 
@@ -35,15 +35,15 @@ function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: Loca
     (pause) => !previousPauses.some((old) => isJsonEqual(old, pause)),
   );
   if (!changedPause) {
-    return pauses.length < previousPauses.length ? ['pause removed'] : [];
+    return pauses.length < previousPauses.length ? ['Pause cancelled'] : [];
   }
 
   const isShortened = previousPauses.some(
     (old) => old.startDate === changedPause.startDate && old.endDate > changedPause.endDate,
   );
   return isShortened
-    ? [`resumes ${formatter.formatInlineDate(addDays(changedPause.endDate, 1), today)}`]
-    : [`paused ${formatter.formatDateRange(changedPause, today)}`];
+    ? [`Resumes ${formatter.formatInlineDate(addDays(changedPause.endDate, 1), today)}`]
+    : [`Paused ${formatter.formatDateRange(changedPause, today)}`];
 }
 
 /** Names the first dose instead of `anchorDate`, on which no dose has to fall. */
@@ -61,8 +61,58 @@ function describeScheduleStart(edit: ComponentEdit, formatter: Formatter, now: N
   return [`${startText}, ${gapText} after the one before`];
 }
 
+function describeTextChange(previousText: string, text: string): string[] {
+  return previousText === text ? [] : [`${previousText} → ${text}`];
+}
+
+/** Returns "From Mar 10: 7.5 mg → 5 mg". */
+function formatAmountChange(change: AmountChange, { formatter, now }: DescriptionContext): string {
+  const { previous, edited } = change;
+  const dateText = formatter.formatUnambiguousDate(change.firstDoseDate, now.date, 'monthDay');
+  const previousText = formatter.formatAmount(previous.amount, previous.unit);
+  const text = `From ${dateText}: ${previousText} → ${formatter.formatAmount(edited.amount, edited.unit)}`;
+  return change.includesLastDose ? text : `${text}, for ${formatCount(change.doseCount, 'dose')}`;
+}
+
+function describeAmounts(
+  edit: ComponentEdit,
+  previous: NamedComponent,
+  context: DescriptionContext,
+): string[] {
+  const { component } = edit;
+  const { startDate, formatter, now } = context;
+  const planDescriptions = describeTextChange(
+    formatPlanAmounts(previous, formatter),
+    formatPlanAmounts(component, formatter),
+  );
+  if (previous.amountSteps.length === 0 && component.amountSteps.length === 0) {
+    return planDescriptions;
+  }
+  const changes = listPlannedAmountChanges(edit, startDate, now.date);
+  if (changes.length > 0 || planDescriptions.length === 0) {
+    return changes.map((change) => formatAmountChange(change, context));
+  }
+  // `changes` omits moved doses, which take the amount of an earlier date.
+  return listChangedDoses(edit).length > 0
+    ? planDescriptions
+    : ['Upcoming doses keep their amounts'];
+}
+
+/** Returns "22 doses move 2 days later", or else the change of length. */
+function describeTiming(edit: ComponentEdit, previous: NamedComponent): string[] {
+  const shift = findDoseShift(edit);
+  if (!shift) {
+    return describeTextChange(formatPlanSpan(previous), formatPlanSpan(edit.component));
+  }
+  const subject = formatCount(shift.doseCount, 'dose moves', 'doses move');
+  return shift.dayCount === null
+    ? [`${subject} ${shift.direction}`]
+    : [`${subject} ${formatCount(shift.dayCount, 'day')} ${shift.direction}`];
+}
+
 /** Returns one line for each thing that `edit` changes, such as "28 days → 35 days". */
-export function describeEdit(edit: ComponentEdit, formatter: Formatter, now: Now): string[] {
+export function describeEdit(edit: ComponentEdit, context: DescriptionContext): string[] {
+  const { formatter, now } = context;
   const { kind, component, previousComponent } = edit;
   if (previousComponent === null) {
     return [
@@ -73,13 +123,16 @@ export function describeEdit(edit: ComponentEdit, formatter: Formatter, now: Now
     return [kind === 'stop' ? 'Stopped. Its history stays.' : 'Removed from the cycle'];
   }
 
-  const descriptions = listPauseChanges(edit, formatter, now.date);
-  for (const formatField of FIELD_FORMATTERS) {
-    const previousText = formatField(previousComponent, formatter);
-    const text = formatField(component, formatter);
-    if (text !== previousText) {
-      descriptions.push(`${previousText} → ${text}`);
-    }
-  }
-  return [...descriptions, ...describeScheduleStart(edit, formatter, now)];
+  return [
+    ...listPauseChanges(edit, formatter, now.date),
+    ...describeAmounts(edit, previousComponent, context),
+    ...FIELD_FORMATTERS.flatMap((formatField) =>
+      describeTextChange(
+        formatField(previousComponent, formatter),
+        formatField(component, formatter),
+      ),
+    ),
+    ...describeTiming(edit, previousComponent),
+    ...describeScheduleStart(edit, formatter, now),
+  ];
 }

@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import { listPlanEdits } from '@/db/plan-edits';
+import { listClosingVialNames } from '@/db/vial-renames';
 import type { ComponentEdit } from '@/domain/component-edit';
 import type { CyclePlan } from '@/domain/cycle';
 import type { Now } from '@/domain/time';
@@ -7,16 +8,18 @@ import { UserFacingError } from '@/domain/user-facing-error';
 
 interface PlanPreview {
   edits: ComponentEdit[];
+  closingVialNames: string[];
   refusalMessage?: string;
 }
 
 /** Returns what saving `plan` would do, or why it would be refused. */
 export function getPlanPreview(database: Database, plan: CyclePlan, now: Now): PlanPreview {
   try {
-    return { edits: listPlanEdits(database, plan, now) };
+    const edits = listPlanEdits(database, plan, now);
+    return { edits, closingVialNames: listClosingVialNames(database, edits, now.date) };
   } catch (error) {
     if (error instanceof UserFacingError) {
-      return { edits: [], refusalMessage: error.userMessage };
+      return { edits: [], closingVialNames: [], refusalMessage: error.userMessage };
     }
     throw error;
   }

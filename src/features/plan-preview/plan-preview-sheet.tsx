@@ -24,7 +24,7 @@ function PlanPreviewContent({
 }: PlanPreviewRequest): ReactElement {
   const now = useNow();
   const closeScreen = useCloseScreen();
-  const { edits, refusalMessage } = useDatabaseQuery(getPlanPreview, plan, now);
+  const { edits, closingVialNames, refusalMessage } = useDatabaseQuery(getPlanPreview, plan, now);
   const { isSaving, commitCycle } = useSaveCycle();
   const [unitCorrectionIds, setUnitCorrectionIds] = useState<string[]>([]);
 
@@ -62,6 +62,14 @@ function PlanPreviewContent({
       {refusalMessage !== undefined && (
         <Banner icon={TriangleAlert} tone="danger" message={refusalMessage} />
       )}
+      {closingVialNames.map((itemName) => (
+        <Banner
+          key={itemName}
+          icon={TriangleAlert}
+          tone="warning"
+          message={`The new name closes your open vial of ${itemName}`}
+        />
+      ))}
       {edits.map((edit) => (
         <ComponentEditCard
           key={edit.component.id}
