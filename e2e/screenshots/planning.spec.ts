@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { fillField, pressButton, selectOption } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
@@ -27,6 +29,34 @@ test('new back-dated cycle with amount steps', async ({ page }) => {
   await captureScreen(page, 'cycle-editor-new');
   await pressButton(page, 'Save cycle');
   await captureScreen(page, 'timeline-backdated');
+});
+
+test('running weekly item with amount steps', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/cycle' });
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Amount per dose', '0.25');
+  await selectOption(page, 'Weekly');
+  await selectOption(page, 'Monday');
+  await fillField(page, 'Lasts', '84');
+  await captureScreen(page, 'component-weekday');
+  await pressButton(page, 'Change the amount later');
+  await fillField(page, 'First day of step 2', '15');
+  await fillField(page, 'Amount of step 2', '0.5');
+  await pressButton(page, 'Add to cycle');
+  await fillField(page, 'Start date', '2026-12-11');
+  await pressButton(page, 'Save cycle');
+  await pressButton(page, /^Mark 4 earlier/);
+  await pressButton(page, 'Edit plan');
+  await pressButton(page, /^Semaglutide, 0.25/);
+  await captureScreen(page, 'component-current-amount');
+  await pressButton(page, 'Change current step');
+  await expect(page.getByLabel('Amount of step 2')).toBeFocused();
+  await fillField(page, 'Amount of step 2', '0.4');
+  await fillField(page, 'Next dose', '2027-01-13');
+  await captureScreen(page, 'component-next-dose');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save cycle');
+  await captureScreen(page, 'plan-preview-shift');
 });
 
 test('plan edit', async ({ page }) => {

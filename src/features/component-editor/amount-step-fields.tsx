@@ -1,10 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getDayNumber } from '@/domain/cycle';
-import { addDays, countDaysInRange, type DateRange, type LocalDate } from '@/domain/dates';
+import {
+  addDays,
+  countDaysInRange,
+  isDateInRange,
+  type DateRange,
+  type LocalDate,
+} from '@/domain/dates';
 import { useFormatter } from '@/state/formatter-context';
 import { AddRow } from '@/ui/add-row';
 import { Badge } from '@/ui/badge';
@@ -75,29 +80,51 @@ function StepRow({ control, index, onRemove, ...status }: StepRowProps): ReactEl
   );
 }
 
+function StartingAmountInput({ control }: { control: ComponentFormControl }): ReactElement {
+  const unit = useWatch({ control, name: 'unit' });
+  const { ref, value, onChangeText, onBlur } = useTextField(control, 'amount');
+  return (
+    <NumberInput
+      ref={ref}
+      label="Amount of step 1"
+      suffix={unit}
+      value={value}
+      onChangeText={onChangeText}
+      onBlur={onBlur}
+    />
+  );
+}
+
 interface AmountStepFieldsProps {
   control: ComponentFormControl;
   /** The component's first and last day; null while its schedule is invalid. */
   range: DateRange | null;
+  /** The index in `amountSteps`; null while the starting amount applies. */
+  currentStepIndex: number | null;
   today: LocalDate;
 }
 
-export function AmountStepFields({ control, range, today }: AmountStepFieldsProps): ReactElement {
+export function AmountStepFields({
+  control,
+  range,
+  currentStepIndex,
+  today,
+}: AmountStepFieldsProps): ReactElement {
   const formatter = useFormatter();
   const { fields: steps, append, remove } = useFieldArray({ control, name: 'amountSteps' });
   const [amount, unit, stepValues] = useWatch({ control, name: ['amount', 'unit', 'amountSteps'] });
   const startDays = [1, ...stepValues.map((step) => Number(step.startDay))];
+  const currentStartDay = currentStepIndex === null ? 1 : startDays[currentStepIndex + 1];
+  const { errors } = useFormState({ control, name: 'amount' });
 
   function getStepStatus(startDay = 0): StepStatus {
     const lastDay = range ? countDaysInRange(range) : 0;
     if (!range || !Number.isInteger(startDay) || startDay < 1 || startDay > lastDay) {
       return { dateText: null, isCurrent: false };
     }
-    const currentDay = getDayNumber(range.startDate, today);
-    const currentStartDay = Math.max(...startDays.filter((day) => day <= currentDay));
     return {
       dateText: formatter.formatUnambiguousDate(addDays(range.startDate, startDay - 1), today),
-      isCurrent: currentDay <= lastDay && startDay === currentStartDay,
+      isCurrent: isDateInRange(today, range) && startDay === currentStartDay,
     };
   }
 
@@ -109,9 +136,16 @@ export function AmountStepFields({ control, range, today }: AmountStepFieldsProp
           <View style={styles.step}>
             <View style={[styles.fields, styles.firstStep]}>
               <Text variant="bodyStrong">From day 1</Text>
-              <Text variant="bodyStrong">{amount === '' ? 'Not set' : `${amount} ${unit}`}</Text>
+              {currentStepIndex === null ? (
+                <Text variant="bodyStrong" style={styles.startingAmount}>
+                  {amount === '' ? 'Not set' : `${amount} ${unit}`}
+                </Text>
+              ) : (
+                <StartingAmountInput control={control} />
+              )}
             </View>
             <StepCaption {...getStepStatus(1)} />
+            {currentStepIndex !== null && <FieldError message={errors.amount?.message} />}
           </View>
         )}
         {steps.map((step, index) => (
@@ -143,6 +177,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  firstStep: { paddingVertical: spacing.xs, paddingRight: sizes.touchTarget + spacing.md },
+  firstStep: { alignItems: 'center', paddingRight: sizes.touchTarget },
+  startingAmount: { paddingVertical: spacing.xs, paddingRight: spacing.md },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

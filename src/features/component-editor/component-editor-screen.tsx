@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { findSavedComponent } from '@/db/components';
+import { getDayNumber } from '@/domain/cycle';
 import { isRecorded } from '@/domain/dose';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
@@ -26,11 +27,13 @@ import { useFocusCheck } from '@/ui/use-focus-check';
 import { AmountStepFields } from './amount-step-fields';
 import {
   componentFormSchema,
+  findCurrentStepIndex,
   getComponentFormValues,
   type ComponentFormOutput,
   type ComponentFormValues,
 } from './component-form';
 import { CountRow } from './count-row';
+import { CurrentAmountCard } from './current-amount-card';
 import { FrequencyFields } from './frequency-fields';
 import { AmountField, ChangeItemRow, CustomNameField } from './item-fields';
 import { TimeFields } from './time-fields';
@@ -55,7 +58,10 @@ function ComponentEditor({
     ComponentFormValues,
     ComponentFormOutput
   >(componentFormSchema, getComponentFormValues(draft, formatter));
-  const [item, reminderOn] = useWatch({ control, name: ['item', 'reminderOn'] });
+  const [item, reminderOn, steps] = useWatch({
+    control,
+    name: ['item', 'reminderOn', 'amountSteps'],
+  });
   const { preview, summary, isAnchorDirty, chooseAnchorDate } = useSchedulePreview({
     control,
     draft,
@@ -65,6 +71,18 @@ function ComponentEditor({
   });
   const { disableGuard } = useDiscardGuard(formState.isDirty || isAnchorDirty);
   const range = preview && getPlanRange(startDate, preview.component);
+  const firstDate = (range ?? getPlanRange(startDate, draft)).startDate;
+  // Steps added on this screen do not reorder its sections, which would move the focused field.
+  const startsWithSteps = draft.amountSteps.length > 0;
+  const currentStepIndex = findCurrentStepIndex(steps, getDayNumber(firstDate, now.date));
+  const stepFields = (
+    <AmountStepFields
+      control={control}
+      range={range}
+      currentStepIndex={currentStepIndex}
+      today={now.date}
+    />
+  );
 
   /** Also closes the picker, which lies between this screen and the cycle for a new component. */
   function returnToCycle(): void {
@@ -110,7 +128,16 @@ function ComponentEditor({
       }
     >
       {item.customName !== null && <CustomNameField control={control} />}
-      <AmountField control={control} />
+      {currentStepIndex === null ? (
+        <AmountField control={control} />
+      ) : (
+        <CurrentAmountCard
+          control={control}
+          stepIndex={currentStepIndex}
+          onChange={() => setFocus(`amountSteps.${currentStepIndex}.amount`)}
+        />
+      )}
+      {startsWithSteps && stepFields}
       <SectionHeader title="How often" />
       <FrequencyFields
         control={control}
@@ -144,7 +171,7 @@ function ComponentEditor({
         />
         {!hasRecordedDoses && <ChangeItemRow control={control} setValue={setValue} />}
       </RowGroup>
-      <AmountStepFields control={control} range={range} today={now.date} />
+      {!startsWithSteps && stepFields}
       {!isNew && (
         <Button
           title={hasRecordedDoses ? 'Stop and keep its history' : 'Remove from cycle'}

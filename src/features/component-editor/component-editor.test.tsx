@@ -228,8 +228,26 @@ describe('the weekday of a weekly component', () => {
 describe('amount steps', () => {
   const STEPPED = { amountSteps: [{ startDayIndex: 3, amount: 500 }] };
 
-  it('fix the unit', async () => {
+  it('show the current amount instead of the starting one', async () => {
     await openRunningComponent('2027-02-05T12:00', STEPPED);
+
+    expect(screen.getByLabelText(/amount per dose/)).toHaveAccessibleName(
+      'Current amount per dose: 500 mcg',
+    );
+  });
+
+  it('change the upcoming doses through the current step', async () => {
+    await openRunningComponent('2027-02-05T12:00', STEPPED);
+
+    await fillField('Amount of step 2', '400');
+    await pressButton('Done');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText('From Feb 6: 500 mcg → 400 mcg')).toBeOnTheScreen();
+  });
+
+  it('fix the unit', async () => {
+    await openRunningComponent('2027-02-02T12:00', STEPPED);
 
     expect(screen.getByRole('radio', { name: 'mg' })).toBeDisabled();
   });

@@ -157,3 +157,13 @@ export function applyItemFields(
   }));
   return setAmountSteps({ ...component, ...item, itemName, amount, unit, reminderOn }, steps);
 }
+
+/** Returns the index of the latest step that has begun by `dayNumber`, or null before the first. */
+export function findCurrentStepIndex(
+  steps: ComponentFormValues['amountSteps'],
+  dayNumber: number,
+): number | null {
+  const startDays = steps.map((step) => Number(step.startDay));
+  const begunDays = startDays.filter((day) => Number.isInteger(day) && day > 1 && day <= dayNumber);
+  return begunDays.length === 0 ? null : startDays.indexOf(Math.max(...begunDays));
+}
