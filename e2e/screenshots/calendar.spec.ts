@@ -96,3 +96,19 @@ test('a dose of another day that was taken today', async ({ page }) => {
   await pressButton(page, 'Today');
   await captureScreen(page, 'day-other-date-dose');
 });
+
+test('a dose soon after the last one', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await pressButton(page, /^TB-500/);
+  await pressButton(page, /^Reschedule/);
+  await fillField(page, 'Date', '2027-01-10');
+  await captureScreen(page, 'reschedule-short-interval');
+  await pressButton(page, /^Move to/);
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-01-10T10:05' }));
+  await pressButton(page, /^Mark taken: TB-500/);
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-01-11T10:05' }));
+  await page.getByText('Last taken yesterday').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-short-interval');
+  await pressButton(page, /^TB-500/);
+  await captureScreen(page, 'dose-short-interval');
+});

@@ -17,8 +17,8 @@ import {
 import { getItemKey, getItemName } from '@/domain/item';
 
 import type { Database } from './database';
-import { hasDoseIdIn, isScheduledIn } from './dose-rows';
-import { selectLastTakenDoseId } from './last-taken-dose';
+import { hasDoseIdIn, isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
+import { selectLastTakenDoseId, selectMostRecentDoseId } from './last-taken-dose';
 import { listOtherDateDoses } from './other-date-doses';
 import { NO_LIMIT } from './paging';
 import { blends } from './schema/blends';
@@ -28,16 +28,25 @@ import { listOpenVials } from './vial-queries';
 
 export const CATCH_UP_DAY_COUNT = 14;
 
-/** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
-const SEARCH_DAY_COUNT = 35;
-
 const movedDoses = alias(doses, 'movedDoses');
 const originalDoses = alias(doses, 'originalDoses');
 const lastTakenDoses = alias(doses, 'lastTakenDoses');
+const mostRecentDoses = alias(doses, 'mostRecentDoses');
+
+const SCHEDULE_COLUMNS = {
+  frequency: cycleComponents.frequency,
+  everyN: cycleComponents.everyN,
+  weekdays: cycleComponents.weekdays,
+  timesPerWeek: cycleComponents.timesPerWeek,
+  activeDayCount: cycleComponents.activeDayCount,
+  inactiveDayCount: cycleComponents.inactiveDayCount,
+  timesOfDay: cycleComponents.timesOfDay,
+};
 
 /** Returns doses in time order. */
 function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT): DoseDetail[] {
   const lastTakenDoseId = selectLastTakenDoseId(database, eq(doses.state, 'pending'));
+  const mostRecentDoseId = selectMostRecentDoseId(database, eq(doses.state, 'pending'));
   const { cycleId, catalogId, blendId, customName, stoppedAt } = cycleComponents;
 
   const rows = database
@@ -48,6 +57,11 @@ function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT
       movedDose: { scheduledAt: movedDoses.scheduledAt, state: movedDoses.state },
       originalDose: { id: originalDoses.id, scheduledAt: originalDoses.scheduledAt },
       lastTakenDose: { unit: lastTakenDoses.unit, amountTaken: lastTakenDoses.amountTaken },
+      mostRecentDose: {
+        scheduledAt: mostRecentDoses.scheduledAt,
+        actualAt: mostRecentDoses.actualAt,
+      },
+      schedule: SCHEDULE_COLUMNS,
     })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
@@ -55,6 +69,7 @@ function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT
     .leftJoin(movedDoses, eq(movedDoses.id, doses.rescheduledToDoseId))
     .leftJoin(originalDoses, eq(originalDoses.rescheduledToDoseId, doses.id))
     .leftJoin(lastTakenDoses, eq(lastTakenDoses.id, lastTakenDoseId))
+    .leftJoin(mostRecentDoses, eq(mostRecentDoses.id, mostRecentDoseId))
     .where(condition)
     .orderBy(asc(doses.scheduledAt), asc(cycleId), asc(cycleComponents.sortIndex), asc(doses.id))
     .limit(limit)

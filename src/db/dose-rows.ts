@@ -8,6 +8,9 @@ import type { GeneratedDose } from '@/domain/schedule';
 import type { Database, WriteContext } from './database';
 import { doses } from './schema/doses';
 
+/** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
+export const SEARCH_DAY_COUNT = 35;
+
 export function isScheduledIn({ startDate, endDate }: DateRange): SQL {
   return between(
     doses.scheduledAt,

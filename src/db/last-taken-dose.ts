@@ -1,10 +1,12 @@
-import { and, desc, eq, lt, ne, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, desc, eq, lt, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
+import { SEARCH_DAY_COUNT } from './dose-rows';
 import { doses } from './schema/doses';
 
 const earlierDoses = alias(doses, 'earlierDoses');
+const nearbyDoses = alias(doses, 'nearbyDoses');
 
 /**
  * A subquery for a query over `doses`. For each dose that meets `condition`, it selects the id of
@@ -24,5 +26,27 @@ export function selectLastTakenDoseId(database: Database, condition?: SQL): SQLW
       ),
     )
     .orderBy(desc(earlierDoses.scheduledAt))
+    .limit(1);
+}
+
+/**
+ * A subquery for a query over `doses`. For each dose that meets `condition`, it selects the id of
+ * the component's dose with the latest `actualAt`, among those within `SEARCH_DAY_COUNT` days.
+ */
+export function selectMostRecentDoseId(database: Database, condition: SQL): SQLWrapper {
+  const startDate = sql`date(${doses.scheduledAt}, ${`-${SEARCH_DAY_COUNT} days`})`;
+  const endDate = sql`date(${doses.scheduledAt}, ${`+${SEARCH_DAY_COUNT} days`})`;
+  return database
+    .select({ id: nearbyDoses.id })
+    .from(nearbyDoses)
+    .where(
+      and(
+        condition,
+        eq(nearbyDoses.componentId, doses.componentId),
+        between(nearbyDoses.scheduledAt, startDate, endDate),
+        eq(nearbyDoses.state, 'taken'),
+      ),
+    )
+    .orderBy(desc(nearbyDoses.actualAt))
     .limit(1);
 }

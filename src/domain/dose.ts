@@ -10,6 +10,7 @@ import {
   noteSchema,
   timestampSchema,
 } from './field-schemas';
+import type { FrequencyPattern, Plan } from './schedule';
 import { siteSchema, type Site } from './site';
 import { hasPassed, type Now } from './time';
 import type { VialDetail } from './vial';
@@ -61,6 +62,10 @@ export interface DoseDetail extends Dose {
   originalDose: Pick<Dose, 'id' | 'scheduledAt'> | null;
   /** Of a pending dose: the component's last taken dose before it. */
   lastTakenDose: Pick<Dose, 'amountTaken' | 'unit'> | null;
+  /** Of a pending dose: the component's dose with the latest `actualAt`, extra doses included. */
+  mostRecentDose: Pick<Dose, 'scheduledAt' | 'actualAt'> | null;
+  /** The days and times of the component's plan. */
+  schedule: FrequencyPattern & Pick<Plan, 'timesOfDay'>;
 }
 
 export interface DoseWithVial extends DoseDetail {

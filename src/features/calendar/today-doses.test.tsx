@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { listDosesOnDate } from '@/db/dose-queries';
 import { markDosesTaken } from '@/db/dose-writes';
+import { Banner } from '@/ui/banner';
 
 import { WEEKLY } from '../../../test/create-test-cycle';
-import { createOnboardedApp, renderApp } from '../../../test/render-app';
+import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
+import { fillField, moveClock, pressButton } from '../../../test/screen-actions';
 
 describe("Monday's dose, taken on Wednesday,", () => {
   async function openWednesday(component = WEEKLY, path?: string) {
@@ -49,5 +51,58 @@ describe("Monday's dose, taken on Wednesday,", () => {
     await openWednesday({ frequency: 'daily' }, path);
 
     expect(screen.getAllByText(/Mon, Jan 18/)).toHaveLength(1);
+  });
+});
+
+describe('a weekly dose, moved to the day before the next one,', () => {
+  async function chooseNewDate(date: string) {
+    const app = await startApp({
+      now: '2027-03-03T07:00',
+      cycles: [{ startDate: '2027-03-03', components: [WEEKLY] }],
+    });
+    await pressButton(/^BPC-157/);
+    await pressButton(/^Reschedule/);
+    await fillField('Date', date);
+    return app;
+  }
+
+  async function takeMovedDose() {
+    const app = await chooseNewDate('2027-03-09');
+    await pressButton(/^Move to/);
+    await moveClock(app, '2027-03-09T08:05');
+    await pressButton(/^Mark taken/);
+    await pressButton('Keep the plan');
+    await moveClock(app, '2027-03-10T08:05');
+  }
+
+  it('has a warning in the Reschedule sheet', async () => {
+    await chooseNewDate('2027-03-09');
+
+    expect(screen.UNSAFE_getByType(Banner).props).toMatchObject({
+      tone: 'warning',
+      message: 'The dose after it is on Wed, Mar 10, 1 day later',
+    });
+  });
+
+  it('has no warning once an earlier date is chosen', async () => {
+    await chooseNewDate('2027-03-09');
+
+    await fillField('Date', '2027-03-04');
+
+    expect(screen.UNSAFE_queryByType(Banner)).toBeNull();
+  });
+
+  it("is named on the next dose's row", async () => {
+    await takeMovedDose();
+
+    expect(screen.getByText('Last taken yesterday, 8:05 AM')).toBeOnTheScreen();
+  });
+
+  it("is named in the next dose's sheet", async () => {
+    await takeMovedDose();
+
+    await pressButton(/^BPC-157/);
+
+    expect(screen.getByText('Last taken yesterday, 8:05 AM')).toBeOnTheScreen();
   });
 });

@@ -31,9 +31,9 @@ import {
 } from './dose-form';
 import { DoseOptions } from './dose-options';
 import { InjectionFields } from './injection-fields';
-import { OtherDateBanner } from './other-date-banner';
 import { PlanComparison } from './plan-comparison';
 import { PlannedRows } from './planned-rows';
+import { RecentDoseBanner } from './recent-dose-banner';
 import { useDoseSubtitle } from './use-dose-subtitle';
 
 const RECORDED_OPTIONS: SegmentOption<DoseState>[] = [
@@ -131,7 +131,7 @@ export const DoseEditForm = memo(function DoseEditForm({
           onChange={setState}
         />
       )}
-      <OtherDateBanner dose={dose} today={now.date} />
+      <RecentDoseBanner dose={dose} today={now.date} />
       {state === 'taken' ? (
         <PlanComparison dose={doseToTake} now={now} control={control} />
       ) : (

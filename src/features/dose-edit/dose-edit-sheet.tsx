@@ -16,8 +16,8 @@ import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { DoseEditForm } from './dose-edit-form';
-import { OtherDateBanner } from './other-date-banner';
 import { PlannedRows } from './planned-rows';
+import { RecentDoseBanner } from './recent-dose-banner';
 import { useDoseSubtitle } from './use-dose-subtitle';
 
 function PendingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
@@ -37,7 +37,7 @@ function PendingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }):
         />
       }
     >
-      <OtherDateBanner dose={dose} today={today} />
+      <RecentDoseBanner dose={dose} today={today} />
       <DoseDraw dose={dose} today={today} />
       {getDoseDate(dose) <= today && (
         <RowGroup>

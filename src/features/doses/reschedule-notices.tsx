@@ -4,9 +4,17 @@ import type { ReactElement } from 'react';
 import { getComponent } from '@/db/components';
 import type { Database } from '@/db/database';
 import { findNextPendingDose, listDosesOnDate } from '@/db/dose-queries';
-import { combineDateAndTime, countDaysBetween, getTimePart, type LocalDate } from '@/domain/dates';
+import {
+  combineDateAndTime,
+  countDaysBetween,
+  getDatePart,
+  getTimePart,
+  type LocalDate,
+  type LocalDateTime,
+} from '@/domain/dates';
 import { getDoseDate, getOriginalDate, type DoseDetail } from '@/domain/dose';
 import { getPlannedAmount } from '@/domain/dose-actions';
+import { isIntervalShort } from '@/domain/dose-interval';
 import { formatCount } from '@/domain/plural';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -28,14 +36,31 @@ function findFollowingDose(
     : nextDose;
 }
 
-/** Says how `dose`, moved to `date`, would sit among the other doses of its item. */
+interface FollowingDoseNoticeProps {
+  dose: DoseDetail;
+  previousAt: LocalDateTime;
+}
+
+function FollowingDoseNotice({ dose, previousAt }: FollowingDoseNoticeProps): ReactElement {
+  const dateText = useFormatter().formatDate(getDoseDate(dose), 'short');
+  const dayCount = countDaysBetween(getDatePart(previousAt), getDoseDate(dose));
+  const message = `The dose after it is on ${dateText}, ${formatCount(dayCount, 'day')} later`;
+
+  if (isIntervalShort(previousAt, dose)) {
+    return <Banner icon={TriangleAlert} tone="warning" message={message} />;
+  }
+  return <Footnote>{message}.</Footnote>;
+}
+
+/** Says how `dose`, moved to `scheduledAt`, would sit among the other doses of its item. */
 export function RescheduleNotices({
   dose,
-  date,
+  scheduledAt,
 }: {
   dose: DoseDetail;
-  date: LocalDate;
+  scheduledAt: LocalDateTime;
 }): ReactElement {
+  const date = getDatePart(scheduledAt);
   const formatter = useFormatter();
   const followingDose = useDatabaseQuery(findFollowingDose, dose, date);
   const plan = useDatabaseQuery(getComponent, dose.componentId);
@@ -62,10 +87,7 @@ export function RescheduleNotices({
         />
       )}
       {followingDose && sameDayTimes.length === 0 && (
-        <Footnote>
-          The dose after it is on {formatter.formatDate(getDoseDate(followingDose), 'short')},{' '}
-          {formatCount(countDaysBetween(date, getDoseDate(followingDose)), 'day')} later.
-        </Footnote>
+        <FollowingDoseNotice dose={followingDose} previousAt={scheduledAt} />
       )}
     </>
   );

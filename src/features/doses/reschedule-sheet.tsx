@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { rescheduleDose } from '@/db/dose-writes';
 import { MAX_DURATION_DAYS } from '@/domain/component';
-import { addDays, getDatePart } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
 import type { DoseDetail } from '@/domain/dose';
 import { hasPassed } from '@/domain/time';
 import { DateTimeRows } from '@/features/forms/date-time-rows';
@@ -68,7 +68,7 @@ function RescheduleForm({ dose }: { dose: DoseDetail }): ReactElement {
         error={isPast ? 'Choose a time after now' : undefined}
         onChange={setScheduledAt}
       />
-      <RescheduleNotices dose={dose} date={getDatePart(scheduledAt)} />
+      <RescheduleNotices dose={dose} scheduledAt={scheduledAt} />
     </Sheet>
   );
 }
