@@ -1,8 +1,6 @@
-import { expect } from '@playwright/test';
-
 import { fillField, pressButton, selectOption } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
 test('new back-dated cycle with amount steps', async ({ page }) => {
@@ -46,6 +44,7 @@ test('running weekly item with amount steps', async ({ page }) => {
   await fillField(page, 'Start date', '2026-12-11');
   await pressButton(page, 'Save cycle');
   await pressButton(page, /^Mark 4 earlier/);
+  await pressButton(page, 'Mark as taken');
   await pressButton(page, 'Edit plan');
   await pressButton(page, /^Semaglutide, 0.25/);
   await captureScreen(page, 'component-current-amount');
@@ -78,6 +77,18 @@ test('repeated cycle that overlaps its source', async ({ page }) => {
   await pressButton(page, 'Repeat cycle');
   await fillField(page, 'Start date', '2027-01-28');
   await captureScreen(page, 'cycle-editor-overlap');
+});
+
+test('new name that closes a vial', async ({ page }) => {
+  await openApp(page, { sample: 'long-names', path: '/editor/cycle?sourceCycleId=winter' });
+  await pressButton(page, 'Save cycle');
+  await page.getByRole('button', { name: 'Edit plan' }).waitFor();
+  await openApp(page, { path: '/editor/cycle?cycleId=winter' });
+  await pressButton(page, /^Compounded/);
+  await fillField(page, 'Name', 'Evening preparation');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save cycle');
+  await captureScreen(page, 'plan-preview-closing-vial');
 });
 
 test('blends', async ({ page }) => {

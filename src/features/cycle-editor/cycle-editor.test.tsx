@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { getCyclePlan, listCycles } from '@/db/cycle-queries';
 import { saveCycle } from '@/db/cycle-writes';
 import { listComponentDoses } from '@/db/dose-rows';
+import { saveVial } from '@/db/vial-writes';
 
 import { buildCyclePlan } from '../../../dev/sample-data/plan-builders';
-import { startApp } from '../../../test/render-app';
+import { buildVialInput } from '../../../dev/sample-data/sample-vials';
+import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
 import {
   doublePressButton,
   fillField,
@@ -125,7 +127,7 @@ describe('an edit of a running cycle', () => {
   it('previews the last and the next dose', async () => {
     await previewEdit(() => fillField('Time', '10:00'));
 
-    expect(screen.getAllByText(/^(Today, 8:00 AM|Tomorrow, 10:00 AM)$/)).toHaveLength(2);
+    expect(screen.getAllByText(/^(Today, 8:00 AM|Tomorrow, 10:00 AM 250 mcg)$/)).toHaveLength(2);
   });
 
   it('changes nothing until the preview is confirmed', async () => {
@@ -210,6 +212,30 @@ describe('an edit of a running cycle', () => {
 
     expect(screen.getByText('reminders on → reminders off')).toBeOnTheScreen();
   });
+});
+
+it('says that a new custom name closes a vial', async () => {
+  const app = await createOnboardedApp({ cycles: [{ components: [{ customName: 'Mxi' }] }] });
+  app.commitWrite(saveVial, buildVialInput({ customName: 'Mxi', mixedDate: '2027-01-08' }));
+  await renderApp(app, EDITOR_PATH);
+  await pressButton(/^Mxi/);
+
+  await fillField('Name', 'Mix');
+  await pressButton('Done');
+  await pressButton('Save cycle');
+
+  expect(screen.getByText('The new name closes your open vial of Mxi')).toBeOnTheScreen();
+});
+
+it('shows the weekday that a new start date gives a weekly item', async () => {
+  await startApp({
+    cycles: [{ components: [{ frequency: 'everyNDays', everyN: 7 }] }],
+    path: EDITOR_PATH,
+  });
+
+  await fillField('Start date', '2027-02-03');
+
+  expect(screen.getByText('250 mcg · weekly on Wed · 10 days')).toBeOnTheScreen();
 });
 
 describe('a repeated cycle', () => {

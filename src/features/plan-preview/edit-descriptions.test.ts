@@ -1,5 +1,4 @@
 import { shiftLaterDoses } from '@/domain/dose-follow-ups';
-import { Formatter } from '@/domain/formatter';
 import { pauseComponent } from '@/domain/pause';
 
 import type { ComponentOverrides } from '../../../dev/sample-data/plan-builders';
@@ -9,6 +8,7 @@ import {
   WEEKLY,
   type TestCycle,
 } from '../../../test/create-test-cycle';
+import { TEST_FORMATTER } from '../../../test/vial-builders';
 import { describeEdit } from './edit-descriptions';
 
 function buildSteps(secondAmount: number, thirdAmount: number) {
@@ -29,10 +29,9 @@ function createSteppedCycle() {
 }
 
 function describeChanges(cycle: TestCycle, changes: ComponentOverrides) {
-  const formatter = new Formatter(cycle.services.locale.getLocale());
   return describeEdit(cycle.previewEdit(changes), {
     startDate: '2027-02-01',
-    formatter,
+    formatter: TEST_FORMATTER,
     now: cycle.clock.getNow(),
   });
 }
