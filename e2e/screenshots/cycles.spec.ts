@@ -31,10 +31,16 @@ test('pause and resume', async ({ page }) => {
   await captureScreen(page, 'pause-preview');
   await pressButton(page, 'Save changes');
   await captureScreen(page, 'timeline-paused');
+  await pressButton(page, 'Cancel pause');
+  await captureScreen(page, 'pause-cancel');
   await openApp(page, { now: '2027-01-11T07:00' });
   await captureScreen(page, 'calendar-paused');
   await pressButton(page, 'Resume');
   await captureScreen(page, 'resume');
+  await openApp(page, { now: '2027-01-11T07:00', path: '/cycles' });
+  await captureScreen(page, 'cycles-paused');
+  await openApp(page, { now: '2027-01-16T07:00', path: '/resume/winter' });
+  await captureScreen(page, 'resume-over');
 });
 
 test('extension', async ({ page }) => {

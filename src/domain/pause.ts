@@ -1,13 +1,29 @@
-import type { CycleComponent, NamedComponent } from './component';
+import { isStopped, type CycleComponent, type NamedComponent } from './component';
 import { addDays, getLaterDate, isDateInRange, type DateRange, type LocalDate } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { preserveDoseCount } from './dose-count';
 import { isRetained } from './dose-reconciliation';
 import { getFirstWholeDate } from './frequency-change';
+import { getPlanRange } from './schedule';
 import type { Now } from './time';
 
 export function isDatePaused(pauses: DateRange[], date: LocalDate): boolean {
   return pauses.some((pause) => isDateInRange(date, pause));
+}
+
+/** Whether every component that runs on `date` is paused then, in a cycle from `startDate`. */
+export function isCyclePaused(
+  startDate: LocalDate,
+  components: CycleComponent[],
+  date: LocalDate,
+): boolean {
+  const runningComponents = components.filter(
+    (component) => !isStopped(component) && isDateInRange(date, getPlanRange(startDate, component)),
+  );
+  return (
+    runningComponents.length > 0 &&
+    runningComponents.every(({ pauses }) => isDatePaused(pauses, date))
+  );
 }
 
 /** Returns a retained dose on a date that `pauses` covers and the saved pauses do not. */

@@ -43,11 +43,31 @@ export function formatTimesOfDay(component: CycleComponent, formatter: Formatter
   return component.timesOfDay.map((time) => formatter.formatTime(time)).join(', ');
 }
 
-/** Returns "28 days", or "days 8–42" for a component that starts after its cycle. */
+/** Returns "8 weeks" or "8 weeks, 2 days", and undefined for less than a week. */
+export function formatWeekCount(dayCount: number): string | undefined {
+  const weekCount = Math.floor(dayCount / DAYS_PER_WEEK);
+  if (weekCount === 0) {
+    return undefined;
+  }
+  const weekText = formatCount(weekCount, 'week');
+  const remainingDays = dayCount % DAYS_PER_WEEK;
+  return remainingDays === 0 ? weekText : `${weekText}, ${formatCount(remainingDays, 'day')}`;
+}
+
+/** Returns "Week 5" for day 29. */
+export function formatWeekNumber(dayNumber: number): string {
+  return `Week ${Math.ceil(dayNumber / DAYS_PER_WEEK)}`;
+}
+
+/** Returns "28 days (4 weeks)", or "days 8–40" for a component that starts after its cycle. */
 export function formatPlanSpan({ startOffsetDays, durationDays }: CycleComponent): string {
-  return startOffsetDays === 0
-    ? formatCount(durationDays, 'day')
-    : `days ${startOffsetDays + 1}–${startOffsetDays + durationDays}`;
+  const dayText =
+    startOffsetDays === 0
+      ? formatCount(durationDays, 'day')
+      : `days ${startOffsetDays + 1}–${startOffsetDays + durationDays}`;
+  return durationDays % DAYS_PER_WEEK === 0
+    ? `${dayText} (${formatWeekCount(durationDays)})`
+    : dayText;
 }
 
 /** Returns "daily", or "Mon, Fri, 2 times a day". */

@@ -10,6 +10,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@/domain/dates';
+import { formatWeekNumber } from '@/domain/plan-text';
 import { useFormatter } from '@/state/formatter-context';
 import { AddRow } from '@/ui/add-row';
 import { Badge } from '@/ui/badge';
@@ -82,7 +83,7 @@ function StepRow({ control, index, onRemove, ...status }: StepRowProps): ReactEl
 
 function StartingAmountInput({ control }: { control: ComponentFormControl }): ReactElement {
   const unit = useWatch({ control, name: 'unit' });
-  const { ref, value, onChangeText, onBlur } = useTextField(control, 'amount');
+  const { ref, value, onChangeText } = useTextField(control, 'amount');
   return (
     <NumberInput
       ref={ref}
@@ -90,7 +91,6 @@ function StartingAmountInput({ control }: { control: ComponentFormControl }): Re
       suffix={unit}
       value={value}
       onChangeText={onChangeText}
-      onBlur={onBlur}
     />
   );
 }
@@ -122,8 +122,9 @@ export function AmountStepFields({
     if (!range || !Number.isInteger(startDay) || startDay < 1 || startDay > lastDay) {
       return { dateText: null, isCurrent: false };
     }
+    const date = addDays(range.startDate, startDay - 1);
     return {
-      dateText: formatter.formatUnambiguousDate(addDays(range.startDate, startDay - 1), today),
+      dateText: `${formatWeekNumber(startDay)} · ${formatter.formatUnambiguousDate(date, today)}`,
       isCurrent: isDateInRange(today, range) && startDay === currentStartDay,
     };
   }
@@ -179,5 +180,5 @@ const styles = StyleSheet.create({
   },
   firstStep: { alignItems: 'center', paddingRight: sizes.touchTarget },
   startingAmount: { paddingVertical: spacing.xs, paddingRight: spacing.md },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

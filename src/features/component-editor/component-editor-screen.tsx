@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { findSavedComponent } from '@/db/components';
 import { getDayNumber } from '@/domain/cycle';
 import { isRecorded } from '@/domain/dose';
+import { formatWeekCount } from '@/domain/plan-text';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
 import { useScreenRequest } from '@/state/screen-request';
@@ -147,7 +148,13 @@ function ComponentEditor({
       />
       <RowGroup>
         <TimeFields control={control} />
-        <CountRow control={control} name="durationDays" title="Lasts" noun="day" />
+        <CountRow
+          control={control}
+          name="durationDays"
+          title="Lasts"
+          noun="day"
+          hint={preview ? formatWeekCount(preview.component.durationDays) : undefined}
+        />
         {hasRecordedDoses ? (
           <FieldRow
             title="Starts on"

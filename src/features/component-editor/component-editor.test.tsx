@@ -54,7 +54,7 @@ describe('the amount', () => {
     await fillField('Amount per dose', '0.125');
     await pressButton('Add to cycle');
 
-    expect(screen.getByText('0,125 mcg · daily · 28 days')).toBeOnTheScreen();
+    expect(screen.getByText('0,125 mcg · daily · 28 days (4 weeks)')).toBeOnTheScreen();
   });
 
   it.each([
@@ -115,6 +115,17 @@ describe('the schedule', () => {
     await fillField('Lasts', '10');
 
     expect(screen.getByText('8 doses · Feb 3 – Feb 12')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['56', '8 weeks'],
+    ['10', '1 week, 3 days'],
+  ])('shows %s days as "%s"', async (text, expectedText) => {
+    await openNewComponent();
+
+    await fillField('Lasts', text);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('refuses two equal times', async () => {
@@ -255,7 +266,7 @@ describe('amount steps', () => {
   it('mark one step as current', async () => {
     await openRunningComponent('2027-02-05T12:00', STEPPED);
 
-    expect(screen.getByLabelText('Thu, Feb 4, current step')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Week 1 · Thu, Feb 4, current step')).toBeOnTheScreen();
   });
 
   it('refuse a step after the last day', async () => {

@@ -13,6 +13,7 @@ import { getCycleRange, getDayNumber, type CycleWithDates } from '@/domain/cycle
 import { countDaysInRange, getDatePart, getTimePart, type LocalDateTime } from '@/domain/dates';
 import { getTakenPercentage } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
+import { isCyclePaused } from '@/domain/pause';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -55,10 +56,11 @@ export function ActiveCycleCard({ cycle, now }: { cycle: CycleWithDates; now: No
   const buckets = useDatabaseQuery(listDoseBuckets, { cycleId, startDate, daysPerBucket, now });
   const counts = useDatabaseQuery(countCycleDoses, cycleId, now);
   const nextDoseTime = useDatabaseQuery(findNextDoseTime, cycleId, now);
+  const badge = STATUS_BADGES[isCyclePaused(startDate, components, now.date) ? 'paused' : 'active'];
 
   return (
     <Touchable
-      label={`${cycle.name}, ${rangeText}, Active`}
+      label={`${cycle.name}, ${rangeText}, ${badge.title}`}
       onPress={() => router.navigate(`/cycle/${cycleId}`)}
     >
       <Card>
@@ -69,7 +71,7 @@ export function ActiveCycleCard({ cycle, now }: { cycle: CycleWithDates; now: No
               {rangeText}
             </Text>
           </View>
-          <Badge {...STATUS_BADGES.active} />
+          <Badge {...badge} />
         </View>
         <MiniTimeline
           dayCount={dayCount}

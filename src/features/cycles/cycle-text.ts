@@ -2,8 +2,9 @@ import { getCycleRange, getDayNumber, type CycleStatus, type CycleWithDates } fr
 import { countDaysInRange, isDateInRange, type LocalDate } from '@/domain/dates';
 import type { Tone } from '@/ui/tone';
 
-export const STATUS_BADGES: Record<CycleStatus, { title: string; tone: Tone }> = {
+export const STATUS_BADGES: Record<CycleStatus | 'paused', { title: string; tone: Tone }> = {
   active: { title: 'Active', tone: 'success' },
+  paused: { title: 'Paused', tone: 'warning' },
   planned: { title: 'Planned', tone: 'accent' },
   completed: { title: 'Completed', tone: 'neutral' },
   archived: { title: 'Archived', tone: 'neutral' },

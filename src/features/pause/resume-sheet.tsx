@@ -1,11 +1,13 @@
+import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 
 import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
-import { findResumablePause, resumeComponent } from '@/domain/pause';
+import { findResumablePause, isDatePaused, resumeComponent } from '@/domain/pause';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
 import { useFormatter } from '@/state/formatter-context';
 import { useNow } from '@/state/use-now';
 import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
@@ -20,15 +22,21 @@ function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
   const formatter = useFormatter();
   const closeScreen = useCloseScreen();
   const openPreview = usePlanPreview();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
   const [keepsDoseCount, setKeepsDoseCount] = useState(true);
 
   const pauses = listActiveComponents(plan).flatMap((component) => {
     const range = findResumablePause(component, now);
     return range ? { component, range } : [];
   });
+  // The chosen component's pause can end while the sheet is open.
+  const selectedId = pauses.some(({ component }) => component.id === chosenId) ? chosenId : null;
   const selectedPauses = pauses.filter(
     ({ component }) => selectedId === null || component.id === selectedId,
+  );
+  const hasStarted = isDatePaused(
+    selectedPauses.map(({ range }) => range),
+    now.date,
   );
 
   function reviewResume(): void {
@@ -40,23 +48,40 @@ function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
     openPreview({ plan: { ...plan, components }, onSaved: closeScreen });
   }
 
+  if (pauses.length === 0) {
+    return (
+      <Sheet
+        title="Resume"
+        subtitle={plan.name}
+        footer={<Button title="Done" onPress={closeScreen} />}
+      >
+        <EmptyState icon={Play} title="The pause is over" message="Doses continue as planned." />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
-      title="Resume"
+      title={hasStarted ? 'Resume' : 'Cancel pause'}
       subtitle={plan.name}
-      footer={<Button title="Review and resume" onPress={reviewResume} />}
+      footer={
+        <Button
+          title={hasStarted ? 'Review and resume' : 'Review changes'}
+          onPress={reviewResume}
+        />
+      }
     >
       <ScopeChips
         components={pauses.map(({ component }) => component)}
         selectedId={selectedId}
-        onSelect={setSelectedId}
+        onSelect={setChosenId}
       />
       <RowGroup>
         {selectedPauses.map(({ component, range }) => (
           <ListRow
             key={component.id}
             title={component.itemName}
-            subtitle={`Paused ${formatter.formatDateRange(range, now.date)}`}
+            subtitle={`${range.startDate <= now.date ? 'Paused' : 'Pause planned for'} ${formatter.formatDateRange(range, now.date)}`}
           />
         ))}
       </RowGroup>

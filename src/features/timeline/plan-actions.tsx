@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { countUpcomingDoses } from '@/db/cycle-doses';
 import { isStopped, type NamedComponent } from '@/domain/component';
 import type { Cycle } from '@/domain/cycle';
-import { findResumablePause } from '@/domain/pause';
+import { findResumablePause, isDatePaused } from '@/domain/pause';
 import type { Now } from '@/domain/time';
 import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -27,9 +27,9 @@ interface PlanActionsProps {
 export function PlanActions({ cycle, components, now }: PlanActionsProps): ReactElement {
   const cycleId = cycle.id;
   const canPause = useDatabaseQuery(countUpcomingDoses, cycleId, now) > 0;
-  const canResume = components.some(
-    (component) => !isStopped(component) && findResumablePause(component, now),
-  );
+  const pauses = components
+    .filter((component) => !isStopped(component))
+    .flatMap((component) => findResumablePause(component, now) ?? []);
   const canExtend = cycle.archivedAt === null && !components.every(isStopped);
   const canLogExtraDose = useDatabaseQuery(listExtraDoseTargets, now.date).some(
     ({ component }) => component.cycleId === cycleId,
@@ -51,8 +51,12 @@ export function PlanActions({ cycle, components, now }: PlanActionsProps): React
           onPress={() => router.navigate(`/extend/${cycleId}`)}
         />
       )}
-      {canResume && (
-        <ListRow icon={Play} title="Resume" onPress={() => router.navigate(`/resume/${cycleId}`)} />
+      {pauses.length > 0 && (
+        <ListRow
+          icon={Play}
+          title={isDatePaused(pauses, now.date) ? 'Resume' : 'Cancel pause'}
+          onPress={() => router.navigate(`/resume/${cycleId}`)}
+        />
       )}
       {canPause && (
         <ListRow icon={Pause} title="Pause" onPress={() => router.navigate(`/pause/${cycleId}`)} />

@@ -5,6 +5,7 @@ import { listComponentDoses } from '@/db/dose-rows';
 import {
   fillField,
   moveClock,
+  openTab,
   pressButton,
   selectOption,
   setSwitch,
@@ -144,6 +145,43 @@ describe('a pause', () => {
     await fillField('First day off', '2027-02-05');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^BPC-157 has .* dose on Fri, Feb 5\./);
+  });
+
+  it('is cancelled before it starts', async () => {
+    await draftPause({});
+    await savePause();
+
+    await pressButton('Cancel pause');
+    await pressButton('Review changes');
+    await pressButton('Save changes');
+
+    expect(screen.getByText('Feb 1 – Feb 10 · day 5 of 10')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Whole cycle', /^Winter recovery.*Paused$/],
+    ['KPV', /^Winter recovery.*Active$/],
+  ])('of %s labels the cycle card %s', async (scope, expectedName) => {
+    const app = await draftPause({}, { catalogId: 'kpv' });
+    await selectOption(scope);
+    await savePause();
+    await pressButton('Back');
+
+    await moveClock(app, '2027-02-06T12:00');
+    await openTab('Cycles');
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it('is reported as over if it ends while Resume is open', async () => {
+    const app = await draftPause({});
+    await savePause();
+    await moveClock(app, '2027-02-08T07:59');
+    await pressButton('Resume');
+
+    await moveClock(app, '2027-02-08T08:00');
+
+    expect(screen.getByText('The pause is over')).toBeOnTheScreen();
   });
 
   it('is resumed from the Calendar, starting tomorrow once today’s time has passed', async () => {
