@@ -65,6 +65,15 @@ describe('createRepeatedComponent', () => {
     expect(listRepeatedAmounts(cycle)).toEqual([250, 250, 500, 500]);
   });
 
+  it('omits the gap of a source that was extended after its end', async () => {
+    const cycle = await createTestCycle({ durationDays: 10 });
+    cycle.takeDosesUntil('2027-02-20T12:00');
+
+    cycle.editComponent({ durationDays: 27 });
+
+    expect(repeatComponent(cycle).durationDays).toBe(17);
+  });
+
   it('keeps the duration of a source that was never paused or shifted', async () => {
     const cycle = await createTestCycle({ ...WEEKLY, durationDays: 25 });
 

@@ -50,14 +50,14 @@ export function createRepeatedComponent(
 ): NamedComponent {
   const { component } = source;
   const copy = { ...component, pauses: [], anchorDate: null, stoppedAt: null };
-  if (component.pauses.length === 0 && component.anchorDate === null) {
+  const sourceDays = listSourceDays(source);
+  // Extending a component that had ended leaves pattern days without doses.
+  const hasGap = sourceDays.length < listDoseDayIndexes(source.startDate, copy).length;
+  const wasInterrupted = hasGap || component.pauses.length > 0 || component.anchorDate !== null;
+  if (!wasInterrupted || sourceDays.length === 0) {
     return copy;
   }
 
-  const sourceDays = listSourceDays(source);
-  if (sourceDays.length === 0) {
-    return copy;
-  }
   const copyDays = listDoseDayIndexes(startDate, { ...copy, durationDays: MAX_DURATION_DAYS });
   const lastDoseDay = copyDays[sourceDays.length - 1] ?? MAX_DURATION_DAYS - 1;
   const firstSurplusDay = copyDays[sourceDays.length] ?? MAX_DURATION_DAYS;
