@@ -31,6 +31,7 @@ test('new back-dated cycle with amount steps', async ({ page }) => {
 
 test('running weekly item with amount steps', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/editor/cycle' });
+  await fillField(page, 'Search', 'Semaglutide');
   await pressButton(page, /^Semaglutide/);
   await fillField(page, 'Amount per dose', '0.25');
   await selectOption(page, 'Weekly');

@@ -173,7 +173,7 @@ describe('a new frequency for a running component', () => {
     await pressButton('Done');
     await pressButton('Save cycle');
 
-    expect(screen.getByText('Sat, Feb 20, 8:00 AM 250 mcg')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Feb 20, 8:00 AM')).toBeOnTheScreen();
   });
 
   it('counts a dose that falls due before the plan is saved', async () => {

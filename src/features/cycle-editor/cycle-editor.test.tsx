@@ -127,7 +127,13 @@ describe('an edit of a running cycle', () => {
   it('previews the last and the next dose', async () => {
     await previewEdit(() => fillField('Time', '10:00'));
 
-    expect(screen.getAllByText(/^(Today, 8:00 AM|Tomorrow, 10:00 AM 250 mcg)$/)).toHaveLength(2);
+    expect(screen.getAllByText(/^(Today, 8:00 AM|Tomorrow, 10:00 AM)$/)).toHaveLength(2);
+  });
+
+  it('previews the amount of the next dose', async () => {
+    await previewEdit(() => fillField('Amount per dose', '300'));
+
+    expect(screen.getByText('300 mcg')).toBeOnTheScreen();
   });
 
   it('changes nothing until the preview is confirmed', async () => {

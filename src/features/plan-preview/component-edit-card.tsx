@@ -12,7 +12,7 @@ import {
   listUnitCorrectableDoses,
 } from '@/domain/edit-preview';
 import { formatCount } from '@/domain/plural';
-import { getPlanRange, type GeneratedDose } from '@/domain/schedule';
+import { getPlanRange } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { Banner } from '@/ui/banner';
@@ -47,6 +47,8 @@ export function ComponentEditCard({
   const correctableCount = listUnitCorrectableDoses(edit).length;
   const lastTakenTime = findLastTakenTime(edit);
   const nextDose = findNextDose(edit, now);
+  // A dose that is due from before midnight keeps its own unit.
+  const nextDoseUnit = edit.keptDoses.find((dose) => dose === nextDose)?.unit ?? component.unit;
 
   function listStats(): Stat[] {
     const shift = findDoseShift(edit);
@@ -70,13 +72,6 @@ export function ComponentEditCard({
       stats.push({ value: formatter.formatDate(endDate, 'monthDay'), caption: 'new end' });
     }
     return stats;
-  }
-
-  function formatNextDose({ scheduledAt, plannedAmount }: GeneratedDose): string {
-    const timeText = formatter.formatRelativeDateTime(scheduledAt, now.date);
-    // A dose that is due from before midnight keeps its own unit.
-    const { unit } = edit.keptDoses.find((dose) => dose === nextDose) ?? component;
-    return `${timeText}\n${formatter.formatAmount(plannedAmount, unit)}`;
   }
 
   return (
@@ -108,12 +103,18 @@ export function ComponentEditCard({
         />
       )}
       <ListRow
-        title="Last dose"
-        value={
-          lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None taken'
+        title="Last taken"
+        subtitle={
+          lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None yet'
         }
       />
-      <ListRow title="Next dose" value={nextDose ? formatNextDose(nextDose) : 'None'} />
+      <ListRow
+        title="Next dose"
+        subtitle={
+          nextDose ? formatter.formatRelativeDateTime(nextDose.scheduledAt, now.date) : 'None'
+        }
+        value={nextDose && formatter.formatAmount(nextDose.plannedAmount, nextDoseUnit)}
+      />
     </RowGroup>
   );
 }
