@@ -1,7 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { fillField, openTab, pressButton } from '../support/actions';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, waitUntilDomIsIdle } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
+
+/** Adds a tall capture, because at 320 x 568 the grid pushes today's doses out of the viewport. */
+async function captureTodayDoses(page: Page, name: string) {
+  await page.setViewportSize({ width: 320, height: 900 });
+  await waitUntilDomIsIdle(page);
+  await page.screenshot({ path: `screenshots/${name}-tall.light-320.png`, animations: 'disabled' });
+  await captureScreen(page, name);
+}
 
 test('first launch and empty tabs', async ({ page }) => {
   await openApp(page);
@@ -91,8 +101,7 @@ test('a dose of another day that was taken today', async ({ page }) => {
   await pressButton(page, /^Mark taken: TB-500/);
   await pressButton(page, /^Just now/);
   await pressButton(page, 'Back');
-  await page.getByText('Planned for Mon, Jan 25').waitFor();
-  await captureScreen(page, 'calendar-other-date-dose');
+  await captureTodayDoses(page, 'calendar-other-date-dose');
   await pressButton(page, 'Today');
   await captureScreen(page, 'day-other-date-dose');
 });
@@ -107,8 +116,20 @@ test('a dose soon after the last one', async ({ page }) => {
   await page.evaluate(() => window.preview.setOptions({ now: '2027-01-10T10:05' }));
   await pressButton(page, /^Mark taken: TB-500/);
   await page.evaluate(() => window.preview.setOptions({ now: '2027-01-11T10:05' }));
-  await page.getByText('Last taken yesterday').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'calendar-short-interval');
+  await captureTodayDoses(page, 'calendar-short-interval');
   await pressButton(page, /^TB-500/);
   await captureScreen(page, 'dose-short-interval');
+});
+
+test('calendar before and after a cycle', async ({ page }) => {
+  await openApp(page, { sample: 'design', account: 'purchased' });
+  await openApp(page, { now: '2027-02-26T09:41', path: '/day/2027-01-29' });
+  await pressButton(page, /^Reschedule: TB-500/);
+  await fillField(page, 'Date', '2027-03-01');
+  await fillField(page, 'Time', '08:00');
+  await pressButton(page, /^Move to/);
+  await pressButton(page, 'Back');
+  await captureTodayDoses(page, 'calendar-next-doses');
+  await openApp(page, { now: '2027-07-01T09:41' });
+  await captureTodayDoses(page, 'calendar-cycle-ended');
 });

@@ -1,4 +1,4 @@
-import { and, asc, count, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -32,6 +32,7 @@ const movedDoses = alias(doses, 'movedDoses');
 const originalDoses = alias(doses, 'originalDoses');
 const lastTakenDoses = alias(doses, 'lastTakenDoses');
 const mostRecentDoses = alias(doses, 'mostRecentDoses');
+const nextDoses = alias(doses, 'nextDoses');
 
 const SCHEDULE_COLUMNS = {
   frequency: cycleComponents.frequency,
@@ -168,6 +169,32 @@ export function findNextPendingDose(
     componentId === undefined ? undefined : eq(doses.componentId, componentId),
   );
   return selectDoseDetails(database, condition, 1)[0];
+}
+
+/** Returns every pending dose at the first time after `dateTime` that has one. */
+export function listNextPendingDoses(database: Database, dateTime: LocalDateTime): DoseDetail[] {
+  const nextTime = database
+    .select({ scheduledAt: nextDoses.scheduledAt })
+    .from(nextDoses)
+    .where(and(gt(nextDoses.scheduledAt, dateTime), eq(nextDoses.state, 'pending')))
+    .orderBy(asc(nextDoses.scheduledAt))
+    .limit(1);
+  return selectDoseDetails(
+    database,
+    and(eq(doses.scheduledAt, nextTime), eq(doses.state, 'pending')),
+  );
+}
+
+/** Returns the id of the cycle that has the dose with the latest `scheduledAt`. */
+export function findLastDoseCycleId(database: Database): string | undefined {
+  const row = database
+    .select({ cycleId: cycleComponents.cycleId })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .orderBy(desc(doses.scheduledAt))
+    .limit(1)
+    .get();
+  return row?.cycleId;
 }
 
 export function listDoseStates(database: Database, range: DateRange): DoseTimeAndState[] {

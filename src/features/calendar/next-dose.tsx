@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { hasCycles } from '@/db/cycle-queries';
-import { findNextPendingDose } from '@/db/dose-queries';
+import { findCycle, hasCycles } from '@/db/cycle-queries';
+import type { Database } from '@/db/database';
+import { findLastDoseCycleId, listNextPendingDoses } from '@/db/dose-queries';
+import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
+import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import type { Now } from '@/domain/time';
 import { formatDoseAmount } from '@/features/doses/dose-text';
@@ -14,10 +18,51 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
+import { spacing } from '@/ui/tokens';
 
-function NothingPlanned(): ReactElement {
+/** Returns the cycle of the last dose if it is completed, which an archived one is not. */
+function findCompletedCycle(database: Database, today: LocalDate): CycleWithDates | undefined {
+  const cycleId = findLastDoseCycleId(database);
+  const cycle = cycleId === undefined ? undefined : findCycle(database, cycleId);
+  return cycle && getCycleStatus(cycle, today) === 'completed' ? cycle : undefined;
+}
+
+function CompletedCycle({ cycle }: { cycle: CycleWithDates }): ReactElement {
+  return (
+    <Card>
+      <EmptyState title="No doses ahead" message={`${cycle.name} has ended.`}>
+        <View style={styles.cycleActions}>
+          <Button
+            title="Summary"
+            variant="tonal"
+            size="medium"
+            onPress={() => router.navigate(`/summary/${cycle.id}`)}
+          />
+          <Button
+            title="Repeat cycle"
+            variant="tonal"
+            size="medium"
+            onPress={() => router.navigate(`/editor/cycle?sourceCycleId=${cycle.id}`)}
+          />
+        </View>
+        <Button
+          title="Plan a cycle"
+          variant="plain"
+          size="medium"
+          onPress={() => router.navigate('/editor/cycle')}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+function NothingPlanned({ today }: { today: LocalDate }): ReactElement {
   const hasHistory = useDatabaseQuery(hasCycles);
+  const completedCycle = useDatabaseQuery(findCompletedCycle, today);
 
+  if (completedCycle) {
+    return <CompletedCycle cycle={completedCycle} />;
+  }
   return (
     <Card>
       <EmptyState
@@ -41,19 +86,32 @@ function NothingPlanned(): ReactElement {
 /** Takes the place of today's doses on a day that has none. */
 export function NextDose({ now }: { now: Now }): ReactElement {
   const formatter = useFormatter();
-  const dose = useDatabaseQuery(findNextPendingDose, now.dateTime);
+  const doses = useDatabaseQuery(listNextPendingDoses, now.dateTime);
+  const [firstDose] = doses;
 
-  if (!dose) {
-    return <NothingPlanned />;
+  if (!firstDose) {
+    return <NothingPlanned today={now.date} />;
   }
+  const title = `Next: ${formatter.formatInlineDateTime(firstDose.scheduledAt, now.date)}`;
+  const doseLines = doses.map((dose) => `${dose.itemName} · ${formatDoseAmount(dose, formatter)}`);
   return (
     <RowGroup>
       <ListRow
         icon={CalendarClock}
-        title={`Next: ${formatter.formatInlineDateTime(dose.scheduledAt, now.date)}`}
-        subtitle={`${dose.itemName} · ${formatDoseAmount(dose, formatter)}`}
-        onPress={() => router.navigate(`/day/${getDoseDate(dose)}`)}
+        title={title}
+        subtitle={doseLines.join('\n')}
+        label={[title, ...doseLines].join(', ')}
+        onPress={() => router.navigate(`/day/${getDoseDate(firstDose)}`)}
       />
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  cycleActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { archiveCycle } from '@/db/cycle-writes';
 import { listDosesOnDate } from '@/db/dose-queries';
 import { markDosesTaken } from '@/db/dose-writes';
 import { Banner } from '@/ui/banner';
@@ -104,5 +105,60 @@ describe('a weekly dose, moved to the day before the next one,', () => {
     await pressButton(/^BPC-157/);
 
     expect(screen.getByText('Last taken yesterday, 8:05 AM')).toBeOnTheScreen();
+  });
+});
+
+it('names every dose at the next time, and no later one', async () => {
+  const components = [
+    {},
+    { catalogId: 'tb-500', amount: 2, unit: 'mg' },
+    { catalogId: 'kpv', timesOfDay: ['08:01'] },
+  ];
+
+  await startApp({ cycles: [{ startDate: '2027-01-11', components }] });
+
+  expect(
+    screen.getByLabelText('Next: Mon, Jan 11, 8:00 AM, BPC-157 · 250 mcg, TB-500 · 2 mg'),
+  ).toBeOnTheScreen();
+});
+
+describe('the Calendar after the last cycle has ended', () => {
+  const OPTIONS = {
+    now: '2027-02-12T09:00',
+    cycles: [
+      { id: 'winter', name: 'Winter' },
+      { id: 'autumn', name: 'Autumn', startDate: '2026-10-01' },
+    ],
+  };
+
+  it('names the cycle that ended last', async () => {
+    await startApp(OPTIONS);
+
+    expect(screen.getByText('Winter has ended.')).toBeOnTheScreen();
+  });
+
+  it('opens its summary', async () => {
+    await startApp(OPTIONS);
+
+    await pressButton('Summary');
+
+    expect(screen.getByText('0 of 10 doses taken')).toBeOnTheScreen();
+  });
+
+  it('opens a copy of it in the editor', async () => {
+    await startApp(OPTIONS);
+
+    await pressButton('Repeat cycle');
+
+    expect(screen.getByDisplayValue(/^Winter/)).toBeOnTheScreen();
+  });
+
+  it('does not offer an archived cycle', async () => {
+    const app = await createOnboardedApp(OPTIONS);
+    app.commitWrite(archiveCycle, 'winter');
+
+    await renderApp(app);
+
+    expect(screen.queryByRole('button', { name: 'Repeat cycle' })).toBeNull();
   });
 });
