@@ -1,4 +1,4 @@
-import { getTakenPercentage, sumQuantities } from './dose-totals';
+import { getTakenPercentage, scaleTotal, sumQuantities } from './dose-totals';
 
 describe('sumQuantities', () => {
   it('keeps the unit that all quantities share', () => {
@@ -40,6 +40,19 @@ describe('sumQuantities', () => {
     const totals = sumQuantities(Array(1460).fill({ amount: 0.1, unit: 'mL' }));
 
     expect(totals).toEqual([{ amount: 146, unit: 'mL' }]);
+  });
+});
+
+describe('scaleTotal', () => {
+  it.each([
+    [14000, 'mcg', 14, 'mg'],
+    [1000, 'mcg', 1, 'mg'],
+    [1002.5, 'mcg', 1.0025, 'mg'],
+    [999, 'mcg', 999, 'mcg'],
+    [0.5, 'mg', 0.5, 'mg'],
+    [14000, 'IU', 14000, 'IU'],
+  ])('converts %d %s to %d %s', (amount, unit, expectedAmount, expectedUnit) => {
+    expect(scaleTotal({ amount, unit })).toEqual({ amount: expectedAmount, unit: expectedUnit });
   });
 });
 

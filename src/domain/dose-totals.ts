@@ -1,6 +1,6 @@
 import { UNITS, type Quantity, type Unit } from './amount';
 import { removeFloatingPointError } from './decimal';
-import { sumContent } from './vial-conversion';
+import { matchMassUnit, sumContent } from './vial-conversion';
 
 /** A rescheduled dose counts once, under the status of its moved dose. Extra doses do not count. */
 export interface DueCounts {
@@ -38,4 +38,10 @@ export function sumQuantities(quantities: Quantity[]): Quantity[] {
   const massTotal = sumContent(totals.filter(({ unit }) => MASS_UNITS.includes(unit)));
   const otherTotals = totals.filter(({ unit }) => !MASS_UNITS.includes(unit));
   return massTotal ? [massTotal, ...otherTotals] : otherTotals;
+}
+
+/** Returns a `total` of 1000 mcg or more in mg, and any other unchanged. */
+export function scaleTotal(total: Quantity): Quantity {
+  const { amount, unit } = matchMassUnit(total, 'mg');
+  return amount >= 1 ? { amount: removeFloatingPointError(amount), unit } : total;
 }
