@@ -22,17 +22,20 @@ export function describeMerge(summary: ImportSummary): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+const NO_LOSS_TEXT = 'Every record on this phone is also in the file.';
+
+function describeLoss(countText: string): string {
+  return `You lose ${countText} that the file doesn’t have, or has another version of.`;
+}
+
 export function describeReplace(lostCounts: TableCounts): string {
   const lostCount = sumCounts(lostCounts);
-  return lostCount === 0
-    ? 'Deletes everything on this phone and restores the file, which has all of it.'
-    : `Deletes everything on this phone, with ${formatCount(lostCount, 'record')} missing or different in the file.`;
+  const lossText = lostCount === 0 ? NO_LOSS_TEXT : describeLoss(formatCount(lostCount, 'record'));
+  return `Keeps only what is in the file. ${lossText}`;
 }
 
 export function describeReplaceLoss(lostCounts: TableCounts): string {
   const lossText =
-    sumCounts(lostCounts) === 0
-      ? 'Every record on this phone is also in the file.'
-      : `You lose ${formatTableCounts(lostCounts)} missing or different in the file.`;
+    sumCounts(lostCounts) === 0 ? NO_LOSS_TEXT : describeLoss(formatTableCounts(lostCounts));
   return `Your log and preferences become those in the file. ${lossText} This can’t be undone.`;
 }
