@@ -10,8 +10,16 @@ export interface TakenDose extends Quantity {
   vialId: string | null;
 }
 
+/**
+ * After westward travel, `actualAt` can be dated before `mixedDate` although it is later. A vial
+ * that was already mixed when it was added is therefore also compared by instant.
+ */
 export function wasMixedBy(vial: Vial, actualAt: Timestamp): boolean {
-  return vial.mixedDate <= getDatePart(actualAt);
+  if (vial.mixedDate <= getDatePart(actualAt)) {
+    return true;
+  }
+  const wasMixedAtCreation = vial.mixedDate <= getDatePart(vial.createdAt);
+  return wasMixedAtCreation && Date.parse(vial.createdAt) <= Date.parse(actualAt);
 }
 
 /**
