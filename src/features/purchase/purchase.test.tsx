@@ -197,7 +197,7 @@ describe('after the trial', () => {
     ...['/add', '/editor/blend', '/editor/cycle?cycleId=cycle-1', '/editor/item', '/extra-dose'],
     ...['/pause/cycle-1', '/resume/cycle-1', '/plan-preview', '/reschedule/1', '/taken-time/1'],
     ...['/add-photo', '/check-in', '/custom-metric', '/journal', '/metric', '/side-effect'],
-    ...['/editor/vial', '/site'],
+    ...['/editor/vial', '/site', '/extend/cycle-1'],
   ])('shows the paywall instead of %s', async (path) => {
     await launchAfterTrial();
 
