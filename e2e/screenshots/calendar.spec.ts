@@ -6,7 +6,8 @@ import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
 /** Adds a tall capture, because at 320 x 568 the grid pushes today's doses out of the viewport. */
-async function captureTodayDoses(page: Page, name: string) {
+async function captureTodayDoses(page: Page, name: string, expectedText: string) {
+  await page.getByText(expectedText).waitFor();
   await page.setViewportSize({ width: 320, height: 900 });
   await waitUntilDomIsIdle(page);
   await page.screenshot({ path: `screenshots/${name}-tall.light-320.png`, animations: 'disabled' });
@@ -101,7 +102,7 @@ test('a dose of another day that was taken today', async ({ page }) => {
   await pressButton(page, /^Mark taken: TB-500/);
   await pressButton(page, /^Just now/);
   await pressButton(page, 'Back');
-  await captureTodayDoses(page, 'calendar-other-date-dose');
+  await captureTodayDoses(page, 'calendar-other-date-dose', 'Planned for Mon, Jan 25');
   await pressButton(page, 'Today');
   await captureScreen(page, 'day-other-date-dose');
 });
@@ -116,7 +117,7 @@ test('a dose soon after the last one', async ({ page }) => {
   await page.evaluate(() => window.preview.setOptions({ now: '2027-01-10T10:05' }));
   await pressButton(page, /^Mark taken: TB-500/);
   await page.evaluate(() => window.preview.setOptions({ now: '2027-01-11T10:05' }));
-  await captureTodayDoses(page, 'calendar-short-interval');
+  await captureTodayDoses(page, 'calendar-short-interval', 'Last taken yesterday');
   await pressButton(page, /^TB-500/);
   await captureScreen(page, 'dose-short-interval');
 });
@@ -129,7 +130,7 @@ test('calendar before and after a cycle', async ({ page }) => {
   await fillField(page, 'Time', '08:00');
   await pressButton(page, /^Move to/);
   await pressButton(page, 'Back');
-  await captureTodayDoses(page, 'calendar-next-doses');
+  await captureTodayDoses(page, 'calendar-next-doses', 'TB-500 · 2 mg');
   await openApp(page, { now: '2027-07-01T09:41' });
-  await captureTodayDoses(page, 'calendar-cycle-ended');
+  await captureTodayDoses(page, 'calendar-cycle-ended', 'Spring block has ended.');
 });

@@ -10,7 +10,7 @@ import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import type { Now } from '@/domain/time';
-import { formatDoseAmount } from '@/features/doses/dose-text';
+import { formatDoseAmount, preventTimeBreak } from '@/features/doses/dose-text';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Button } from '@/ui/button';
@@ -98,7 +98,7 @@ export function NextDose({ now }: { now: Now }): ReactElement {
     <RowGroup>
       <ListRow
         icon={CalendarClock}
-        title={title}
+        title={preventTimeBreak(title)}
         subtitle={doseLines.join('\n')}
         label={[title, ...doseLines].join(', ')}
         onPress={() => router.navigate(`/day/${getDoseDate(firstDose)}`)}
