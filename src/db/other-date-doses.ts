@@ -5,12 +5,9 @@ import { getDoseDate, type Dose } from '@/domain/dose';
 import { getItemKey } from '@/domain/item';
 
 import type { Database } from './database';
-import { isScheduledIn } from './dose-rows';
+import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
-
-/** `actualAt` has no index, so the search covers this many days of `scheduledAt` on each side. */
-const SEARCH_DAY_COUNT = 35;
 
 interface OtherDateDose {
   itemKey: string;

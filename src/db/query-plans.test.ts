@@ -18,6 +18,8 @@ import {
   getDosePosition,
   listDosesById,
   listDosesOnDate,
+  listDosesPlannedOrTakenOn,
+  listNextPendingDoses,
   listDoseStates,
   listUnloggedDoseIds,
 } from './dose-queries';
@@ -29,6 +31,8 @@ const RANGE = { startDate: '2027-02-01', endDate: '2027-02-28' };
 it.each([
   [listDoseStates, [RANGE]],
   [listDosesOnDate, [NOW.date]],
+  [listDosesPlannedOrTakenOn, [NOW.date]],
+  [listNextPendingDoses, [NOW.dateTime]],
   [listDosesById, [['dose-1']]],
   [listUnloggedDoseIds, [NOW.date]],
   [findNextPendingDose, [NOW.dateTime]],
