@@ -111,7 +111,8 @@ function CustomMetricForm({ entryId: typeId, entry: type }: RouteEntry<MetricTyp
           onPress={() =>
             confirmDeletion({
               entryId: typeId,
-              description: entryCount > 0 ? `${type.name} and its ${entryCountText}` : type.name,
+              description:
+                entryCount > 0 ? `“${type.name}” and its ${entryCountText}` : `“${type.name}”`,
               onDeleted: closeWithoutPrompt,
             })
           }

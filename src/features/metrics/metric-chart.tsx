@@ -16,7 +16,12 @@ import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 
 import { CycleStrips, DateLabels } from './chart-annotations';
-import { describeAmountChange, formatAmountChangeLabel } from './metric-text';
+import {
+  describeAmountChange,
+  formatAmountChangeLabel,
+  formatFixedNumber,
+  getMaxDecimalCount,
+} from './metric-text';
 
 const PLOT_HEIGHT = 156;
 /** The readout has room for this many lines below its title. */
@@ -42,6 +47,7 @@ export function MetricChart({ type, unit, range, pointsSI }: MetricChartProps): 
 
   const points = pointsSI.map(({ date, value }) => ({ date, value: convertFromSI(value, unit) }));
   const values = points.map(({ value }) => value);
+  const ticks = getValueTicks(values);
   const changesByDate = groupByKey(amountChanges, ({ date }) => date);
   const changeLabels = [...changesByDate].map(([date, changes]) => ({
     date,
@@ -70,11 +76,11 @@ export function MetricChart({ type, unit, range, pointsSI }: MetricChartProps): 
   return (
     <TrendChart
       label={`${type.name} chart: ${formatCount(points.length, 'point')}, ${valueRangeText}`}
-      series={{ seriesType: 'line', points, ticks: getValueTicks(values) }}
+      series={{ seriesType: 'line', points, ticks }}
       range={range}
       plotHeight={PLOT_HEIGHT}
       markerDates={[...changesByDate.keys()]}
-      formatTick={(tick) => formatter.formatNumber(tick)}
+      formatTick={(tick) => formatFixedNumber(tick, getMaxDecimalCount(ticks), formatter)}
       describeDate={describeDate}
       renderAbovePlot={(scale) => <DateLabels labels={changeLabels} scale={scale} />}
       renderBelowPlot={(scale) => <CycleStrips cycles={cycles} scale={scale} />}

@@ -3,29 +3,41 @@ import type { ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
 import type { MetricEntry } from '@/domain/metric';
-import { getMetricChange, type MetricUnit } from '@/domain/metric-units';
+import {
+  appendUnitSymbol,
+  convertFromSI,
+  getMetricChange,
+  type MetricUnit,
+} from '@/domain/metric-units';
 import { useFormatter } from '@/state/formatter-context';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { MAX_COMPACT_FONT_SCALE } from '@/ui/tokens';
 
-import { formatMetricValue, formatSignedChange } from './metric-text';
+import { formatFixedNumber, formatSignedChange } from './metric-text';
 
 interface MetricEntryRowProps {
   entry: MetricEntry;
   previousEntry?: MetricEntry;
   unit: MetricUnit;
+  /** The same for every row of a list. */
+  decimalCount: number;
   today: LocalDate;
 }
 
 export function MetricEntryRow(props: MetricEntryRowProps): ReactElement {
-  const { entry, previousEntry, unit, today } = props;
+  const { entry, previousEntry, unit, decimalCount, today } = props;
   const formatter = useFormatter();
   const dateText = formatter.formatRelativeDate(entry.date, today);
-  const valueText = formatMetricValue(entry.valueSI, unit, formatter);
+  const value = convertFromSI(entry.valueSI, unit);
+  const valueText = appendUnitSymbol(formatFixedNumber(value, decimalCount, formatter), unit);
   const changeText =
     previousEntry &&
-    formatSignedChange(getMetricChange(previousEntry.valueSI, entry.valueSI, unit), formatter);
+    formatSignedChange(
+      getMetricChange(previousEntry.valueSI, entry.valueSI, unit),
+      decimalCount,
+      formatter,
+    );
 
   return (
     <ListRow

@@ -144,7 +144,7 @@ function MetricEntryForm({ entryId, entry, defaultDate }: RouteEntry<MetricEntry
           onPress={() =>
             confirmDeletion({
               entryId,
-              description: `the ${type.name} entry of ${formatMetricValue(entry.valueSI, unit, formatter)}`,
+              description: `the entry of ${formatMetricValue(entry.valueSI, unit, formatter)} from “${type.name}”`,
               onDeleted: closeWithoutPrompt,
             })
           }

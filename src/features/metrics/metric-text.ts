@@ -1,4 +1,5 @@
 import type { AmountChange } from '@/db/amount-changes';
+import { formatDecimal } from '@/domain/decimal';
 import type { Formatter } from '@/domain/formatter';
 import { appendUnitSymbol, convertFromSI, type MetricUnit } from '@/domain/metric-units';
 
@@ -7,10 +8,30 @@ export function formatMetricValue(valueSI: number, unit: MetricUnit, formatter: 
   return appendUnitSymbol(formatter.formatNumber(convertFromSI(valueSI, unit)), unit);
 }
 
-/** Returns "−0.6", "+0.4" or "0". */
-export function formatSignedChange(change: number, formatter: Formatter): string {
+/** Returns the number of decimals of the most precise of `values`. */
+export function getMaxDecimalCount(values: number[]): number {
+  const decimalCounts = values.map((value) => formatDecimal(value, '.').split('.')[1]?.length ?? 0);
+  return Math.max(0, ...decimalCounts);
+}
+
+/** Returns "183.0". The trailing zeros align the numbers of a column. */
+export function formatFixedNumber(
+  value: number,
+  decimalCount: number,
+  formatter: Formatter,
+): string {
+  return value.toFixed(decimalCount).replace('.', formatter.locale.decimalSeparator);
+}
+
+/** Returns "−0.6", "+0.4" or "0.0". */
+export function formatSignedChange(
+  change: number,
+  decimalCount: number,
+  formatter: Formatter,
+): string {
   const sign = change < 0 ? '−' : '+';
-  return change === 0 ? '0' : sign + formatter.formatNumber(Math.abs(change));
+  const sizeText = formatFixedNumber(Math.abs(change), decimalCount, formatter);
+  return change === 0 ? sizeText : sign + sizeText;
 }
 
 /** Returns "Down 4.6 lb", "Up 1 lb" or "No change". */

@@ -6,8 +6,8 @@ import { Chip } from '@/ui/chip';
 import { spacing } from '@/ui/tokens';
 
 const MAX_CHIP_WIDTH = 200;
-/** The selected chip is scrolled this far from the left edge, so that its neighbours show. */
-const SELECTED_CHIP_OFFSET = 112;
+/** The selected chip's distance from the left margin. The widest chip still fits in 320 points. */
+const SELECTED_CHIP_OFFSET = 88;
 
 interface MetricTypeChipsProps {
   types: MetricType[];

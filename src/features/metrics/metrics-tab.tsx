@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { listMetricEntries } from '@/db/metric-entries';
 import { listMetricTypes } from '@/db/metric-types';
+import { convertFromSI } from '@/domain/metric-units';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
 import { usePagedQuery } from '@/state/use-paged-query';
@@ -18,6 +19,7 @@ import { ListSectionHeader } from '@/ui/section-header';
 import { spacing } from '@/ui/tokens';
 
 import { MetricEntryRow } from './metric-entry-row';
+import { getMaxDecimalCount } from './metric-text';
 import { MetricTrendCard } from './metric-trend-card';
 import { MetricTypeChips } from './metric-type-chips';
 import { resolveMetricType, selectedMetricTypeIdAtom } from './selected-metric-type';
@@ -32,6 +34,9 @@ export function MetricsTab(): ReactElement {
   const unit = useMetricUnit(type);
   const { rows: entries, loadMoreRows } = usePagedQuery(listMetricEntries, type.id);
   const [latestEntry] = entries;
+  const decimalCount = getMaxDecimalCount(
+    entries.map(({ valueSI }) => convertFromSI(valueSI, unit)),
+  );
 
   return (
     <FlatList
@@ -61,7 +66,7 @@ export function MetricsTab(): ReactElement {
         <EmptyState
           icon={ChartLine}
           title="No entries yet"
-          message={`${type.name} is charted here, beside your cycles, from the first entry on.`}
+          message={`Your entries for “${type.name}” are charted here, beside your cycles.`}
         >
           <Button title="Add an entry" onPress={() => router.navigate(`/metric?type=${type.id}`)} />
         </EmptyState>
@@ -72,6 +77,7 @@ export function MetricsTab(): ReactElement {
             entry={item}
             previousEntry={entries[index + 1]}
             unit={unit}
+            decimalCount={decimalCount}
             today={today}
           />
         </RowGroupItem>

@@ -232,6 +232,6 @@ describe('a custom metric', () => {
     await pressButton(/^Pulse/);
     await pressButton('Delete metric');
 
-    expect(screen.getByText(/deletes Pulse and its 2 entries/)).toBeOnTheScreen();
+    expect(screen.getByText(/deletes “Pulse” and its 2 entries/)).toBeOnTheScreen();
   });
 });
