@@ -10,17 +10,19 @@ import { IconTile } from '@/ui/icon-tile';
 
 import { formatHours, MOOD_ICONS, MOOD_TITLES, SLEEP_QUALITY_TITLES } from './check-in-text';
 
-/** Returns "Good mood · Sleep 7.5 h, okay". */
-function formatSummary({ mood, sleepHours, sleepQuality }: CheckIn, formatter: Formatter): string {
-  const sleepParts = [
-    sleepHours !== null && formatHours(sleepHours, formatter),
-    sleepQuality !== null && SLEEP_QUALITY_TITLES[sleepQuality].toLowerCase(),
-  ].filter(Boolean);
-  const parts = [
-    mood !== null && `${MOOD_TITLES[mood]} mood`,
-    sleepParts.length > 0 && `Sleep ${sleepParts.join(', ')}`,
-  ];
-  return parts.filter(Boolean).join(' · ');
+/** Returns "Poor sleep, 6.5 h", "Poor sleep" or "6.5 h of sleep". */
+function formatSleep({ sleepHours, sleepQuality }: CheckIn, formatter: Formatter): string | null {
+  const hoursText = sleepHours === null ? null : formatHours(sleepHours, formatter);
+  if (sleepQuality === null) {
+    return hoursText && `${hoursText} of sleep`;
+  }
+  return [`${SLEEP_QUALITY_TITLES[sleepQuality]} sleep`, hoursText].filter(Boolean).join(', ');
+}
+
+/** Returns "Good mood · Poor sleep, 6.5 h". */
+function formatSummary(checkIn: CheckIn, formatter: Formatter): string {
+  const moodText = checkIn.mood === null ? null : `${MOOD_TITLES[checkIn.mood]} mood`;
+  return [moodText, formatSleep(checkIn, formatter)].filter(Boolean).join(' · ');
 }
 
 export function CheckInRow({ checkIn, title }: { checkIn: CheckIn; title: string }): ReactElement {

@@ -18,6 +18,7 @@ import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import { NoteField } from '@/ui/note-field';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
@@ -107,7 +108,7 @@ function CheckInForm({ date }: { date: LocalDate }): ReactElement {
           onPress={() =>
             confirmDeletion({
               entryId: checkIn.id,
-              description: `the check-in of ${dateText}`,
+              description: `the check-in of ${dateText.replaceAll(' ', NO_BREAK_SPACE)}`,
               onDeleted: closeWithoutPrompt,
             })
           }

@@ -7,6 +7,7 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import type { Formatter } from '@/domain/formatter';
 import type { Rating } from '@/domain/rating';
 import type { IconSource } from '@/ui/icon';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 
 export const MOOD_TITLES: Record<Rating, string> = {
   1: 'Awful',
@@ -33,5 +34,5 @@ export const SLEEP_QUALITY_TITLES: Record<Rating, string> = {
 };
 
 export function formatHours(hours: number, formatter: Formatter): string {
-  return `${formatter.formatNumber(hours)} h`;
+  return `${formatter.formatNumber(hours)}${NO_BREAK_SPACE}h`;
 }

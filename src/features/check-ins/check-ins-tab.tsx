@@ -21,7 +21,7 @@ export function CheckInsTab(): ReactElement {
       <EmptyTab
         kind="checkIn"
         title="No check-ins yet"
-        message="Note your mood and sleep once a day, and see how they move over time."
+        message="Note your mood and sleep once a day, and see how they change."
         actionTitle="Check in"
       />
     );

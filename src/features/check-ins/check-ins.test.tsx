@@ -38,7 +38,7 @@ it('loads the check-in of the day, so saving a mood keeps the sleep', async () =
   await selectOption('Mood: Great');
   await pressButton('Save');
 
-  expect(screen.getByText('Great mood · Sleep 7.5 h, good')).toBeOnTheScreen();
+  expect(screen.getByText('Great mood · Good sleep, 7.5 h')).toBeOnTheScreen();
 });
 
 it('stores cleared sleep hours as null', async () => {

@@ -14,7 +14,8 @@ import { ENTRY_KINDS } from './entry-kinds';
 
 /** The width that five tiles need at the default text size. With less, a line holds three. */
 const SINGLE_LINE_WIDTH = 324;
-const MIN_TILE_WIDTH = 56;
+/** Every title but "Side effect" fits in this width, so the other four tiles are equal. */
+const MIN_TITLE_WIDTH = 52;
 const TILE_ICON_SIZE = 22;
 
 interface QuickAddTilesProps {
@@ -38,7 +39,12 @@ export function QuickAddTiles({ date, onSelect }: QuickAddTilesProps): ReactElem
           onPress={() => onSelect(`${addPath}?date=${date}`)}
         >
           <Icon source={icon} color="accent" size={TILE_ICON_SIZE} />
-          <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         </Touchable>
@@ -52,13 +58,13 @@ const useStyles = createThemedStyles((colors) => ({
   wrappingTiles: { flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
-    minWidth: MIN_TILE_WIDTH,
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
     borderRadius: radius.control + spacing.xs,
     backgroundColor: colors.surface,
   },
   wrappingTile: { flexBasis: '30%' },
+  title: { minWidth: MIN_TITLE_WIDTH },
 }));

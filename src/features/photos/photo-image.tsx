@@ -10,6 +10,8 @@ import { Text } from '@/ui/text';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/ui/tokens';
 import { getPhotoPath } from '@/workflows/photo-files';
 
+const MAX_MESSAGE_WIDTH = 240;
+
 interface PhotoImageProps {
   photo: Photo;
   /** `cover` is for thumbnails, and `contain` for a photo that is shown whole. */
@@ -31,8 +33,9 @@ export function PhotoImage({ photo, fit }: PhotoImageProps): ReactElement {
             color="textSecondary"
             align="center"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.message}
           >
-            This photo can’t be shown
+            This photo can’t be shown. Its file is missing or damaged.
           </Text>
         )}
       </View>
@@ -59,4 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  message: { maxWidth: MAX_MESSAGE_WIDTH },
 });

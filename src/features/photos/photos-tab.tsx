@@ -22,7 +22,7 @@ export function PhotosTab(): ReactElement {
       <EmptyTab
         kind="photo"
         title="No photos yet"
-        message="Progress photos stay inside Planner, out of your gallery, with no location."
+        message="Progress photos stay inside Planner and out of your gallery."
         actionTitle="Add a photo"
       />
     );

@@ -9,7 +9,6 @@ import { useServices } from '@/services/services-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { radius, sizes, spacing } from '@/ui/tokens';
@@ -39,21 +38,13 @@ export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): R
     }
   }
 
+  function markOngoing(): void {
+    writeSideEffect({ ...sideEffect, ongoing: true, durationMinutes: null });
+  }
+
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.row}>
-          <SideEffectRow sideEffect={sideEffect} today={today} />
-        </View>
-        {!ongoing && (
-          <IconButton
-            icon={Undo2}
-            label={`Undo: ${name}`}
-            variant="plainMuted"
-            onPress={() => writeSideEffect({ ...sideEffect, ongoing: true, durationMinutes: null })}
-          />
-        )}
-      </View>
+      <SideEffectRow sideEffect={sideEffect} today={today} />
       <View style={styles.body}>
         {notes !== null && <Text numberOfLines={NOTE_LINE_COUNT}>{notes}</Text>}
         {ongoing ? (
@@ -65,11 +56,22 @@ export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): R
             onPress={markEnded}
           />
         ) : (
-          <View style={styles.stopped}>
-            <Text variant="secondaryStrong" color="success" align="center">
-              Stopped
-            </Text>
-          </View>
+          <>
+            <View style={styles.stopped}>
+              <Text variant="secondaryStrong" color="success" align="center">
+                Stopped
+              </Text>
+            </View>
+            <Button
+              title="Undo"
+              label={`Undo: ${name}`}
+              icon={Undo2}
+              size="medium"
+              variant="plain"
+              style={styles.undoButton}
+              onPress={markOngoing}
+            />
+          </>
         )}
       </View>
     </Card>
@@ -78,8 +80,6 @@ export function OngoingCard({ sideEffect, today, onEnded }: OngoingCardProps): R
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 0, paddingTop: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1 },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xxs },
   stopped: {
     minHeight: sizes.touchTarget,
@@ -87,4 +87,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.successMuted,
   },
+  undoButton: { marginVertical: -spacing.sm },
 }));

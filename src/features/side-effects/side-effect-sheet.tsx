@@ -87,7 +87,11 @@ function SideEffectForm({ entryId, entry, defaultDate }: RouteEntry<SideEffect>)
           title="Delete side effect"
           variant="plainDanger"
           onPress={() =>
-            confirmDeletion({ entryId, description: entry.name, onDeleted: closeWithoutPrompt })
+            confirmDeletion({
+              entryId,
+              description: `one entry of “${entry.name}”`,
+              onDeleted: closeWithoutPrompt,
+            })
           }
         />
       )}
