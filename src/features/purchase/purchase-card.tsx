@@ -36,8 +36,8 @@ function getAccessText(access: Access, formatter: Formatter, now: Now): AccessTe
       }
       return {
         title: 'Free trial',
-        subtitle: 'Last day',
-        note: `It ends ${formatTrialEnd(access, formatter, now)}.`,
+        subtitle: 'Ends soon',
+        note: `Free until ${formatTrialEnd(access, formatter, now)}.`,
       };
     case 'expired':
       return { title: 'Trial ended', subtitle: 'View only' };
