@@ -8,7 +8,6 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Divider } from '@/ui/divider';
 import { MissingScreen } from '@/ui/missing-screen';
 import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
 import { Sheet } from '@/ui/sheet';
@@ -26,6 +25,29 @@ const SIDE_OPTIONS: SegmentOption<BodySide>[] = [
   { value: 'front', title: 'Front' },
   { value: 'back', title: 'Back' },
 ];
+
+interface SelectionLineProps {
+  site: Site | null;
+  dayCounts: Map<Site, number>;
+}
+
+/** Goes in the footer, because the body map fills the scrolling area of a small phone. */
+function SelectionLine({ site, dayCounts }: SelectionLineProps): ReactElement {
+  return (
+    <View style={styles.selection}>
+      {site === null ? (
+        <Text color="textSecondary">Tap where you injected</Text>
+      ) : (
+        <>
+          <Text variant="bodyStrong">{SITE_NAMES[site]}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {formatLastUse(dayCounts.get(site))}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
 
 function SitePicker({ doseId, site, confirmTitle, onSubmit }: SitePickerRequest): ReactElement {
   const closeScreen = useCloseScreen();
@@ -45,50 +67,40 @@ function SitePicker({ doseId, site, confirmTitle, onSubmit }: SitePickerRequest)
       title="Site"
       subtitle="Days since each was last used"
       footer={
-        <View style={styles.buttons}>
-          {site !== null && (
+        <>
+          <SelectionLine site={selectedSite} dayCounts={dayCounts} />
+          <View style={styles.buttons}>
+            {site !== null && (
+              <Button
+                title="Remove"
+                label="Remove site"
+                variant="neutral"
+                onPress={() => submitOnce(null)}
+              />
+            )}
             <Button
-              title="Remove"
-              label="Remove site"
-              variant="neutral"
-              onPress={() => submitOnce(null)}
+              title={confirmTitle}
+              disabled={selectedSite === null}
+              style={styles.primaryButton}
+              onPress={() => submitOnce(selectedSite)}
             />
-          )}
-          <Button
-            title={confirmTitle}
-            disabled={selectedSite === null}
-            style={styles.primaryButton}
-            onPress={() => submitOnce(selectedSite)}
-          />
-        </View>
+          </View>
+        </>
       }
     >
-      <Card>
+      <Card style={styles.card}>
         <SegmentedControl
           label="Side of the body"
           options={SIDE_OPTIONS}
           value={side}
           onChange={setSide}
         />
-        <View>
-          <BodyMap
-            side={side}
-            dayCounts={dayCounts}
-            selectedSite={selectedSite}
-            onSelect={setSelectedSite}
-          />
-          <Divider />
-        </View>
-        {selectedSite === null ? (
-          <Text color="textSecondary">Tap where you injected</Text>
-        ) : (
-          <View style={styles.selection}>
-            <Text variant="bodyStrong">{SITE_NAMES[selectedSite]}</Text>
-            <Text variant="secondary" color="textSecondary">
-              {formatLastUse(dayCounts.get(selectedSite))}
-            </Text>
-          </View>
-        )}
+        <BodyMap
+          side={side}
+          dayCounts={dayCounts}
+          selectedSite={selectedSite}
+          onSelect={setSelectedSite}
+        />
       </Card>
     </Sheet>
   );
@@ -100,6 +112,7 @@ export function SitePickerSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   primaryButton: { flex: 1 },
   selection: {
@@ -108,5 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
   },
 });
