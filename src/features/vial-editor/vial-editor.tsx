@@ -29,6 +29,7 @@ import { useTextField } from '@/ui/use-text-field';
 
 import { ContentField, NameField, RecipeRows } from './content-fields';
 import { DateFields, SyringeField } from './mixing-fields';
+import { preventNumberBreaks } from './prevent-number-breaks';
 import { useVialReview } from './use-vial-review';
 import { getMixtureValues, parseVialForm, vialFormSchema, type VialFormValues } from './vial-form';
 import { buildVialReview, selectPreviousVial } from './vial-review';
@@ -115,7 +116,7 @@ export function VialEditor({
       {item.customName === null ? <PageTitle title={itemName} /> : <NameField control={control} />}
       {!savedVial && currentVial && (
         <Button
-          title={`Same as last: ${formatMixture(currentVial, formatter)}`}
+          title={preventNumberBreaks(`Same as last: ${formatMixture(currentVial, formatter)}`)}
           icon={Copy}
           size="medium"
           variant="tonal"

@@ -14,6 +14,7 @@ import { spacing } from '@/ui/tokens';
 import { useCloseScreen } from '@/ui/use-close-screen';
 import { useFocusCheck } from '@/ui/use-focus-check';
 
+import { preventNumberBreaks } from './prevent-number-breaks';
 import { vialReviewRequestAtom } from './use-vial-review';
 
 export function VialReviewSheet(): ReactElement {
@@ -46,10 +47,10 @@ export function VialReviewSheet(): ReactElement {
     >
       {changes.map(({ title, detail }, index) => (
         <Card key={index} style={[styles.change, hasNewConcentration && styles.warning]}>
-          <Text variant="title">{title}</Text>
+          <Text variant="title">{preventNumberBreaks(title)}</Text>
           {detail !== undefined && (
             <Text variant="secondary" color="textSecondary">
-              {detail}
+              {preventNumberBreaks(detail)}
             </Text>
           )}
         </Card>

@@ -101,6 +101,22 @@ function SyringeScale({ draw }: { draw: Draw }): ReactElement {
   );
 }
 
+/** A result that does not fit beside its expression moves to the next line as a whole. */
+function ArithmeticLine({ line }: { line: string }): ReactElement {
+  const [expression, result] = line.split(' = ');
+
+  return (
+    <View accessible role="group" aria-label={line} style={styles.equation}>
+      <Text variant="secondary" color="textSecondary">
+        {expression}
+      </Text>
+      <Text variant="secondary" color="textSecondary">
+        = {result}
+      </Text>
+    </View>
+  );
+}
+
 function Portions({ draw }: { draw: Draw }): ReactElement | null {
   const portions = listPortions(draw, useFormatter());
 
@@ -166,9 +182,7 @@ export function DrawCard({ vial, dose, dateText }: DrawCardProps): ReactElement 
       <Divider />
       <View style={styles.lines}>
         {listArithmeticLines(draw, formatter).map((line) => (
-          <Text key={line} variant="secondary" color="textSecondary">
-            {line}
-          </Text>
+          <ArithmeticLine key={line} line={line} />
         ))}
       </View>
       <Portions draw={draw} />
@@ -187,6 +201,7 @@ const styles = StyleSheet.create({
   // A date that does not fit goes above, so that the sentence leads into its number.
   captions: { flexWrap: 'wrap-reverse' },
   lines: { gap: spacing.xs },
+  equation: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   name: { flex: 1 },
   // On a phone, the line height of a nested text applies to its whole line.
   affix: { lineHeight: typography.hero.lineHeight },

@@ -42,11 +42,9 @@ export function listSupplyStats({ vial, forecast, today }: Supply, formatter: Fo
   const remainderText =
     remainingMl === null ? 'Unknown' : formatRemainder(vial, remainingMl, formatter);
   const stats: Stat[] = [{ value: remainderText, caption: 'left' }];
+  const fullStat = { value: formatRemainder(vial, vial.volumeMl, formatter), caption: 'when full' };
   if (forecast === null) {
-    return [
-      ...stats,
-      { value: formatRemainder(vial, vial.volumeMl, formatter), caption: 'when full' },
-    ];
+    return [...stats, fullStat];
   }
 
   const { coveredDoses, uncoveredDoseCount, remainingDoseCount, isLowerBound } = forecast;
@@ -60,6 +58,8 @@ export function listSupplyStats({ vial, forecast, today }: Supply, formatter: Fo
       value: uncoveredDoseCount === 0 ? 'Plan’s end' : dateText,
       caption: 'lasts until',
     });
+  } else {
+    stats.push(fullStat);
   }
   return stats;
 }
@@ -89,7 +89,7 @@ export function listSupplySentences({ vial, forecast }: Supply): string[] {
   );
   if (lateDoses.length > 0) {
     sentences.push(
-      `It has ${formatCount(lateDoses.length, 'dose')} planned after its discard date.`,
+      `${formatCount(lateDoses.length, 'dose')} would be drawn after its discard date.`,
     );
   }
   return sentences;

@@ -28,8 +28,8 @@ function formatOffer(doses: TakenDose[], formatter: Formatter, today: LocalDate)
       : formatter.formatDateRange(range, today);
   const movedCount = doses.filter(({ vialId }) => vialId !== null).length;
   const sentences = [
-    `You have logged ${formatCount(doses.length, 'dose')} since this vial was mixed (${timeText}).`,
-    'Counting lowers what is left in it.',
+    `Since this vial was mixed, you have logged ${formatCount(doses.length, 'dose')} (${timeText}).`,
+    'Counted doses are subtracted from what is left.',
     movedCount > 0 &&
       `${formatCount(movedCount, 'dose moves', 'doses move')} over from an earlier vial.`,
   ];

@@ -59,7 +59,7 @@ function DeleteVialRow({ vialId }: { vialId: string }): ReactElement {
     <ListRow
       icon={Trash}
       title="Delete"
-      subtitle="Remove it and keep its doses"
+      subtitle="Its doses stay logged"
       isDestructive
       onPress={confirmDeletion}
     />
@@ -98,7 +98,7 @@ function VialMenu({ vial }: { vial: VialDetail }): ReactElement {
         <ListRow
           icon={Pencil}
           title="Edit"
-          subtitle="Correct its numbers or dates"
+          subtitle="Fix a number or date"
           onPress={() => router.replace(`/editor/vial?vialId=${vial.id}`)}
         />
         {uncountedCount > 0 && (
@@ -113,7 +113,7 @@ function VialMenu({ vial }: { vial: VialDetail }): ReactElement {
           <ListRow
             icon={CircleCheck}
             title="Close vial"
-            subtitle="It is used up or thrown away"
+            subtitle="Used up or discarded"
             onPress={() => closeIfSaved(writeClosure([vial.id]))}
           />
         )}
@@ -121,7 +121,7 @@ function VialMenu({ vial }: { vial: VialDetail }): ReactElement {
           <ListRow
             icon={RotateCcw}
             title="Reopen"
-            subtitle="Use it for your doses again"
+            subtitle="Use it for doses again"
             onPress={() => closeIfSaved(writeReopening(vial.id))}
           />
         )}

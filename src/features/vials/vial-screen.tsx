@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { listPlannedDoses, listVialDoses } from '@/db/vial-doses';
-import { getDatePart, getWallClockTime, type LocalDate } from '@/domain/dates';
+import { getDatePart, getTimePart, getWallClockTime, type LocalDate } from '@/domain/dates';
 import { formatCount } from '@/domain/plural';
 import { isPastDiscardDate, type VialDetail } from '@/domain/vial';
 import { forecastSupply } from '@/domain/vial-supply';
@@ -79,7 +79,7 @@ function VialFacts({ vial, today }: SectionProps): ReactElement {
   const formatter = useFormatter();
   const { id, ingredients, volumeMl, syringeCapacity, discardDate } = vial;
   const facts = [
-    { title: 'In the vial', value: formatContent(ingredients, formatter) },
+    { title: 'In the vial when full', value: formatContent(ingredients, formatter) },
     { title: 'Liquid', value: formatter.formatAmount(volumeMl, 'mL') },
     { title: 'Syringe', value: `U-100, ${formatSyringeSize(syringeCapacity, formatter)}` },
     {
@@ -122,7 +122,8 @@ function VialDoses({ vial, today }: SectionProps): ReactElement | null {
         {latestDoses.map(({ id, actualAt, amount, unit }) => (
           <ListRow
             key={id}
-            title={formatter.formatRelativeDateTime(getWallClockTime(actualAt), today)}
+            title={formatter.formatRelativeDate(getDatePart(actualAt), today)}
+            subtitle={formatter.formatTime(getTimePart(getWallClockTime(actualAt)))}
             value={formatter.formatAmount(amount, unit)}
             onPress={() => router.navigate(`/dose/${id}`)}
           />

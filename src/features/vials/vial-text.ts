@@ -1,5 +1,6 @@
 import type { Quantity, Unit } from '@/domain/amount';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
+import { sumQuantities } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
 import { roundQuantity } from '@/domain/rounding';
 import type { Mixture, NamedVial, SyringeCapacity } from '@/domain/vial';
@@ -37,7 +38,7 @@ export function formatQuantity({ amount, unit }: Quantity, formatter: Formatter)
 /** Returns "80 mg", or "5 mg + 10 IU" for ingredients that have no sum. */
 export function formatContent(ingredients: Quantity[], formatter: Formatter): string {
   const content = sumContent(ingredients);
-  const quantities = content ? [content] : ingredients;
+  const quantities = content ? [content] : sumQuantities(ingredients);
   return quantities.map((quantity) => formatQuantity(quantity, formatter)).join(' + ');
 }
 

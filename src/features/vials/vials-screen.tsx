@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -17,15 +18,15 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { Footnote } from '@/ui/footnote';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { RowGroupItem } from '@/ui/row-group';
-import { RowText } from '@/ui/row-text';
 import { ScreenFooter, ScreenFrame, useListContentStyle } from '@/ui/screen';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
 import { ListSectionHeader } from '@/ui/section-header';
 import { StatRow } from '@/ui/stat-row';
-import { spacing } from '@/ui/tokens';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { LevelBar } from './level-bar';
@@ -34,6 +35,8 @@ import { formatMixedDate, formatMixture } from './vial-text';
 
 /** The open vials fill most of the first screen. */
 const INITIAL_CLOSED_ROW_COUNT = 3;
+
+const EMPTY_MESSAGE = 'Add a vial to see your doses in syringe units, and how long it lasts.';
 
 function formatSubtitle(vial: NamedVial, formatter: Formatter, today: LocalDate): string {
   return `${formatMixture(vial, formatter)} · ${formatMixedDate(vial, formatter, today)}`;
@@ -54,9 +57,17 @@ function OpenVialCard({ vial, today }: { vial: VialDetail; today: LocalDate }): 
       onPress={() => router.navigate(`/vial/${vial.id}`)}
     >
       <Card>
-        <View style={styles.cardHeader}>
-          <RowText title={vial.itemName} subtitle={subtitle} />
-          {condition && <Badge {...condition} />}
+        <View>
+          <View style={styles.cardHeader}>
+            <View style={styles.nameAndBadge}>
+              <Text variant="bodyStrong">{vial.itemName}</Text>
+              {condition && <Badge {...condition} />}
+            </View>
+            <Icon source={ChevronRight} color="textSecondary" size={sizes.smallIcon} />
+          </View>
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
         </View>
         <LevelBar vial={vial} />
         <StatRow stats={stats} />
@@ -88,7 +99,9 @@ export function VialsScreen(): ReactElement {
                 <OpenVialCard key={vial.id} vial={vial} today={today} />
               ))}
               {openVials.length === 0 && closedVials.length > 0 && (
-                <Footnote>No vial is in use.</Footnote>
+                <Card>
+                  <EmptyState icon={TestTube} title="No vial in use" message={EMPTY_MESSAGE} />
+                </Card>
               )}
             </View>
             {closedVials.length > 0 && <ListSectionHeader title="Closed" />}
@@ -96,11 +109,7 @@ export function VialsScreen(): ReactElement {
         }
         ListEmptyComponent={
           openVials.length > 0 ? null : (
-            <EmptyState
-              icon={TestTube}
-              title="No vials yet"
-              message="Add a vial to see your doses in syringe units, and how long it lasts."
-            />
+            <EmptyState icon={TestTube} title="No vials yet" message={EMPTY_MESSAGE} />
           )
         }
         renderItem={({ item: vial, index }) => (
@@ -122,5 +131,18 @@ export function VialsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
-  cardHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  cardHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xxs,
+  },
+  nameAndBadge: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });
