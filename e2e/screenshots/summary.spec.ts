@@ -61,6 +61,45 @@ test('summary with long names', async ({ page }) => {
   await captureScreen(page, 'summary-long-names-averages');
 });
 
+test('summary of a cycle that overlaps another', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/cycle' });
+  await fillField(page, 'Search', 'Semaglutide');
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Amount per dose', '0.25');
+  await pressButton(page, 'Add to cycle');
+  await fillField(page, 'Start date', '2027-01-07');
+  await pressButton(page, 'Save cycle');
+  await pressButton(page, 'Summary');
+  await page.getByText(/^Doses from other cycles/).evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'summary-other-cycle');
+});
+
+test('a PDF in progress', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/summary/spring' });
+  await page.evaluate(() => {
+    window.preview.services.printer.printToPdf = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Make a PDF for your clinician');
+  await pressButton(page, 'Share PDF');
+  await captureScreen(page, 'summary-pdf-progress');
+});
+
+test.describe('with a logged error', () => {
+  test.use({ errorGuard: null });
+
+  test('a printer error', async ({ page }) => {
+    await openApp(page, { sample: 'design', path: '/summary/shoulder' });
+    await page.evaluate(() => {
+      window.preview.services.printer.printToPdf = () =>
+        Promise.reject(new Error('printToPdf failed.'));
+    });
+    await pressButton(page, 'Make a PDF for your clinician');
+    await pressButton(page, 'Share PDF');
+    await page.getByText(/^The file couldn’t/).waitFor();
+    await captureScreen(page, 'summary-pdf-failed');
+  });
+});
+
 test('spreadsheet export', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/spreadsheet' });
   await captureScreen(page, 'spreadsheet');

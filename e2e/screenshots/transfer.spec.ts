@@ -147,6 +147,30 @@ test('refused files', async ({ page }) => {
   await captureAtText(page, 'Checking the file', 'import-checking');
 });
 
+test.describe('with a logged error', () => {
+  test.use({ errorGuard: null });
+
+  test('a failed export', async ({ page }) => {
+    await openApp(page, { sample: 'design', path: '/export' });
+    await page.evaluate(() => {
+      window.preview.services.archiver.listEntries = () =>
+        Promise.reject(new Error('listEntries failed.'));
+    });
+    await pressButton(page, 'Export');
+    await captureAtText(page, /^The export didn’t finish/, 'export-failed');
+  });
+
+  test('a failed import', async ({ page }) => {
+    await openApp(page, { sample: 'design', path: '/import' });
+    await page.evaluate(() => {
+      window.preview.services.documentPicker.pickDocument = () =>
+        Promise.reject(new Error('pickDocument failed.'));
+    });
+    await pressButton(page, 'Choose a file');
+    await captureAtText(page, 'The import didn’t finish', 'import-failed');
+  });
+});
+
 test('import after the trial', async ({ page }) => {
   await openApp(page, { sample: 'design' });
   await openApp(page, { now: '2027-01-23T09:41' });

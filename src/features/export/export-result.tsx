@@ -29,8 +29,8 @@ export function ExportResult({ file, onShare }: ExportResultProps): ReactElement
       header={<StackHeader title="Export" />}
       footer={
         <>
-          <Button title="Share again" variant="tonal" onPress={onShare} />
           <Button title="Done" onPress={closeScreen} />
+          <Button title="Share again" variant="plain" onPress={onShare} />
         </>
       }
     >
@@ -38,7 +38,7 @@ export function ExportResult({ file, onShare }: ExportResultProps): ReactElement
         <Banner
           icon={ImageOff}
           tone="warning"
-          message={`Left out: ${formatCount(file.missingPhotoCount, 'photo')} that this phone no longer has.`}
+          message={`The export leaves out ${formatCount(file.missingPhotoCount, 'photo')} that this phone no longer has.`}
         />
       )}
       <EmptyState

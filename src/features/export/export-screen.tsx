@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,12 +5,12 @@ import { Keyboard } from 'react-native';
 
 import { countStoredTables } from '@/db/all-tables';
 import { getArchiveFileName } from '@/domain/archive-layout';
+import { FailureBanner } from '@/features/transfer/failure-banner';
 import { FileCard } from '@/features/transfer/file-card';
 import { ProgressFooter } from '@/features/transfer/progress-footer';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Footnote } from '@/ui/footnote';
 import { Screen } from '@/ui/screen';
@@ -63,9 +62,7 @@ export function ExportScreen(): ReactElement {
           <ProgressFooter progress={progress} onCancel={cancelExport} />
         ) : (
           <>
-            {failure && (
-              <Banner icon={CircleAlert} tone="danger" message={describeFailure(failure)} />
-            )}
+            {failure && <FailureBanner message={describeFailure(failure)} />}
             <Button title="Export" icon={Share} onPress={submitForm} />
           </>
         )

@@ -1,6 +1,8 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 
 import { FileCard } from '@/features/transfer/file-card';
+import { EmptyState } from '@/ui/empty-state';
 
 import { FailureStep } from './failure-step';
 import { ImportFrame } from './import-frame';
@@ -21,6 +23,11 @@ export function ImportScreen(): ReactElement {
       return (
         <ImportFrame flow={flow}>
           <FileCard name={state.document.name} description="Nothing changes until you confirm" />
+          <EmptyState
+            icon={ListChecks}
+            title="Opening your file"
+            message="Next you’ll see what it holds."
+          />
         </ImportFrame>
       );
     case 'password':

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 
 import { getDatePart } from '@/domain/dates';
@@ -8,7 +9,7 @@ import { useConfirmation } from '@/state/confirmation';
 import { useFormatter } from '@/state/formatter-context';
 import { useToday } from '@/state/use-now';
 import { Button } from '@/ui/button';
-import { Footnote } from '@/ui/footnote';
+import { EmptyState } from '@/ui/empty-state';
 import { OptionRow } from '@/ui/option-row';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
@@ -114,10 +115,11 @@ export function PreviewStep({ flow, staged }: PreviewStepProps): ReactElement {
       footer={<Button title="Import" onPress={() => flow.startImport(staged, 'replace')} />}
     >
       <StagedFileCard staged={staged} />
-      <Footnote>
-        This phone has no data yet. Import adds everything in the file, with its preferences and
-        reminders.
-      </Footnote>
+      <EmptyState
+        icon={Download}
+        title="Ready to import"
+        message="This phone has no data yet. It gets everything in the file, with preferences and reminders."
+      />
     </ImportFrame>
   );
 }

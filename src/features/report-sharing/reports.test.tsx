@@ -148,7 +148,7 @@ describe('PDF', () => {
 
     await pressButton('Share PDF');
 
-    expect(screen.getByText('The file couldn’t be shared. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('The file couldn’t be made or shared. Try again.')).toBeOnTheScreen();
   });
 });
 
@@ -186,7 +186,7 @@ describe('spreadsheet', () => {
 
     await pressButton('Export doses');
 
-    expect(screen.getByText(/isn’t enough space/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
   });
 });
 

@@ -1,20 +1,18 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { FailureBanner } from '@/features/transfer/failure-banner';
 import { DiskFullError } from '@/services/file-system-service';
 import { useServices } from '@/services/services-context';
 import { waitForPaint } from '@/state/wait-for-paint';
 import { BusyButton } from '@/ui/busy-button';
 import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/field-error';
-import { spacing } from '@/ui/tokens';
 import { useFocusCheck } from '@/ui/use-focus-check';
 import { logError } from '@/workflows/log-error';
 import { discardReportFile, shareReportFile, type ReportFile } from '@/workflows/report-files';
 
-const DISK_FULL_MESSAGE = 'There isn’t enough space on this phone. Free some up and try again.';
-const FAILURE_MESSAGE = 'The file couldn’t be shared. Try again.';
+const DISK_FULL_MESSAGE = 'Not enough space for the file. Free up some storage and try again.';
+const FAILURE_MESSAGE = 'The file couldn’t be made or shared. Try again.';
 
 interface ShareReportButtonProps {
   title: string;
@@ -69,12 +67,8 @@ export function ShareReportButton(props: ShareReportButtonProps): ReactElement {
   }
   return (
     <>
-      {errorMessage !== undefined && <FieldError message={errorMessage} style={styles.error} />}
+      {errorMessage !== undefined && <FailureBanner message={errorMessage} />}
       <Button icon={Share} title={title} disabled={disabled} onPress={() => void shareReport()} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-});

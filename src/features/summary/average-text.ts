@@ -15,7 +15,7 @@ export const PERIOD_TITLES: Record<Period, string> = {
   after: 'After',
 };
 
-export const AVERAGES_EXPLANATION = `Before and after span ${COMPARISON_DAY_COUNT} days each. Days without an entry are left out. These figures don’t show what caused a change.`;
+export const AVERAGES_EXPLANATION = `“Before” and “After” each cover ${COMPARISON_DAY_COUNT} days. Days without an entry are left out. These figures don’t show what caused a change.`;
 
 export interface AverageCell {
   period: Period;

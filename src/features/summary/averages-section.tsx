@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    rowGap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },

@@ -40,7 +40,7 @@ export function ProgressFooter({ progress, onCancel }: ProgressFooterProps): Rea
 
   return (
     <>
-      <Card>
+      <Card style={styles.card}>
         <View style={styles.titleRow}>
           <Text aria-live="polite" variant="bodyStrong" style={styles.title}>
             {STEP_TITLES[step]}
@@ -61,6 +61,7 @@ export function ProgressFooter({ progress, onCancel }: ProgressFooterProps): Rea
 }
 
 const styles = StyleSheet.create({
+  card: { marginBottom: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });
