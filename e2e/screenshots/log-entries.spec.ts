@@ -88,6 +88,51 @@ test('entries with the longest names', async ({ page }) => {
   await captureScreen(page, 'journal-editor-too-long');
 });
 
+test('editing and deleting entries with the longest names', async ({ page }) => {
+  await openApp(page, { sample: 'long-names', path: '/log' });
+  await openTab(page, 'Check-ins');
+  await pressButton(page, /^Yesterday/);
+  await captureScreen(page, 'check-in-long-note');
+  await pressButton(page, 'Delete check-in');
+  await captureScreen(page, 'check-in-delete');
+  await openApp(page, { path: '/log' });
+  await openTab(page, 'Side effects');
+  await pressButton(page, 'Add: Side effect');
+  await captureScreen(page, 'side-effect-new-long-names');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Tingling.*Severe/);
+  await captureScreen(page, 'side-effect-edit-long-names');
+  await pressButton(page, 'Delete side effect');
+  await captureScreen(page, 'side-effect-delete');
+  await openApp(page, { path: '/log' });
+  await openTab(page, 'Journal');
+  await pressButton(page, /^Yesterday/);
+  await captureScreen(page, 'journal-editor-at-limit');
+  await pressButton(page, 'Delete entry');
+  await captureScreen(page, 'journal-delete');
+});
+
+test('invalid sleep hours', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/check-in' });
+  await fillField(page, 'Hours of sleep', '25');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'check-in-sleep-error');
+});
+
+test('invalid side effect timing', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/side-effect' });
+  await fillField(page, 'Name', 'Dizziness');
+  await selectOption(page, 'Severity: Mild');
+  await fillField(page, 'Time', '23:00');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'side-effect-start-error');
+  await page.getByRole('switch', { name: 'Still going on' }).click();
+  await fillField(page, 'Time', '07:00');
+  await fillField(page, 'Hours', '1.5');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'side-effect-duration-error');
+});
+
 test('journal after the trial', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/day/2027-01-07' });
   await pressButton(page, /^Journal, /);

@@ -73,3 +73,22 @@ test('metrics with the longest names', async ({ page }) => {
   await pressButton(page, 'Delete metric');
   await captureScreen(page, 'custom-metric-delete');
 });
+
+test('a new metric with the longest name', async ({ page }) => {
+  const name = 'Minutes of stretching between waking up and leaving for work';
+  await openApp(page, { sample: 'design', path: '/log' });
+  await pressButton(page, 'New metric');
+  await fillField(page, 'Name', 'Weight');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'custom-metric-error');
+  await fillField(page, 'Name', name);
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'metrics-empty-long-names');
+  await pressButton(page, 'Add an entry');
+  await fillField(page, `${name} value`, '123456.789');
+  await captureScreen(page, 'metric-entry-long-names');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Today, /);
+  await pressButton(page, 'Delete entry');
+  await captureScreen(page, 'metric-entry-delete');
+});

@@ -68,3 +68,14 @@ test('photos with long notes, no weights and a missing file', async ({ page }) =
   await pressButton(page, 'Compare');
   await captureScreen(page, 'compare-no-weights');
 });
+
+test('editing and deleting a photo with a long note', async ({ page }) => {
+  await openApp(page, { sample: 'long-names', path: '/log' });
+  await openTab(page, 'Photos');
+  await pressButton(page, 'Photo, Jan 7, 2027');
+  await pressButton(page, /^Thursday, Jan 7/);
+  await captureScreen(page, 'photo-details-long-note');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete photo');
+  await captureScreen(page, 'photo-delete');
+});

@@ -38,6 +38,12 @@ test('reminder banners', async ({ page }) => {
   await captureScreen(page, 'calendar-reminders-late');
 });
 
+test('app lock without a phone passcode', async ({ page }) => {
+  await openApp(page, { sample: 'design', passcode: 'none', path: '/settings' });
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await captureScreen(page, 'settings-no-passcode');
+});
+
 test('app lock and privacy cover', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/settings' });
   await page.getByRole('switch', { name: 'App lock' }).click();
