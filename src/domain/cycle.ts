@@ -1,4 +1,4 @@
-import { isStopped, type NamedComponent } from './component';
+import { isStopped, type CycleComponent, type NamedComponent } from './component';
 import {
   countDaysBetween,
   getLaterDate,
@@ -85,6 +85,16 @@ export function isEndingSoon(cycle: CycleWithDates, today: LocalDate): boolean {
 
 export function listActiveComponents(plan: CyclePlan): NamedComponent[] {
   return plan.components.filter((component) => !isStopped(component));
+}
+
+/** Returns the active components that have the item of `component` and start after its end. */
+export function listSuccessors(plan: CyclePlan, component: CycleComponent): NamedComponent[] {
+  return listActiveComponents(plan).filter(
+    (other) =>
+      other.id !== component.id &&
+      getItemKey(other) === getItemKey(component) &&
+      other.startOffsetDays >= component.startOffsetDays + component.durationDays,
+  );
 }
 
 /** Replaces the component that has the same id, or appends a new one. */

@@ -1,10 +1,9 @@
 import { MAX_DURATION_DAYS, type CycleComponent } from './component';
-import { listActiveComponents, type CyclePlan } from './cycle';
+import { listSuccessors, type CyclePlan } from './cycle';
 import { addDays, getEarlierDate, type DateRange, type LocalDate } from './dates';
 import { getDoseDate, isUpcoming, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { findFrequencyChangeBlocker, getFirstWholeDate, isSamePattern } from './frequency-change';
-import { getItemKey } from './item';
 import { findShiftableDose } from './next-dose-shift';
 import { findPauseBlocker, isDatePaused } from './pause';
 import type { GeneratedDose } from './schedule';
@@ -21,6 +20,10 @@ interface ComponentChange {
   /** The dose that the user moved to the edited `anchorDate`. */
   shiftedDoseId?: string;
   now: Now;
+}
+
+function isShift(previous: CycleComponent, edited: CycleComponent): boolean {
+  return edited.anchorDate !== previous.anchorDate && isSamePattern(previous, edited);
 }
 
 /** Keeping the number of doses through a pause can push the end past the limit. */
@@ -58,7 +61,7 @@ function assertFrequencyAllowed({ previous, edited, doses, now }: ComponentChang
   }
 }
 
-/** The dose whose date the user chose must still be the next one, and follow the latest dose. */
+/** The shifted dose must still be the next one, and fall on an unpaused date after the latest. */
 function assertChosenDateAllowed({ edited, doses, shiftedDoseId, now }: ComponentChange): void {
   const dose = findShiftableDose(doses, now);
   if (!dose || dose.id !== shiftedDoseId) {
@@ -73,13 +76,18 @@ function assertChosenDateAllowed({ edited, doses, shiftedDoseId, now }: Componen
       'Choose a day after the last dose',
     );
   }
+  if (isDatePaused(edited.pauses, edited.anchorDate)) {
+    throw new UserFacingError(
+      `anchorDate ${edited.anchorDate} is within a pause of component ${edited.id}.`,
+      'Choose a day outside the pause for the next dose',
+    );
+  }
 }
 
 /** A dose that fell due after a shift was offered would stay beside its shifted copy. */
 function assertShiftAllowed({ previous, edited, doses, now }: ComponentChange): void {
   const { anchorDate, everyN } = edited;
-  const isShift = anchorDate !== previous.anchorDate && isSamePattern(previous, edited);
-  if (!isShift || anchorDate === null || everyN === null) {
+  if (!isShift(previous, edited) || anchorDate === null || everyN === null) {
     return;
   }
   const takenDate = addDays(anchorDate, -everyN);
@@ -140,21 +148,17 @@ function assertPausesAllowed({ previous, edited, doses, now }: ComponentChange):
   }
 }
 
-/** A pause that moves the end of `edited` into a later component of its item would double it. */
-function assertNoPauseOverlap({ previous, edited, plan }: ComponentChange): void {
-  if (isJsonEqual(previous.pauses, edited.pauses)) {
+/** A pause or shift that moves the end into a later component of the item would double it. */
+function assertNoSuccessorOverlap({ previous, edited, plan }: ComponentChange): void {
+  if (isJsonEqual(previous.pauses, edited.pauses) && !isShift(previous, edited)) {
     return;
   }
-  const overlappedComponent = listActiveComponents(plan).find(
-    (other) =>
-      other.id !== edited.id &&
-      getItemKey(other) === getItemKey(edited) &&
-      other.startOffsetDays >= previous.startOffsetDays + previous.durationDays &&
-      other.startOffsetDays < edited.startOffsetDays + edited.durationDays,
+  const overlappedComponent = listSuccessors(plan, previous).find(
+    (successor) => successor.startOffsetDays < edited.startOffsetDays + edited.durationDays,
   );
   if (overlappedComponent) {
     throw new UserFacingError(
-      `A pause extends component ${edited.id} into ${overlappedComponent.id}, which has the same item.`,
+      `The edit extends component ${edited.id} into ${overlappedComponent.id}, which has the same item.`,
       'This item starts again later. Move that start first.',
     );
   }
@@ -172,7 +176,7 @@ export function assertChangeAllowed(change: ComponentChange): void {
   }
   assertAnchorDateAllowed(change);
   assertPausesAllowed(change);
-  assertNoPauseOverlap(change);
+  assertNoSuccessorOverlap(change);
 }
 
 /** A component that replaces a stopped one of its item must not repeat a day of `stoppedDoses`. */

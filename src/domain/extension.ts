@@ -1,23 +1,15 @@
 import type { NamedComponent } from './component';
-import { listActiveComponents, type CyclePlan } from './cycle';
+import { listActiveComponents, listSuccessors, type CyclePlan } from './cycle';
 import type { LocalDate } from './dates';
 import { getFirstWholeDate } from './frequency-change';
-import { getItemKey } from './item';
 import { getPlanDayIndex, listDoseDayIndexes } from './schedule';
 import type { Now } from './time';
 
 /** Omits a component that another of its item follows, since extending it would double the item. */
 export function listExtendableComponents(plan: CyclePlan): NamedComponent[] {
-  const components = listActiveComponents(plan);
-
-  function hasSuccessor(component: NamedComponent): boolean {
-    return components.some(
-      (other) =>
-        getItemKey(other) === getItemKey(component) &&
-        other.startOffsetDays >= component.startOffsetDays + component.durationDays,
-    );
-  }
-  return components.filter((component) => !hasSuccessor(component));
+  return listActiveComponents(plan).filter(
+    (component) => listSuccessors(plan, component).length === 0,
+  );
 }
 
 /** A component runs to the cycle's end if its pattern has no further dose day before then. */

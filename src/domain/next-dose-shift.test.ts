@@ -58,6 +58,25 @@ describe('shiftNextDose', () => {
     expect(() => cycle.editComponent(draft)).toThrow('expected 2027-02-09 or later');
   });
 
+  it('is refused on a paused date', async () => {
+    const cycle = await createRunningCycle();
+    cycle.editComponent({ pauses: [{ startDate: '2027-02-16', endDate: '2027-02-18' }] });
+
+    const draft = draftShift(cycle, '2027-02-17');
+
+    expect(() => cycle.editComponent(draft)).toThrow('is within a pause');
+  });
+
+  it('is refused if it moves the end into a later component of the same item', async () => {
+    const components = [WEEKLY, { ...WEEKLY, startOffsetDays: 28 }];
+    const cycle = await createTestCycle({}, { components });
+    cycle.takeDosesUntil('2027-02-08T12:00');
+
+    const draft = draftShift(cycle, '2027-02-22');
+
+    expect(() => cycle.editComponent(draft)).toThrow('which has the same item');
+  });
+
   it('is refused if the dose falls due before the save', async () => {
     const cycle = await createRunningCycle();
     const draft = draftShift(cycle, '2027-02-17');
