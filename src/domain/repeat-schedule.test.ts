@@ -65,6 +65,19 @@ describe('createRepeatedComponent', () => {
     expect(listRepeatedAmounts(cycle)).toEqual([250, 250, 500, 500]);
   });
 
+  it('starts no step early after a change to a shorter interval', async () => {
+    const cycle = await createTestCycle({
+      ...WEEKLY,
+      durationDays: 56,
+      amountSteps: [{ startDayIndex: 28, amount: 500 }],
+    });
+    cycle.takeDosesUntil('2027-03-08T12:00');
+
+    cycle.editComponent({ everyN: 3 });
+
+    expect(repeatComponent(cycle).amountSteps).toEqual([{ startDayIndex: 30, amount: 500 }]);
+  });
+
   it('omits the gap of a source that was extended after its end', async () => {
     const cycle = await createTestCycle({ durationDays: 10 });
     cycle.takeDosesUntil('2027-02-20T12:00');

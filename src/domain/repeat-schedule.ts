@@ -18,23 +18,40 @@ function listPlannedDays({ startDate, component, doses }: SavedComponent): numbe
   return [...savedDays, ...removedDays];
 }
 
+/** Returns the number of days between each two consecutive `dayIndexes`. */
+function listIntervals(dayIndexes: number[]): number[] {
+  return dayIndexes.flatMap((dayIndex, index) => {
+    const nextDayIndex = dayIndexes[index + 1];
+    return nextDayIndex === undefined ? [] : nextDayIndex - dayIndex;
+  });
+}
+
 /**
- * A shift and a frequency change both set `anchorDate`. Only an `everyNDays` plan can be shifted,
- * and its doses then still fit its duration, give or take one interval.
+ * A shift and a frequency change both set `anchorDate`. Only an `everyNDays` plan can be shifted.
+ * Its doses then exceed its duration by at most one interval, and earlier ones are `everyN` apart.
  */
-function hasChangedFrequency(component: NamedComponent, doseDayCount: number): boolean {
+function hasChangedFrequency(
+  { startDate, component }: SavedComponent,
+  plannedDays: number[],
+): boolean {
   const { anchorDate, everyN, durationDays } = component;
   if (anchorDate === null) {
     return false;
   }
-  return everyN === null || (doseDayCount - 1) * everyN >= durationDays + everyN;
+  if (everyN === null || (plannedDays.length - 1) * everyN >= durationDays + everyN) {
+    return true;
+  }
+  const anchorIndex = getPlanDayIndex(startDate, component, anchorDate);
+  const earlierIntervals = listIntervals(plannedDays.filter((dayIndex) => dayIndex < anchorIndex));
+  // A single other interval can result from a pause or an earlier shift.
+  return earlierIntervals.length > 1 && !earlierIntervals.includes(everyN);
 }
 
 /** Doses of an earlier frequency do not count; the current pattern stands in for them. */
 function listSourceDays(source: SavedComponent): number[] {
   const { startDate, component } = source;
   const plannedDays = listPlannedDays(source);
-  return hasChangedFrequency(component, plannedDays.length)
+  return hasChangedFrequency(source, plannedDays)
     ? listDoseDayIndexes(startDate, { ...component, anchorDate: null, stoppedAt: null })
     : plannedDays;
 }
