@@ -80,6 +80,15 @@ function resolveAnchorDate(
   return getDefaultAnchorDate({ previous: saved, pattern: edited, timesOfDay, doses, now });
 }
 
+/** Returns the `anchorDate` that saving `edited` at `now` would store. */
+export function getEditedAnchorDate(
+  saved: SavedComponent,
+  edited: DatedComponent,
+  now: Now,
+): LocalDate | null {
+  return requiresRebuild(saved, edited) ? null : resolveAnchorDate(saved, edited.component, now);
+}
+
 export function createAddEdit(startDate: LocalDate, component: NamedComponent): ComponentEdit {
   return {
     kind: 'add',
@@ -117,7 +126,7 @@ export function createUpdateEdit(
   }
   const component: NamedComponent = {
     ...edited.component,
-    anchorDate: isRebuild ? null : resolveAnchorDate(saved, edited.component, now),
+    anchorDate: getEditedAnchorDate(saved, edited, now),
     // A draft that was opened before a stop must not restart the component.
     stoppedAt: saved.component.stoppedAt,
   };

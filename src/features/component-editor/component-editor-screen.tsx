@@ -65,6 +65,7 @@ function ComponentEditor({
   });
   const { preview, summary, isAnchorDirty, chooseAnchorDate } = useSchedulePreview({
     control,
+    setValue,
     draft,
     startDate,
     saved,

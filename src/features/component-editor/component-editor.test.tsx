@@ -214,6 +214,30 @@ describe('the weekday of a weekly component', () => {
     expect(screen.getByText('4 doses · Feb 8 – Mar 1')).toBeOnTheScreen();
   });
 
+  it('is not in the past for one that is added to a running cycle', async () => {
+    await startRunningCycle({
+      now: '2027-02-10T07:00',
+      components: [{}],
+      path: '/editor/cycle?cycleId=cycle-1',
+    });
+    await pressButton('Add peptide or blend');
+    await pressButton(/^BPC-157,/);
+    await selectOption('Weekly');
+
+    await selectOption('Monday');
+
+    expect(screen.getByText('4 doses · Feb 15 – Mar 8')).toBeOnTheScreen();
+  });
+
+  it('is that of the new schedule in the cycle editor after a change to Weekly', async () => {
+    await openRunningComponent('2027-02-10T12:00', { durationDays: 28 });
+
+    await selectOption('Weekly');
+    await pressButton('Done');
+
+    expect(screen.getByText(/ on Wed · /)).toBeOnTheScreen();
+  });
+
   it('follows the next dose of a running one, with the gap in the preview', async () => {
     await openRunningComponent('2027-02-10T12:00', WEEKLY);
 
@@ -233,6 +257,34 @@ describe('the weekday of a weekly component', () => {
     await pressButton('Save cycle');
 
     expect(screen.getByText(/^First dose on the new schedule: Thu, Feb 18/)).toBeOnTheScreen();
+  });
+});
+
+describe('a chosen next-dose date', () => {
+  const STEPPED = {
+    ...WEEKLY,
+    durationDays: 22,
+    amountSteps: [{ startDayIndex: 21, amount: 500 }],
+  };
+
+  it.each(['First day of step 2', /^Lasts/])('moves the field %s', async (label) => {
+    await openRunningComponent('2027-02-10T12:00', STEPPED);
+
+    await fillField('Next dose', '2027-02-12');
+    await fillField('Next dose', '2027-02-17');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('24');
+  });
+
+  it('does not move a step that is typed afterwards', async () => {
+    await openRunningComponent('2027-02-10T12:00', STEPPED);
+    await fillField('Next dose', '2027-02-17');
+
+    await fillField('First day of step 2', '17');
+    await pressButton('Done');
+    await pressButton('Save cycle');
+
+    expect(screen.getByText('From Feb 17: 250 mcg → 500 mcg, for 1 dose')).toBeOnTheScreen();
   });
 });
 

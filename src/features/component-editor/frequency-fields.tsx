@@ -105,6 +105,7 @@ export function FrequencyFields({
           control={control}
           firstDate={preview.anchorDate}
           startOffsetDays={preview.component.startOffsetDays}
+          today={now.date}
         />
       )}
       {preview?.nextDose && (

@@ -67,7 +67,10 @@ function getChosenAnchorDate({ component, anchorChoice, now }: ScheduleInput): L
   return getLaterDate(anchorChoice.date, getFirstWholeDate(component.timesOfDay, now));
 }
 
-/** Applies the chosen date of the next dose to a component that keeps its saved pattern. */
+/**
+ * Anchors a component that keeps its saved pattern on the chosen date of its next dose. Its duration
+ * and steps were moved in the form when the date was chosen.
+ */
 function applyNextDoseChoice(
   { component, anchorChoice, now }: ScheduleInput,
   saved: SavedComponent,
@@ -82,10 +85,15 @@ function applyNextDoseChoice(
   }
 
   const minimumDate = getLaterDate(dose.minimumDate, getFirstWholeDate(component.timesOfDay, now));
-  const date =
-    anchorChoice?.doseId === dose.id ? getLaterDate(anchorChoice.date, minimumDate) : dose.date;
+  if (anchorChoice?.doseId !== dose.id || anchorChoice.date === dose.date) {
+    return { component: unshifted, nextDose: { ...dose, minimumDate } };
+  }
+
+  const draft = { ...component, anchorDate: anchorChoice.date, shiftedDoseId: dose.id };
+  // The chosen date can pass while the editor is open.
+  const date = getLaterDate(anchorChoice.date, minimumDate);
   return {
-    component: shiftNextDose({ saved, draft: component, dose, date }),
+    component: shiftNextDose({ saved, draft, dose, date }),
     nextDose: { id: dose.id, date, minimumDate },
   };
 }

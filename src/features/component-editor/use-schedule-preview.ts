@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type UseFormSetValue } from 'react-hook-form';
 
 import type { SavedComponent } from '@/domain/component-edit';
 import type { LocalDate } from '@/domain/dates';
+import { findShiftableDose, shiftNextDose } from '@/domain/next-dose-shift';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 
@@ -13,6 +14,7 @@ import {
   scheduleFormSchema,
   type ComponentFormControl,
   type ComponentFormOutput,
+  type ComponentFormValues,
 } from './component-form';
 import { previewSchedule, type AnchorChoice, type SchedulePreview } from './schedule-preview';
 import { formatScheduleSummary } from './schedule-summary';
@@ -20,6 +22,7 @@ import type { ComponentDraft } from './use-component-editor';
 
 interface SchedulePreviewOptions {
   control: ComponentFormControl;
+  setValue: UseFormSetValue<ComponentFormValues>;
   draft: ComponentDraft;
   startDate: LocalDate;
   saved: SavedComponent | undefined;
@@ -43,7 +46,7 @@ function getInitialAnchorChoice({ draft, saved }: SchedulePreviewOptions): Ancho
 
 /** Follows the form, and returns the component and doses that its current values give. */
 export function useSchedulePreview(options: SchedulePreviewOptions): LiveSchedule {
-  const { control, draft, startDate, saved, now } = options;
+  const { control, setValue, draft, startDate, saved, now } = options;
   const formatter = useFormatter();
   const values = useWatch({ control });
   const [anchorChoice, setAnchorChoice] = useState(getInitialAnchorChoice(options));
@@ -69,12 +72,39 @@ export function useSchedulePreview(options: SchedulePreviewOptions): LiveSchedul
     formatter,
     today: now.date,
   });
-  const pattern = preview?.component ?? draft;
+
+  /** Moves the duration and step fields with the next dose, so that they show what is saved. */
+  function shiftDayFields(date: LocalDate): void {
+    const dose = saved && findShiftableDose(saved.doses, now);
+    if (!dose || !preview?.nextDose) {
+      return;
+    }
+    const { component } = preview;
+    const { durationDays } = shiftNextDose({ saved, draft: component, dose, date });
+    setValue('durationDays', String(durationDays), { shouldDirty: true });
+
+    // The form's steps can be unordered or incomplete, so each is moved separately.
+    for (const [index, { startDay }] of (values.amountSteps ?? []).entries()) {
+      const amountSteps = [{ startDayIndex: Number(startDay) - 1, amount: component.amount }];
+      const shifted = shiftNextDose({ saved, draft: { ...component, amountSteps }, dose, date });
+      const [step] = shifted.amountSteps;
+      if (step) {
+        setValue(`amountSteps.${index}.startDay`, String(step.startDayIndex + 1), {
+          shouldDirty: true,
+        });
+      }
+    }
+  }
+
+  function chooseAnchorDate(date: LocalDate): void {
+    shiftDayFields(date);
+    setAnchorChoice({ pattern: preview?.component ?? draft, date, doseId: preview?.nextDose?.id });
+  }
 
   return {
     preview,
     summary,
     isAnchorDirty: anchorChoice?.date !== getInitialAnchorChoice(options)?.date,
-    chooseAnchorDate: (date) => setAnchorChoice({ pattern, date, doseId: preview?.nextDose?.id }),
+    chooseAnchorDate,
   };
 }

@@ -83,21 +83,30 @@ interface StartWeekdayPickerProps {
   /** The component's first day, which is `startOffsetDays` after the cycle's. */
   firstDate: LocalDate;
   startOffsetDays: number;
+  today: LocalDate;
 }
 
-/** Moves the component's first day to a weekday in the same week of its cycle. */
+/**
+ * Moves the component's first day to a weekday in the same week of its cycle, or in the next week
+ * if that would move it into the past, where its first dose would read as missed.
+ */
 export function StartWeekdayPicker({
   control,
   firstDate,
   startOffsetDays,
+  today,
 }: StartWeekdayPickerProps): ReactElement {
   const styles = useStyles();
   const { onChange: setStartDay } = useController({ control, name: 'startDay' }).field;
 
   function selectWeekday(weekday: Weekday): void {
-    const cycleWeekdays = listWeekdays(getWeekday(addDays(firstDate, -startOffsetDays)));
+    const cycleStartDate = addDays(firstDate, -startOffsetDays);
+    const cycleWeekdays = listWeekdays(getWeekday(cycleStartDate));
     const weekOffsetDays = startOffsetDays - (startOffsetDays % DAYS_PER_WEEK);
-    setStartDay(String(weekOffsetDays + cycleWeekdays.indexOf(weekday) + 1));
+    const sameWeekOffsetDays = weekOffsetDays + cycleWeekdays.indexOf(weekday);
+    const movesIntoPast = firstDate >= today && addDays(cycleStartDate, sameWeekOffsetDays) < today;
+    const offsetDays = sameWeekOffsetDays + (movesIntoPast ? DAYS_PER_WEEK : 0);
+    setStartDay(String(offsetDays + 1));
   }
 
   return (

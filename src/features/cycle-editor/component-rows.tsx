@@ -3,17 +3,13 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { isStopped, type NamedComponent } from '@/domain/component';
 import { MAX_COMPONENT_COUNT } from '@/domain/cycle';
-import { DAYS_PER_WEEK } from '@/domain/dates';
-import { formatCadence, formatPlanAmounts, formatPlanSpan } from '@/domain/plan-text';
-import { getPlanRange } from '@/domain/schedule';
-import { useFormatter } from '@/state/formatter-context';
 import { AddRow } from '@/ui/add-row';
 import { FieldError } from '@/ui/field-error';
 import { Footnote } from '@/ui/footnote';
-import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
 
+import { ComponentRow } from './component-row';
 import type { CycleFormControl } from './cycle-form';
 
 interface ComponentRowsProps {
@@ -23,41 +19,22 @@ interface ComponentRowsProps {
 }
 
 export function ComponentRows({ control, onAdd, onEdit }: ComponentRowsProps): ReactElement {
-  const formatter = useFormatter();
   const { field, fieldState } = useController({ control, name: 'components' });
   const startDate = useWatch({ control, name: 'startDate' });
   const components = field.value;
   const isFull =
     components.filter((component) => !isStopped(component)).length >= MAX_COMPONENT_COUNT;
 
-  /** Names the day of a weekly component, because it moves with the cycle's start date. */
-  function formatSchedule(component: NamedComponent): string {
-    const cadence = formatCadence(component, formatter);
-    if (component.everyN !== DAYS_PER_WEEK) {
-      return cadence;
-    }
-    const anchorDate = component.anchorDate ?? getPlanRange(startDate, component).startDate;
-    return `${cadence} on ${formatter.formatDate(anchorDate, 'shortWeekday')}`;
-  }
-
-  function formatSummary(component: NamedComponent): string {
-    return [
-      formatPlanAmounts(component, formatter),
-      formatSchedule(component),
-      formatPlanSpan(component),
-    ].join(' · ');
-  }
-
   return (
     <>
       <SectionHeader title="What you take" />
       <RowGroup>
         {components.map((component) => (
-          <ListRow
+          <ComponentRow
             key={component.id}
-            title={component.itemName}
-            subtitle={isStopped(component) ? 'Stopped' : formatSummary(component)}
-            onPress={isStopped(component) ? undefined : (): void => onEdit(component)}
+            startDate={startDate}
+            component={component}
+            onPress={() => onEdit(component)}
           />
         ))}
         {!isFull && <AddRow title="Add peptide or blend" onPress={onAdd} />}
