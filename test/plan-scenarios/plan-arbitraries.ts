@@ -147,6 +147,14 @@ const planAdjustmentArbitrary = fc.oneof(
   ),
 );
 
+const nextDoseFields = { daysFromToday: fc.nat(6) };
+
+const optionalDateChangeArbitrary = fc.oneof(
+  { weight: 9, arbitrary: fc.constant<PlanCommand[]>([]) },
+  createComponentSequence(['extendComponent', { dayCount: fc.integer({ min: 1, max: 7 }) }]),
+  { weight: 2, arbitrary: createComponentSequence(['shiftNextDose', nextDoseFields]) },
+);
+
 const rareEventArbitrary = fc.oneof(
   createSequence(['changeTimeZone', { timeZone: fc.constantFrom(...TIME_ZONES) }]),
   createSequence(['moveStartDate', { dayCount: fc.constantFrom(-2, 1, 3) }]),
@@ -174,7 +182,7 @@ const sequenceArbitrary = fc.oneof(
 
 /**
  * One cycle of one or two components, followed by dose actions, plan edits and clock changes, which
- * alternate with vial and site commands.
+ * alternate with vial and site commands, extensions and chosen next-dose dates.
  */
 export const planScenarioArbitrary: fc.Arbitrary<PlanScenario> = fc
   .record({
@@ -183,14 +191,16 @@ export const planScenarioArbitrary: fc.Arbitrary<PlanScenario> = fc
     components: fc.array(componentArbitrary, { minLength: 1, maxLength: 2 }),
     sequences: fc.array(sequenceArbitrary, { maxLength: 40, size: 'max' }),
     vialCommands: fc.array(vialCommandArbitrary, { maxLength: 40, size: 'max' }),
+    dateChanges: fc.array(optionalDateChangeArbitrary, { maxLength: 40, size: 'max' }),
   })
-  .map(({ startDate, minutesAfterStart, components, sequences, vialCommands }) => ({
+  .map(({ startDate, minutesAfterStart, components, sequences, vialCommands, dateChanges }) => ({
     startTime: addMinutes(`${startDate}T00:00`, minutesAfterStart),
     commands: [
       { type: 'createCycle', startDate, components },
       ...sequences.flatMap((sequence, index) => [
         ...vialCommands.slice(index, index + 1),
         ...sequence,
+        ...(dateChanges[index] ?? []),
       ]),
     ],
   }));

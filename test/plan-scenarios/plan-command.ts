@@ -33,6 +33,8 @@ export type ComponentCommand = { componentIndex: number } & (
   | { type: 'removeComponent' }
   | { type: 'pauseComponent'; daysFromToday: number; dayCount: number; keepsDoseCount: boolean }
   | { type: 'resumeComponent'; keepsDoseCount: boolean }
+  | { type: 'shiftNextDose'; daysFromToday: number }
+  | { type: 'extendComponent'; dayCount: number }
   | { type: 'logExtraDose'; minutesAgo: number }
   | VialCommand
 );

@@ -2,7 +2,7 @@ import type { SavedComponent } from '@/domain/component-edit';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import { doseSchema, getDoseDate, isRecorded, isUpcoming, type Dose } from '@/domain/dose';
 import { isJsonEqual } from '@/domain/equality';
-import { generateDoses } from '@/domain/schedule';
+import { generateDoses, getPlanRange } from '@/domain/schedule';
 import { hasPassed } from '@/domain/time';
 
 import { assertProperty, listSampleTransitions } from './assert-property';
@@ -14,6 +14,8 @@ const PLAN_EDIT_TYPES: PlanCommand['type'][] = [
   'pauseComponent',
   'resumeComponent',
   'shiftLaterDoses',
+  'shiftNextDose',
+  'extendComponent',
   'applyAmountToLaterDoses',
   'removeComponent',
   'moveStartDate',
@@ -106,7 +108,7 @@ describe('a plan edit', () => {
         generatedDates.filter((date) => date >= now.date),
       );
       return (
-        (isRequested || command.type === 'shiftLaterDoses') &&
+        (isRequested || command.type === 'shiftLaterDoses' || command.type === 'shiftNextDose') &&
         followsPlan &&
         !storedDoses.some(isRecorded)
       );
@@ -120,6 +122,42 @@ describe('a plan edit', () => {
       );
       return isJsonEqual(amountsBefore, amountsAfter) ? [] : [{ amountsBefore, amountsAfter }];
     }, keepsDoseCount);
+  });
+});
+
+describe('a chosen next-dose date', () => {
+  it('is the first dose date that has not begun', async () => {
+    await assertProperty(
+      ({ after, now }) => {
+        const doses = listPlanDoses(after);
+        const startedDates = doses.filter((dose) => !isUpcoming(dose, now)).map(getDoseDate);
+        const nextDate = doses.map(getDoseDate).find((date) => !startedDates.includes(date));
+        const { anchorDate } = after.component;
+        return nextDate === anchorDate ? [] : [{ nextDate, anchorDate }];
+      },
+      ({ command, before, after }) =>
+        command.type === 'shiftNextDose' && !isJsonEqual(before.component, after.component),
+    );
+  });
+});
+
+describe('an extension', () => {
+  const isExtension = ({ command }: Transition) => command.type === 'extendComponent';
+
+  it('changes no existing dose', async () => {
+    await assertProperty(
+      ({ before, after }) => subtractDoses(before.doses, after.doses),
+      isExtension,
+    );
+  });
+
+  it('adds doses only after the previous end', async () => {
+    await assertProperty(({ before, after }) => {
+      const { endDate } = getPlanRange(before.startDate, before.component);
+      return subtractDoses(after.doses, before.doses).filter(
+        (dose) => getDoseDate(dose) <= endDate,
+      );
+    }, isExtension);
   });
 });
 

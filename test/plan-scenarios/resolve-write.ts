@@ -20,6 +20,8 @@ import { upsertComponent, type CyclePlan } from '@/domain/cycle';
 import { addDays, addMinutes } from '@/domain/dates';
 import { getDoseQuantity, isRecorded, type Dose } from '@/domain/dose';
 import { applyAmountToLaterDoses, shiftLaterDoses } from '@/domain/dose-follow-ups';
+import { extendComponent, listExtendableComponents } from '@/domain/extension';
+import { findShiftableDose, shiftNextDose } from '@/domain/next-dose-shift';
 import { findResumablePause, pauseComponent, resumeComponent } from '@/domain/pause';
 import type { Now } from '@/domain/time';
 
@@ -179,6 +181,18 @@ function resolveComponentWrite(
       const isResumable = findResumablePause(component, now) !== undefined;
       return isResumable ? createSaveCall(plan, resumeComponent(component, options)) : null;
     }
+    case 'shiftNextDose': {
+      const saved = loadSavedComponent(context.database, plan, component);
+      const dose = findShiftableDose(saved.doses, now);
+      const date = addDays(now.date, command.daysFromToday);
+      return dose && component.frequency === 'everyNDays'
+        ? createSaveCall(plan, shiftNextDose({ saved, draft: component, dose, date }))
+        : null;
+    }
+    case 'extendComponent':
+      return listExtendableComponents(plan).includes(component)
+        ? createSaveCall(plan, extendComponent(component, command.dayCount, { startDate, now }))
+        : null;
     case 'logExtraDose': {
       const { id: componentId, amount, unit } = component;
       const takenAt = addMinutes(now.dateTime, -command.minutesAgo);
