@@ -12,6 +12,13 @@ async function correctContent(page: Page, amount: string) {
   await pressButton(page, 'Save changes');
 }
 
+async function changeUnitToIu(page: Page) {
+  await pressButton(page, /^In the vial/);
+  await selectOption(page, 'IU');
+  await pressButton(page, 'Save vial');
+  await pressButton(page, 'Save changes');
+}
+
 async function openNewBlendVial(page: Page) {
   await openTab(page, 'Cycles');
   await pressButton(page, /^Vials/);
@@ -64,6 +71,13 @@ test('a first vial', async ({ page }) => {
   await fillField(page, 'Liquid', '2');
   await pressButton(page, 'Save vial');
   await captureScreen(page, 'vial-unplanned');
+  await pressButton(page, 'More');
+  await pressButton(page, /^Close vial/);
+  await pressButton(page, 'More');
+  await captureScreen(page, 'vial-menu-closed');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'vials-all-closed');
 });
 
 test('a vial added late', async ({ page }) => {
@@ -102,10 +116,7 @@ test('the next vial', async ({ page }) => {
   await captureScreen(page, 'vial-review-correction');
   await pressButton(page, 'Save changes');
   await captureScreen(page, 'vial-over-syringe');
-  await pressButton(page, /^In the vial/);
-  await selectOption(page, 'IU');
-  await pressButton(page, 'Save vial');
-  await pressButton(page, 'Save changes');
+  await changeUnitToIu(page);
   await captureScreen(page, 'vial-other-unit');
 });
 
@@ -177,6 +188,34 @@ test('a vial that runs out', async ({ page }) => {
   await captureScreen(page, 'vials-low');
   await pressButton(page, /^BPC-157/);
   await captureScreen(page, 'vial-empty');
+});
+
+test('an overdrawn vial', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/vial/bpc-vial' });
+  await correctContent(page, '2');
+  await captureScreen(page, 'vial-overdrawn');
+});
+
+test('a vial with an unknown remainder', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/vial/bpc-vial' });
+  await changeUnitToIu(page);
+  await captureScreen(page, 'vial-unknown-remainder');
+});
+
+test('a discard date before the mixing date', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/vial?vialId=bpc-vial' });
+  await pressButton(page, /^Discard by/);
+  await fillField(page, 'Discard date', '2026-12-30');
+  await fillField(page, 'Date mixed', '2027-01-05');
+  await pressButton(page, 'Save vial');
+  await captureScreen(page, 'vial-editor-date-error');
+});
+
+test('a vial with a custom name', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/vial' });
+  await pressButton(page, 'Something else');
+  await pressButton(page, /^Custom name/);
+  await captureScreen(page, 'vial-editor-custom-name');
 });
 
 test('vials with the longest names', async ({ page }) => {
