@@ -85,3 +85,15 @@ export function correctPastUnits(edit: ComponentEdit): ComponentEdit {
   );
   return { ...edit, keptDoses };
 }
+
+/** A moved dose consumes no planned time, so an edit can add a second dose to its day. */
+export function findMovedDoseOnAddedDate({
+  keptDoses,
+  addedDoses,
+}: ComponentEdit): Dose | undefined {
+  const addedDates = new Set(addedDoses.map(getDoseDate));
+  return keptDoses.find(
+    (dose) =>
+      dose.origin === 'reschedule' && dose.state !== 'skipped' && addedDates.has(getDoseDate(dose)),
+  );
+}

@@ -12,7 +12,7 @@ import {
 } from './field-schemas';
 import { itemFieldSchemas, type Item, type NamedItem } from './item';
 
-export const CONTENT_UNITS = ['mg', 'mcg', 'IU'] as const;
+export const CONTENT_UNITS = ['mcg', 'mg', 'IU'] as const;
 type ContentUnit = (typeof CONTENT_UNITS)[number];
 
 /** The capacities of U-100 syringes, in syringe units. */

@@ -1,7 +1,7 @@
-import { getDatePart } from '@/domain/dates';
 import type { Dose } from '@/domain/dose';
 import { isJsonEqual } from '@/domain/equality';
 import type { VialDetail } from '@/domain/vial';
+import { wasMixedBy } from '@/domain/vial-assignment';
 import { getRemainingMl } from '@/domain/vial-supply';
 
 import { assertProperty, listSampleTransitions } from './assert-property';
@@ -59,13 +59,13 @@ describe('after any command', () => {
     );
   });
 
-  it("a dose's vial is of its item, and was mixed by the day it was taken", async () => {
+  it("a dose's vial is of its item, and was mixed by the time it was taken", async () => {
     await assertProperty(({ after: { doses, vials } }) =>
       doses
         .filter(({ vialId }) => vialId !== null)
         .filter(
           ({ vialId, actualAt }) =>
-            !vials.some(({ id, mixedDate }) => id === vialId && mixedDate <= getDatePart(actualAt)),
+            !vials.some((vial) => vial.id === vialId && wasMixedBy(vial, actualAt)),
         ),
     );
   });
@@ -84,7 +84,7 @@ it('gives a dose that is taken now the open vial', async () => {
   await assertProperty(
     ({ before, after, now }) => {
       const openVial = after.vials.find(
-        ({ closedAt, mixedDate }) => closedAt === null && mixedDate <= now.date,
+        (vial) => vial.closedAt === null && wasMixedBy(vial, now.timestamp),
       );
       const takenDoses = listDosesWithChangedField(after.doses, before.doses, 'state');
       return takenDoses.filter(({ vialId }) => vialId !== (openVial?.id ?? null));

@@ -22,8 +22,8 @@ export function DeleteBlendButton({
     requestConfirmation({
       title: 'Delete this blend?',
       message: isInUse
-        ? `${blend.name} leaves your list. Cycles and vials that use it keep it, with all their doses.`
-        : `This deletes ${blend.name}. It can’t be undone.`,
+        ? `“${blend.name}” leaves your list. Cycles and vials that use it keep it, with all their doses.`
+        : `This deletes “${blend.name}”. It can’t be undone.`,
       confirmTitle: 'Delete',
       isDestructive: true,
       onConfirm: () => {

@@ -32,8 +32,9 @@ import {
 } from './dose-text';
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
+import { useInlineSiteButton } from './use-inline-site-button';
 
-/** A dose with all its actions. Undo and Site sit above them, so a double tap reaches neither. */
+/** A dose with all its actions. Undo and Site lie clear of Mark taken, so a double tap reaches neither. */
 export const DoseCard = memo(function DoseCard({
   dose,
   now,
@@ -43,6 +44,8 @@ export const DoseCard = memo(function DoseCard({
 }): ReactElement {
   const formatter = useFormatter();
   const isPending = dose.state === 'pending';
+  const offersSite = dose.state === 'taken' && dose.site === null;
+  const isSiteInline = useInlineSiteButton(dose.itemName);
   const doseLabel = formatDoseLabel(dose, formatter);
   const amountText = formatDoseAmount(dose, formatter);
   const timeText = formatter.formatTime(getTimePart(dose.scheduledAt));
@@ -82,12 +85,13 @@ export const DoseCard = memo(function DoseCard({
               <Icon source={ChevronRight} color="textSecondary" size={sizes.smallIcon} />
             )}
           </Touchable>
-          {dose.state === 'taken' && dose.site === null && (
-            <AddSiteButton doseId={dose.id} doseLabel={doseLabel} />
-          )}
+          {offersSite && isSiteInline && <AddSiteButton doseId={dose.id} doseLabel={doseLabel} />}
           {canUndoDose(dose, now) && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
           <DoseCheck state={dose.state} />
         </View>
+        {offersSite && !isSiteInline && (
+          <AddSiteButton doseId={dose.id} doseLabel={doseLabel} style={styles.siteBelowHeader} />
+        )}
         {isPending && (
           <DoseActionButtons
             dose={dose}
@@ -111,4 +115,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   texts: { flex: 1 },
+  siteBelowHeader: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getTimePart, type LocalDate } from '@/domain/dates';
 import { getDoseDate, isRecorded, type DoseWithVial } from '@/domain/dose';
@@ -31,10 +31,9 @@ import {
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useDoseActions } from './use-dose-actions';
+import { useInlineSiteButton } from './use-inline-site-button';
 
 const TIME_COLUMN_WIDTH = 46;
-/** From this width, in points at the default text size, the site button fits beside the name. */
-const MIN_WIDE_WINDOW_WIDTH = 370;
 const SITE_BUTTON_WIDTH = 56;
 
 /**
@@ -65,8 +64,7 @@ export const DoseRow = memo(function DoseRow({
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
   const conversion = describeConversion(dose, formatter);
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
+  const isSiteInline = useInlineSiteButton(dose.itemName);
   const offersSite = dose.state === 'taken' && dose.site === null;
 
   return (
@@ -84,7 +82,7 @@ export const DoseRow = memo(function DoseRow({
             {dayPeriod !== undefined && <Text variant="caption">{dayPeriod}</Text>}
           </View>
           <View style={rowStyles.body}>
-            <Text variant="bodyStrong" style={offersSite && isWide && styles.nameBesideSite}>
+            <Text variant="bodyStrong" style={offersSite && isSiteInline && styles.nameBesideSite}>
               {dose.itemName}
             </Text>
             <Text variant="secondary" color="textSecondary">
@@ -118,7 +116,7 @@ export const DoseRow = memo(function DoseRow({
           <AddSiteButton
             doseId={dose.id}
             doseLabel={doseLabel}
-            style={isWide ? styles.siteBesideName : styles.siteBelowText}
+            style={isSiteInline ? styles.siteBesideName : styles.siteBelowText}
           />
         )}
       </View>

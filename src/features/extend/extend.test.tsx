@@ -22,6 +22,21 @@ describe('Extend', () => {
     expect(screen.getByLabelText('Extend by')).toHaveDisplayValue('');
   });
 
+  it('says when it adds a dose on the day of a moved one', async () => {
+    await startRunningCycle({ now: '2027-02-10T07:00', path: '/day/2027-02-10' });
+    await pressButton(/^Reschedule/);
+    await pressButton(/^Move to/);
+    await pressButton('Back');
+    await pressButton('Extend');
+
+    await fillField('Extend by', '1');
+    await pressButton('Review extension');
+
+    expect(
+      screen.getByText('This adds a dose on the day of the one you moved to tomorrow, 8:00 AM'),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ['Weeks', 'New last dose Wed, Feb 24'],
     ['Days', 'New last dose Fri, Feb 12'],

@@ -7,6 +7,7 @@ import type { LocalDate } from '@/domain/dates';
 import { findDoseShift } from '@/domain/dose-changes';
 import {
   findLastTakenTime,
+  findMovedDoseOnAddedDate,
   findNextDose,
   getUnitScaleChange,
   listUnitCorrectableDoses,
@@ -43,6 +44,7 @@ export function ComponentEditCard({
   const formatter = useFormatter();
   const { component, previousComponent, addedDoses } = edit;
   const amountText = formatter.formatAmount(component.amount, component.unit);
+  const movedDose = findMovedDoseOnAddedDate(edit);
   const scaleChange = getUnitScaleChange(edit);
   const correctableCount = listUnitCorrectableDoses(edit).length;
   const lastTakenTime = findLastTakenTime(edit);
@@ -85,6 +87,13 @@ export function ComponentEditCard({
             </Text>
           ))}
         </View>
+        {movedDose && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={`This adds a dose on the day of the one you moved to ${formatter.formatInlineDateTime(movedDose.scheduledAt, now.date)}`}
+          />
+        )}
         {scaleChange !== null && (
           <Banner
             icon={TriangleAlert}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CycleSummary } from '@/db/cycle-summary';
 import type { ComponentSummary } from '@/db/summary-doses';
 import { getDatePart, type LocalDate } from '@/domain/dates';
-import { countDueDoses, getTakenPercentage, scaleTotal } from '@/domain/dose-totals';
+import { countDueDoses, getTakenPercentage } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
 import { formatCadence, formatPlanAmounts } from '@/domain/plan-text';
 import { useFormatter } from '@/state/formatter-context';
@@ -25,9 +25,9 @@ import {
 /** Returns "22 mg in total", "22 mg, plus 2 mg extra", or the plan if no dose has been due. */
 function formatAmountText(summary: ComponentSummary, formatter: Formatter): string {
   const { component, counts, takenTotals, extraTotals } = summary;
-  const takenText = formatTotals(takenTotals.map(scaleTotal), formatter);
+  const takenText = formatTotals(takenTotals, formatter);
   if (extraTotals.length > 0) {
-    const extraText = `${formatTotals(extraTotals.map(scaleTotal), formatter)} extra`;
+    const extraText = `${formatTotals(extraTotals, formatter)} extra`;
     return counts.taken > 0 ? `${takenText}, plus ${extraText}` : extraText;
   }
   if (countDueDoses(counts) > 0) {

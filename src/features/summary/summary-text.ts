@@ -2,7 +2,7 @@ import type { DoseCounts } from '@/db/cycle-doses';
 import type { Quantity } from '@/domain/amount';
 import { getCycleRange, type CycleWithDates } from '@/domain/cycle';
 import { countDaysInRange, type LocalDate } from '@/domain/dates';
-import { countDueDoses, type DueCounts } from '@/domain/dose-totals';
+import { countDueDoses, scaleTotal, type DueCounts } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
 import { formatCount } from '@/domain/plural';
 import type { Period } from '@/domain/summary-periods';
@@ -42,7 +42,10 @@ export function formatOtherCounts({ skipped, missed, planned }: DoseCounts): str
 
 /** Returns "22 mg", or "22 mg + 40 IU" for units that do not convert. */
 export function formatTotals(totals: Quantity[], formatter: Formatter): string {
-  return totals.map(({ amount, unit }) => formatter.formatAmount(amount, unit)).join(' + ');
+  return totals
+    .map(scaleTotal)
+    .map(({ amount, unit }) => formatter.formatAmount(amount, unit))
+    .join(' + ');
 }
 
 export function formatPhotosTitle(photoCount: number): string {

@@ -67,7 +67,7 @@ function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
     const vialText = hasOpenVials ? ', and closes the vials they came from' : '';
     requestConfirmation({
       title: 'Delete this cycle?',
-      message: `This deletes ${cycle.name} and its ${formatCount(recordedCount, 'logged dose')}${vialText}. It can’t be undone.`,
+      message: `This deletes “${cycle.name}” and its ${formatCount(recordedCount, 'logged dose')}${vialText}. It can’t be undone.`,
       confirmTitle: 'Delete cycle',
       isDestructive: true,
       onConfirm: () => {
