@@ -1,5 +1,4 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-// Checksum 2b8ec27c
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
