@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
-  message: { paddingBottom: spacing.md },
+  message: { marginTop: -spacing.xs, paddingBottom: spacing.md },
 });

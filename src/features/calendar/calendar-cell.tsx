@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Pause from 'lucide-react-native/icons/pause';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -89,7 +88,7 @@ function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDat
       </Text>
       <View style={styles.symbols}>
         <DoseMarks statuses={statuses} />
-        {isPaused && <Icon source={Pause} color="textSecondary" size={CELL_ICON_SIZE} />}
+        {isPaused && <View style={styles.pauseMark} />}
       </View>
       {entryKinds.length > 0 && (
         <View style={styles.symbols}>
@@ -116,6 +115,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
   },
   today: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  pauseMark: {
+    width: MARK_SIZE - 1,
+    height: MARK_SIZE + 1,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.neutral,
+  },
   monthStart: { fontSize: 13, letterSpacing: -0.4 },
   symbols: { height: 13, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 }));

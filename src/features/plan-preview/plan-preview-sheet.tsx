@@ -45,7 +45,7 @@ function PlanPreviewContent({
       title={title}
       subtitle={
         unitCorrectionIds.length === 0
-          ? 'What you have logged stays as it is.'
+          ? 'Logged doses stay as they are.'
           : 'The unit of past doses changes too.'
       }
       footer={

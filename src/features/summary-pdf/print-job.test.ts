@@ -166,7 +166,7 @@ describe('dose list', () => {
     const rows = await listRows(cycle, 'Doses by week');
 
     expect(rows.slice(52)).toEqual([
-      'Aug 2, 2027 | BPC-157 | 28 of 28 | 0 | 0 | 7000 mcg',
+      'Aug 2, 2027 | BPC-157 | 28 of 28 | 0 | 0 | 7 mg',
       'Aug 2, 2027 | KPV | 0 of 28 | 0 | 28 | –',
     ]);
   });
