@@ -39,6 +39,8 @@ function createPlatformProject(preset, testMatch) {
 
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
+  // Each screen test file loads the whole app, and a worker does not release all of it.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'Node',

@@ -1,7 +1,6 @@
 import type { Database } from './database';
 import { countAllDoses, countRows } from './record-counts';
 import { checkIns } from './schema/check-ins';
-import { doses } from './schema/doses';
 import { metricEntries } from './schema/metrics';
 import { sideEffects } from './schema/side-effects';
 

@@ -20,7 +20,6 @@ const MAX_MARK_COUNT = 5;
 const MARK_SIZE = 7;
 const CROWDED_MARK_SIZE = 5.5;
 const CELL_HEIGHT = 55;
-const CELL_ICON_SIZE = 11;
 /** Three fit in a cell on a phone 320 points wide. */
 const LOG_ICON_SIZE = 10;
 
