@@ -4,7 +4,8 @@ import type { TestCycle } from '../../test/create-test-cycle';
 import { readTables } from './all-tables';
 import { endCycle, saveCycle } from './cycle-writes';
 import { editDose } from './dose-edits';
-import { rescheduleDose } from './dose-writes';
+import { listDosesOnDate } from './dose-queries';
+import { markDosesTaken, rescheduleDose } from './dose-writes';
 
 const FIRST_DOSE = '2027-02-01T08:00';
 
@@ -199,6 +200,19 @@ describe('a component that only the archive has', () => {
     mergeOther();
 
     expect(describeAllDoses(local, '2027-02-01')).toEqual(['08:00 taken']);
+  });
+
+  it("keeps the replacement's evening dose if both phones took the morning one", async () => {
+    const timesOfDay = ['08:00', '20:00'];
+    const { local, other, mergeOther } = await createPhonePair({ durationDays: 1, timesOfDay });
+    local.editPlan({ components: [{ ...added, durationDays: 1, timesOfDay }] });
+    const [{ id: doseId }] = listDosesOnDate(local.database, '2027-02-01');
+    local.commitWrite(markDosesTaken, { doseIds: [doseId], takenAt: 'now' });
+    other.takeDose(FIRST_DOSE);
+
+    mergeOther();
+
+    expect(describeAllDoses(local, '2027-02-01')).toContain('20:00 pending');
   });
 
   it('adds no planned dose to a cycle that was ended locally', async () => {

@@ -4,7 +4,7 @@ import { MAX_COMPONENT_COUNT } from './cycle';
 import { getDoseDate, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { getItemKey } from './item';
-import { listReplaceableDoses, mergeDoses, type DoseChanges } from './merge-doses';
+import { mergeDoses, type DoseChanges } from './merge-doses';
 import {
   findCounterpart,
   listLocalOnlyDoses,
@@ -69,7 +69,7 @@ function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dos
   return [...planDoses, ...movedDoses];
 }
 
-/** Returns the pending doses that another component plans on dates where `stopped` has none. */
+/** Returns the doses that another component plans on dates where `stopped` has none. */
 function listReplacementDoses(
   stopped: SavedComponent,
   archived: SavedComponent,
@@ -77,7 +77,7 @@ function listReplacementDoses(
 ): Dose[] {
   const keptDates = new Set(listPlanDoses(stopped).map(getDoseDate));
   const doses = archived.doses.filter((dose) => !keptDates.has(getDoseDate(dose)));
-  return listReplaceableDoses(listRepeatedDoses({ ...archived, doses }, context));
+  return listRepeatedDoses({ ...archived, doses }, context);
 }
 
 /**
@@ -101,7 +101,7 @@ function addComponent(archived: SavedComponent, context: CycleContext): Componen
 
   const id = isIdInUse ? generateId() : component.id;
   const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
-  const { addedDoses, removedDoses } = mergeDoses(listReplaceableDoses(repeatedDoses), newDoses);
+  const { addedDoses, removedDoses } = mergeDoses(repeatedDoses, newDoses);
   return {
     addedComponent: addedDoses.length > 0 ? stoppedComponent : undefined,
     conflictingComponent: component,

@@ -36,11 +36,13 @@ function isTakenOrSkipped({ original, moved }: LinkedDose): boolean {
   return isRecorded(moved ?? original);
 }
 
-/** Returns the `plan` doses that are not taken or skipped, each with its moved dose. */
-export function listReplaceableDoses(doses: Dose[]): Dose[] {
-  return linkDoses(doses)
-    .filter((dose) => !isTakenOrSkipped(dose))
-    .flatMap(listLinkedRows);
+/** Records under two components could be two injections, so neither stands for the other. */
+function areSeparateRecords(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
+  return (
+    isTakenOrSkipped(localDose) &&
+    localDose.original.id !== archiveDose.original.id &&
+    localDose.original.componentId !== archiveDose.original.componentId
+  );
 }
 
 /** Maps each archive dose to its local one: by id, then the rest of each date in time order. */
@@ -86,7 +88,7 @@ export function mergeDoses(localDoses: Dose[], archiveDoses: Dose[]): DoseChange
     if (!isTakenOrSkipped(archiveDose)) {
       continue;
     }
-    if (localDose === undefined) {
+    if (localDose === undefined || areSeparateRecords(localDose, archiveDose)) {
       addedDoses.push(...listLinkedRows(archiveDose));
     } else if (!isTakenOrSkipped(localDose)) {
       addedDoses.push(...listLinkedRows(inheritNote(archiveDose, localDose)));
