@@ -9,14 +9,14 @@ import {
 } from '@/features/summary/average-text';
 
 import { renderDetail, renderSection, renderTable, type Column } from './elements';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import type { Report } from './report';
 import { formatFullRange, NO_VALUE } from './report-text';
 
 const TITLE = 'Averages';
 
 function renderCell({ valueText, caption }: AverageCell): Markup {
-  return markup`<strong>${valueText ?? NO_VALUE}</strong> <span class="detail">${caption}</span>`;
+  return buildMarkup`<strong>${valueText ?? NO_VALUE}</strong> <span class="detail">${caption}</span>`;
 }
 
 export function renderAveragesSection(report: Report, formatter: Formatter): Markup {

@@ -8,7 +8,7 @@ import { STATUS_TITLES } from '@/features/doses/dose-status-style';
 import { formatMixture, formatQuantity } from '@/features/vials/vial-text';
 
 import { renderDetail, renderSection, renderTable, type Column } from './elements';
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 import type { Report } from './report';
 import { formatShortDateTime, NO_VALUE } from './report-text';
 import { renderWeeklyDoseTable } from './weekly-dose-table';
@@ -52,7 +52,7 @@ function formatTakenTime(dose: Dose, formatter: Formatter): string | null {
 function renderStatus(entry: DoseLogEntry, formatter: Formatter): Content {
   const { dose, status, rescheduledFrom } = entry;
   return [
-    markup`<span class="${status}">${STATUS_TITLES[status]}${formatTakenTime(dose, formatter)}</span>`,
+    buildMarkup`<span class="${status}">${STATUS_TITLES[status]}${formatTakenTime(dose, formatter)}</span>`,
     renderDetail(
       rescheduledFrom && `moved from ${formatShortDateTime(rescheduledFrom, formatter)}`,
     ),

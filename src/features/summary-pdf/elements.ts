@@ -1,4 +1,4 @@
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 
 export interface Column {
   title: Content;
@@ -8,7 +8,7 @@ export interface Column {
 
 /** Returns a second, smaller line for a cell. */
 export function renderDetail(content: string | null): Markup | null {
-  return content === null ? null : markup`<div class="detail">${content}</div>`;
+  return content === null ? null : buildMarkup`<div class="detail">${content}</div>`;
 }
 
 /** Omits a column in which every cell is null. */
@@ -18,15 +18,15 @@ export function renderTable(columns: Column[], rows: Content[][]): Markup {
     .filter(({ index }) => rows.some((row) => row[index] !== null));
 
   const headerCells = usedColumns.map(
-    ({ title, layout }) => markup`<th class="${layout}">${title}</th>`,
+    ({ title, layout }) => buildMarkup`<th class="${layout}">${title}</th>`,
   );
   const bodyRows = rows.map((row) => {
     const cells = usedColumns.map(
-      ({ layout, index }) => markup`<td class="${layout}">${row[index] ?? null}</td>`,
+      ({ layout, index }) => buildMarkup`<td class="${layout}">${row[index] ?? null}</td>`,
     );
-    return markup`<tr>${cells}</tr>`;
+    return buildMarkup`<tr>${cells}</tr>`;
   });
-  return markup`<table><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}</tbody></table>`;
+  return buildMarkup`<table><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}</tbody></table>`;
 }
 
 interface Section {
@@ -42,7 +42,7 @@ export function renderSection({
   content = null,
   avoidsPageBreak,
 }: Section): Markup {
-  const paragraph = description === undefined ? null : markup`<p>${description}</p>`;
+  const paragraph = description === undefined ? null : buildMarkup`<p>${description}</p>`;
   const className = avoidsPageBreak ? 'unbroken' : '';
-  return markup`<section class="${className}"><header><h2>${title}</h2>${paragraph}</header>${content}</section>`;
+  return buildMarkup`<section class="${className}"><header><h2>${title}</h2>${paragraph}</header>${content}</section>`;
 }

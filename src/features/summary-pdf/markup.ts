@@ -21,7 +21,7 @@ function convertToHtml(content: Content): string {
 }
 
 /** A template tag that escapes each interpolated value, unless it is `Markup` already. */
-export function markup(literals: TemplateStringsArray, ...values: Content[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: Content[]): Markup {
   const parts = literals.map((literal, index) => literal + convertToHtml(values[index] ?? null));
   return { html: parts.join('') };
 }

@@ -6,7 +6,7 @@ import type { FileSystemService } from '@/services/file-system-service';
 import { getPhotoPath } from '@/workflows/photo-files';
 
 import { renderSection } from './elements';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import type { Report } from './report';
 
 /** Each byte of a chunk is one argument of a call, and the number of arguments is limited. */
@@ -24,10 +24,10 @@ function encodeBase64(bytes: Uint8Array): string {
 async function renderImage(photo: Photo, fileSystem: FileSystemService): Promise<Markup> {
   const path = getPhotoPath(fileSystem, photo.fileName);
   if ((await fileSystem.getByteCount(path)) === null) {
-    return markup`<p>This photo can’t be shown.</p>`;
+    return buildMarkup`<p>This photo can’t be shown.</p>`;
   }
   const base64 = encodeBase64(await fileSystem.readBytes(path));
-  return markup`<img alt="" src="data:image/jpeg;base64,${base64}">`;
+  return buildMarkup`<img alt="" src="data:image/jpeg;base64,${base64}">`;
 }
 
 export async function renderPhotosSection(
@@ -43,7 +43,7 @@ export async function renderPhotosSection(
     const image = await renderImage(photo, fileSystem);
     const dayNumber = getDayNumber(cycle.startDate, photo.date);
     const dateText = formatter.formatDate(photo.date, 'monthDayYear');
-    return markup`<figure>${image}<figcaption><strong>Day ${dayNumber}</strong> · ${dateText}</figcaption></figure>`;
+    return buildMarkup`<figure>${image}<figcaption><strong>Day ${dayNumber}</strong> · ${dateText}</figcaption></figure>`;
   }
 
   const figures = await Promise.all(photos.map(renderFigure));

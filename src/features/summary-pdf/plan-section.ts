@@ -10,7 +10,7 @@ import { formatRecipe } from '@/features/blends/recipe-text';
 import { capitalizeText, formatMixture } from '@/features/vials/vial-text';
 
 import { renderDetail, renderSection, renderTable, type Column } from './elements';
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 import type { Report } from './report';
 import { formatFullRange } from './report-text';
 
@@ -97,7 +97,7 @@ export function renderPlanSection(report: Report, formatter: Formatter): Markup 
   function renderItem(component: NamedComponent): Content {
     const ingredients = ingredientsByBlendId.get(component.blendId);
     return [
-      markup`<strong>${component.itemName}</strong>`,
+      buildMarkup`<strong>${component.itemName}</strong>`,
       renderDetail(ingredients ? `One vial holds ${formatRecipe(ingredients, formatter)}` : null),
       renderDetail(formatVials(component)),
     ];

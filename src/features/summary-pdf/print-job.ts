@@ -14,7 +14,7 @@ import type { PrintJob } from '@/services/printer-service';
 
 import { renderAveragesSection } from './averages-section';
 import { renderDoseListSection, renderExtraDoseSection } from './dose-sections';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import { renderNotesSection } from './notes-section';
 import { renderPhotosSection } from './photos-section';
 import { renderPlanSection } from './plan-section';
@@ -44,7 +44,7 @@ interface PrintContext {
 function renderHeader(report: Report, formatter: Formatter): Markup {
   const { cycle, counts, today, overlappingPeriods } = report;
   const percentage = getTakenPercentage(counts);
-  return markup`<header>
+  return buildMarkup`<header>
     <div class="overline">Cycle summary</div>
     <h1>${cycle.name}</h1>
     <p>${formatFullRange(getCycleRange(cycle), formatter)} · ${formatCycleLength(cycle, today)}</p>
@@ -77,7 +77,7 @@ export async function buildPrintJob(
     renderDoseListSection(report, formatter),
   ];
   // The title becomes the PDF's metadata, which file previews show, so it omits the cycle's name.
-  const { html } = markup`<!DOCTYPE html>
+  const { html } = buildMarkup`<!DOCTYPE html>
 <html lang="en">
 <head><meta charset="utf-8"><title>Summary</title><style>${STYLESHEET}</style></head>
 <body>${sections}</body>

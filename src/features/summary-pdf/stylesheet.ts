@@ -1,9 +1,9 @@
 import { lightColors as colors } from '@/ui/tokens';
 
-import { markup } from './markup';
+import { buildMarkup } from './markup';
 
 // WebKit has no page margin boxes, so only Android numbers the pages.
-export const STYLESHEET = markup`
+export const STYLESHEET = buildMarkup`
 @page {
   @bottom-right {
     content: counter(page) " / " counter(pages);

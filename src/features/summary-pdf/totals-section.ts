@@ -4,7 +4,7 @@ import { formatCount } from '@/domain/plural';
 import { formatTakenCount, formatTotals } from '@/features/summary/summary-text';
 
 import { renderSection, renderTable, type Column } from './elements';
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 import type { Report } from './report';
 import { NO_VALUE } from './report-text';
 
@@ -42,7 +42,7 @@ export function renderTotalsSection(report: Report, formatter: Formatter): Marku
     return null;
   }
   const rows = report.components.map((summary) => [
-    markup`<strong>${summary.component.itemName}</strong>`,
+    buildMarkup`<strong>${summary.component.itemName}</strong>`,
     ...listTotalCells(summary, formatter),
     formatExtraTotal(summary, formatter),
   ]);
