@@ -1,13 +1,15 @@
-import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { sumCounts, type TableCounts } from '@/domain/table-counts';
 import { createTables, TABLE_NAMES, type Row, type TableName, type Tables } from '@/domain/tables';
 
+import { hasCycles } from './cycle-queries';
 import type { Database } from './database';
 import { insertBuiltInMetricTypes } from './metric-types';
 import { countAllDoses, countRows } from './record-counts';
 import { rowId } from './row-id';
+import { bindRow, encodeRow } from './row-placeholders';
 import { blendIngredients, blends } from './schema/blends';
 import { checkIns } from './schema/check-ins';
 import { cycleComponents, cycles } from './schema/cycles';
@@ -41,17 +43,9 @@ export function readTables(database: Database): Tables {
 }
 
 function insertRows(database: Database, table: SQLiteTable, rows: Row[]): void {
-  const columns = Object.entries(getTableColumns(table));
-  // Drizzle would encode a bare placeholder itself, and write null to a JSON column as text.
-  const placeholders = columns.map(([key]) => [key, sql`${sql.placeholder(key)}`] as const);
-  const statement = database.insert(table).values(Object.fromEntries(placeholders)).prepare();
-
+  const statement = database.insert(table).values(bindRow(table)).prepare();
   for (const row of rows) {
-    const values: Record<string, unknown> = { ...row };
-    for (const [key, column] of columns) {
-      values[key] = values[key] === null ? null : column.mapToDriverValue(values[key]);
-    }
-    statement.run(values);
+    statement.run(encodeRow(table, row));
   }
 }
 
@@ -94,5 +88,6 @@ export function countStoredTables(database: Database): TableCounts {
 }
 
 export function hasUserData(database: Database): boolean {
-  return sumCounts(countStoredTables(database)) > 0;
+  // Most users have a cycle, which spares counting every table.
+  return hasCycles(database) || sumCounts(countStoredTables(database)) > 0;
 }

@@ -1,10 +1,11 @@
-import { and, asc, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import {
   blendIngredientSchema,
   blendSchema,
   ingredientListSchema,
   isSameRecipe,
+  type Blend,
   type BlendIngredient,
   type BlendWithIngredients,
   type Ingredient,
@@ -13,10 +14,19 @@ import { assertValid } from '@/domain/field-schemas';
 import { groupByKey } from '@/domain/group-by';
 
 import type { Database, WriteContext } from './database';
+import { isInJsonArray, prepareOnce } from './prepared-query';
 import { blendIngredients, blends } from './schema/blends';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 import { vials } from './schema/vials';
+
+const getIngredientsQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(blendIngredients)
+    .where(isInJsonArray(blendIngredients.blendId, sql.placeholder('blendIds')))
+    .orderBy(asc(blendIngredients.sortIndex)),
+);
 
 export function listIngredientsByBlendId(
   database: Database,
@@ -25,22 +35,11 @@ export function listIngredientsByBlendId(
   if (blendIds.length === 0) {
     return new Map();
   }
-  const ingredientRows = database
-    .select()
-    .from(blendIngredients)
-    .where(inArray(blendIngredients.blendId, blendIds))
-    .orderBy(asc(blendIngredients.sortIndex))
-    .all();
+  const ingredientRows = getIngredientsQuery(database).all({ blendIds: JSON.stringify(blendIds) });
   return groupByKey(ingredientRows, ({ blendId }) => blendId);
 }
 
-function selectBlends(database: Database, condition: SQL): BlendWithIngredients[] {
-  const blendRows = database
-    .select()
-    .from(blends)
-    .where(condition)
-    .orderBy(sql`${blends.name} collate nocase`)
-    .all();
+function attachIngredients(database: Database, blendRows: Blend[]): BlendWithIngredients[] {
   const blendIds = blendRows.map(({ id }) => id);
   const ingredientsByBlendId = listIngredientsByBlendId(database, blendIds);
   return blendRows.map((blend) => ({
@@ -49,12 +48,21 @@ function selectBlends(database: Database, condition: SQL): BlendWithIngredients[
   }));
 }
 
+const getBlendsQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(blends)
+    .where(isNull(blends.deletedAt))
+    .orderBy(sql`${blends.name} collate nocase`),
+);
+
 export function listBlends(database: Database): BlendWithIngredients[] {
-  return selectBlends(database, isNull(blends.deletedAt));
+  return attachIngredients(database, getBlendsQuery(database).all());
 }
 
 export function findBlend(database: Database, blendId: string): BlendWithIngredients | undefined {
-  return selectBlends(database, eq(blends.id, blendId))[0];
+  const blendRows = database.select().from(blends).where(eq(blends.id, blendId)).all();
+  return attachIngredients(database, blendRows)[0];
 }
 
 /** Whether a cycle or a vial refers to the blend. */

@@ -1,10 +1,11 @@
-import { between, desc, eq, min } from 'drizzle-orm';
+import { between, desc, eq, min, sql } from 'drizzle-orm';
 
 import { checkInSchema, type CheckIn } from '@/domain/check-in';
 import type { DateRange, LocalDate } from '@/domain/dates';
 import { assertValid } from '@/domain/field-schemas';
 
 import type { Database, WriteContext } from './database';
+import { prepareOnce } from './prepared-query';
 import { checkIns } from './schema/check-ins';
 
 const EMPTY_VALUES = { mood: null, sleepHours: null, sleepQuality: null, note: null };
@@ -14,26 +15,36 @@ export function listCheckIns(database: Database, limit: number): CheckIn[] {
   return database.select().from(checkIns).orderBy(desc(checkIns.date)).limit(limit).all();
 }
 
+const getCheckInValuesQuery = prepareOnce((database) => {
+  const { date, mood, sleepHours } = checkIns;
+  return database
+    .select({ date, mood, sleepHours })
+    .from(checkIns)
+    .where(between(date, sql.placeholder('startDate'), sql.placeholder('endDate')))
+    .orderBy(date);
+});
+
 /** Returns what a chart needs of each check-in, in date order. */
 export function listCheckInValues(
   database: Database,
   { startDate, endDate }: DateRange,
 ): Pick<CheckIn, 'date' | 'mood' | 'sleepHours'>[] {
-  const { date, mood, sleepHours } = checkIns;
-  return database
-    .select({ date, mood, sleepHours })
-    .from(checkIns)
-    .where(between(date, startDate, endDate))
-    .orderBy(date)
-    .all();
+  return getCheckInValuesQuery(database).all({ startDate, endDate });
 }
 
 export function findCheckIn(database: Database, checkInId: string): CheckIn | undefined {
   return database.select().from(checkIns).where(eq(checkIns.id, checkInId)).get();
 }
 
+const getCheckInOnDateQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(checkIns)
+    .where(eq(checkIns.date, sql.placeholder('date'))),
+);
+
 export function findCheckInOnDate(database: Database, date: LocalDate): CheckIn | undefined {
-  return database.select().from(checkIns).where(eq(checkIns.date, date)).get();
+  return getCheckInOnDateQuery(database).get({ date });
 }
 
 export function findFirstCheckInDate(database: Database): LocalDate | null {

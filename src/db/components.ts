@@ -1,6 +1,11 @@
 import { and, asc, desc, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
-import { componentSchema, MAX_DURATION_DAYS, type NamedComponent } from '@/domain/component';
+import {
+  componentSchema,
+  MAX_DURATION_DAYS,
+  type CycleComponent,
+  type NamedComponent,
+} from '@/domain/component';
 import type { SavedComponent } from '@/domain/component-edit';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { assertValid } from '@/domain/field-schemas';
@@ -9,6 +14,8 @@ import { getItemKey, getItemName } from '@/domain/item';
 import type { Database } from './database';
 import { listComponentDoses } from './dose-rows';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
+import { bindRow, encodeRow } from './row-placeholders';
 import { blends } from './schema/blends';
 import { cycleComponents, cycles } from './schema/cycles';
 
@@ -27,13 +34,18 @@ export interface ComponentInCycle {
   component: NamedComponent;
 }
 
-/** Returns the components of the newest cycle first. */
+interface ComponentRow extends Omit<ComponentInCycle, 'component'> {
+  component: CycleComponent;
+  blendName: string | null;
+}
+
+/** Selects the components of the newest cycle first. */
 function selectComponents(
   database: Database,
   condition?: SQL,
   limit = NO_LIMIT,
-): ComponentInCycle[] {
-  const rows = database
+): SelectBuilder<ComponentRow> {
+  return database
     .select({
       component: cycleComponents,
       startDate: cycles.startDate,
@@ -45,22 +57,33 @@ function selectComponents(
     .leftJoin(blends, eq(blends.id, cycleComponents.blendId))
     .where(condition)
     .orderBy(desc(cycles.startDate), asc(cycleComponents.sortIndex))
-    .limit(limit)
-    .all();
+    .limit(limit);
+}
 
-  return rows.map(({ component, startDate, cycleName, blendName }) => ({
+function buildComponentInCycle(row: ComponentRow): ComponentInCycle {
+  const { component, startDate, cycleName, blendName } = row;
+  return {
     startDate,
     cycleName,
     component: { ...component, itemName: getItemName(component, blendName) },
-  }));
+  };
 }
+
+const getCycleComponentsQuery = prepareOnce((database) =>
+  selectComponents(database, eq(cycles.id, sql.placeholder('cycleId'))),
+);
 
 export function listCycleComponents(database: Database, cycleId: string): NamedComponent[] {
-  return selectComponents(database, eq(cycles.id, cycleId)).map(({ component }) => component);
+  const rows = getCycleComponentsQuery(database).all({ cycleId });
+  return rows.map((row) => buildComponentInCycle(row).component);
 }
 
+const getComponentQuery = prepareOnce((database) =>
+  selectComponents(database, eq(cycleComponents.id, sql.placeholder('componentId'))),
+);
+
 function findComponent(database: Database, componentId: string): ComponentInCycle | undefined {
-  return selectComponents(database, eq(cycleComponents.id, componentId))[0];
+  return getComponentQuery(database).all({ componentId }).map(buildComponentInCycle)[0];
 }
 
 export function getComponent(database: Database, componentId: string): ComponentInCycle {
@@ -79,15 +102,21 @@ export function findSavedComponent(
   return component && { ...component, doses: listComponentDoses(database, componentId) };
 }
 
-/** Returns the components that are not stopped and whose last day is `date` or later. */
-export function listUnfinishedComponents(database: Database, date: LocalDate): ComponentInCycle[] {
+const getUnfinishedComponentsQuery = prepareOnce((database) => {
   const isUnfinished = and(
     isNull(cycleComponents.stoppedAt),
-    gte(componentEndDate, date),
+    gte(componentEndDate, sql.placeholder('date')),
     // The end date has no index, and this implied bound lets SQLite skip old cycles.
-    gte(cycles.startDate, addDays(date, -MAX_CYCLE_DAYS)),
+    gte(cycles.startDate, sql.placeholder('earliestStartDate')),
   );
   return selectComponents(database, isUnfinished);
+});
+
+/** Returns the components that are not stopped and whose last day is `date` or later. */
+export function listUnfinishedComponents(database: Database, date: LocalDate): ComponentInCycle[] {
+  const earliestStartDate = addDays(date, -MAX_CYCLE_DAYS);
+  const rows = getUnfinishedComponentsQuery(database).all({ date, earliestStartDate });
+  return rows.map(buildComponentInCycle);
 }
 
 /** Returns the latest component of each recently planned item, blends excluded. */
@@ -98,9 +127,9 @@ export function listRecentComponents(database: Database): NamedComponent[] {
     .orderBy(desc(cycles.startDate))
     .limit(RECENT_COMPONENT_COUNT);
   const isRecent = and(inArray(cycles.id, recentCycleIds), isNull(blends.id));
-  const rows = selectComponents(database, isRecent, RECENT_COMPONENT_COUNT);
+  const rows = selectComponents(database, isRecent, RECENT_COMPONENT_COUNT).all();
   const componentsByItemKey = new Map<string, NamedComponent>();
-  for (const { component } of rows) {
+  for (const { component } of rows.map(buildComponentInCycle)) {
     if (!componentsByItemKey.has(getItemKey(component))) {
       componentsByItemKey.set(getItemKey(component), component);
     }
@@ -108,14 +137,18 @@ export function listRecentComponents(database: Database): NamedComponent[] {
   return [...componentsByItemKey.values()];
 }
 
+const getComponentUpsertQuery = prepareOnce((database) => {
+  const row = bindRow(cycleComponents);
+  return database
+    .insert(cycleComponents)
+    .values(row)
+    .onConflictDoUpdate({ target: cycleComponents.id, set: row });
+});
+
 export function upsertComponentRow(database: Database, component: NamedComponent): void {
   const { itemName: _itemName, ...row } = component;
   assertValid(componentSchema, row);
-  database
-    .insert(cycleComponents)
-    .values(row)
-    .onConflictDoUpdate({ target: cycleComponents.id, set: row })
-    .run();
+  getComponentUpsertQuery(database).run(encodeRow(cycleComponents, row));
 }
 
 export function deleteComponentRow(database: Database, componentId: string): void {

@@ -10,6 +10,7 @@ import {
   ne,
   notExists,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 
@@ -19,10 +20,13 @@ import { createNow, type Now } from '@/domain/time';
 
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
+import { prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 
-export function belongsToCycle(database: Database, cycleId: string): SQL {
+const CYCLE_ID_PLACEHOLDER = sql.placeholder('cycleId');
+
+export function belongsToCycle(database: Database, cycleId: string | Placeholder): SQL {
   const componentIds = database
     .select({ id: cycleComponents.id })
     .from(cycleComponents)
@@ -37,9 +41,9 @@ function getMissedCutoff(now: Now): LocalDateTime {
 
 export type DoseCounts = Record<DoseStatus, number>;
 
-function selectStatusCounts(now: Now): Record<DoseStatus, SQL<number>> {
+function selectStatusCounts(): Record<DoseStatus, SQL<number>> {
   const { state, scheduledAt } = doses;
-  const cutoff = getMissedCutoff(now);
+  const cutoff = sql.placeholder('missedCutoff');
   return {
     taken: sql`count(*) filter (where ${state} = 'taken')`,
     skipped: sql`count(*) filter (where ${state} = 'skipped')`,
@@ -49,51 +53,71 @@ function selectStatusCounts(now: Now): Record<DoseStatus, SQL<number>> {
   };
 }
 
+const getDoseCountsQuery = prepareOnce((database) =>
+  database
+    .select(selectStatusCounts())
+    .from(doses)
+    .where(and(belongsToCycle(database, CYCLE_ID_PLACEHOLDER), ne(doses.origin, 'unplanned'))),
+);
+
 /** Counts the cycle's doses by status. Extra doses are not part of the plan, and are left out. */
 export function countCycleDoses(database: Database, cycleId: string, now: Now): DoseCounts {
-  const counts = database
-    .select(selectStatusCounts(now))
-    .from(doses)
-    .where(and(belongsToCycle(database, cycleId), ne(doses.origin, 'unplanned')))
-    .get();
+  const counts = getDoseCountsQuery(database).get({ cycleId, missedCutoff: getMissedCutoff(now) });
   return counts ?? { taken: 0, skipped: 0, rescheduled: 0, missed: 0, planned: 0 };
 }
 
-function countDoses(database: Database, cycleId: string, condition?: SQL): number {
+function isPendingAfter(dateTime: Placeholder): SQL | undefined {
+  return and(eq(doses.state, 'pending'), gt(doses.scheduledAt, dateTime));
+}
+
+const getUpcomingCountQuery = prepareOnce((database) =>
+  database
+    .select({ doseCount: count() })
+    .from(doses)
+    .where(
+      and(
+        belongsToCycle(database, CYCLE_ID_PLACEHOLDER),
+        isPendingAfter(sql.placeholder('dateTime')),
+      ),
+    ),
+);
+
+export function countUpcomingDoses(database: Database, cycleId: string, now: Now): number {
+  return getUpcomingCountQuery(database).get({ cycleId, dateTime: now.dateTime })?.doseCount ?? 0;
+}
+
+export function countRecordedDoses(database: Database, cycleId: string): number {
   const row = database
     .select({ doseCount: count() })
     .from(doses)
-    .where(and(belongsToCycle(database, cycleId), condition))
+    .where(and(belongsToCycle(database, cycleId), ne(doses.state, 'pending')))
     .get();
   return row?.doseCount ?? 0;
 }
 
-export function countUpcomingDoses(database: Database, cycleId: string, now: Now): number {
-  const isUpcoming = and(eq(doses.state, 'pending'), gt(doses.scheduledAt, now.dateTime));
-  return countDoses(database, cycleId, isUpcoming);
-}
-
-export function countRecordedDoses(database: Database, cycleId: string): number {
-  return countDoses(database, cycleId, ne(doses.state, 'pending'));
-}
-
-function findEarliestTime(
-  database: Database,
-  cycleId: string,
-  condition?: SQL,
-): LocalDateTime | null {
-  const row = database
+const getFirstDoseTimeQuery = prepareOnce((database) =>
+  database
     .select({ scheduledAt: min(doses.scheduledAt) })
     .from(doses)
-    .where(and(belongsToCycle(database, cycleId), condition))
-    .get();
-  return row?.scheduledAt ?? null;
-}
+    .where(belongsToCycle(database, CYCLE_ID_PLACEHOLDER)),
+);
 
 /** A moved or extra dose can precede the cycle's start date. */
 export function findFirstDoseTime(database: Database, cycleId: string): LocalDateTime | null {
-  return findEarliestTime(database, cycleId);
+  return getFirstDoseTimeQuery(database).get({ cycleId })?.scheduledAt ?? null;
 }
+
+const getNextDoseTimeQuery = prepareOnce((database) =>
+  database
+    .select({ scheduledAt: min(doses.scheduledAt) })
+    .from(doses)
+    .where(
+      and(
+        belongsToCycle(database, CYCLE_ID_PLACEHOLDER),
+        isPendingAfter(sql.placeholder('missedCutoff')),
+      ),
+    ),
+);
 
 /** Returns the time of the first dose that is due now or later. */
 export function findNextDoseTime(
@@ -101,20 +125,23 @@ export function findNextDoseTime(
   cycleId: string,
   now: Now,
 ): LocalDateTime | null {
-  const isPlanned = and(eq(doses.state, 'pending'), gt(doses.scheduledAt, getMissedCutoff(now)));
-  return findEarliestTime(database, cycleId, isPlanned);
+  const row = getNextDoseTimeQuery(database).get({ cycleId, missedCutoff: getMissedCutoff(now) });
+  return row?.scheduledAt ?? null;
 }
 
 export type DoseTick = Pick<Dose, 'id' | 'componentId' | 'scheduledAt' | 'state'>;
 
-export function listDoseTicks(database: Database, cycleId: string, range: DateRange): DoseTick[] {
+const getDoseTicksQuery = prepareOnce((database) => {
   const { id, componentId, scheduledAt, state } = doses;
   return database
     .select({ id, componentId, scheduledAt, state })
     .from(doses)
-    .where(and(belongsToCycle(database, cycleId), isScheduledIn(range)))
-    .orderBy(asc(scheduledAt))
-    .all();
+    .where(and(belongsToCycle(database, CYCLE_ID_PLACEHOLDER), isScheduledIn(RANGE_PLACEHOLDERS)))
+    .orderBy(asc(scheduledAt));
+});
+
+export function listDoseTicks(database: Database, cycleId: string, range: DateRange): DoseTick[] {
+  return getDoseTicksQuery(database).all({ cycleId, ...range });
 }
 
 export interface DoseBucket extends DoseCounts {
@@ -130,27 +157,28 @@ interface BucketQuery {
   now: Now;
 }
 
-/** Aggregates a whole cycle in SQL, so that an overview never loads its 29,200 possible doses. */
-export function listDoseBuckets(database: Database, query: BucketQuery): DoseBucket[] {
-  const { cycleId, startDate, daysPerBucket, now } = query;
+const getDoseBucketsQuery = prepareOnce((database) => {
+  const startDate = sql.placeholder('startDate');
+  const daysPerBucket = sql.placeholder('daysPerBucket');
   const bucketIndex = sql<number>`cast(
     (julianday(${doses.scheduledAt}) - julianday(${startDate})) / ${daysPerBucket} as integer)`;
 
   return database
-    .select({ componentId: doses.componentId, bucketIndex, ...selectStatusCounts(now) })
+    .select({ componentId: doses.componentId, bucketIndex, ...selectStatusCounts() })
     .from(doses)
-    .where(and(belongsToCycle(database, cycleId), gt(doses.scheduledAt, startDate)))
-    .groupBy(doses.componentId, bucketIndex)
-    .all();
+    .where(and(belongsToCycle(database, CYCLE_ID_PLACEHOLDER), gt(doses.scheduledAt, startDate)))
+    .groupBy(doses.componentId, bucketIndex);
+});
+
+/** Aggregates a whole cycle in SQL, so that an overview never loads its 29,200 possible doses. */
+export function listDoseBuckets(database: Database, query: BucketQuery): DoseBucket[] {
+  const { cycleId, startDate, daysPerBucket, now } = query;
+  const missedCutoff = getMissedCutoff(now);
+  return getDoseBucketsQuery(database).all({ cycleId, startDate, daysPerBucket, missedCutoff });
 }
 
-/** Returns the doses before `today` of each component that has none of them recorded. */
-export function listBackdatedDoseIds(
-  database: Database,
-  cycleId: string,
-  today: LocalDate,
-): string[] {
-  const isEarlier = lt(doses.scheduledAt, today);
+const getBackdatedDoseIdsQuery = prepareOnce((database) => {
+  const isEarlier = lt(doses.scheduledAt, sql.placeholder('today'));
   const recordedDoses = database
     .select({ id: doses.id })
     .from(doses)
@@ -158,12 +186,20 @@ export function listBackdatedDoseIds(
   const unloggedComponentIds = database
     .select({ id: cycleComponents.id })
     .from(cycleComponents)
-    .where(and(eq(cycleComponents.cycleId, cycleId), notExists(recordedDoses)));
+    .where(and(eq(cycleComponents.cycleId, CYCLE_ID_PLACEHOLDER), notExists(recordedDoses)));
 
-  const rows = database
+  return database
     .select({ id: doses.id })
     .from(doses)
-    .where(and(inArray(doses.componentId, unloggedComponentIds), isEarlier))
-    .all();
+    .where(and(inArray(doses.componentId, unloggedComponentIds), isEarlier));
+});
+
+/** Returns the doses before `today` of each component that has none of them recorded. */
+export function listBackdatedDoseIds(
+  database: Database,
+  cycleId: string,
+  today: LocalDate,
+): string[] {
+  const rows = getBackdatedDoseIdsQuery(database).all({ cycleId, today });
   return rows.map(({ id }) => id);
 }

@@ -1,4 +1,4 @@
-import { desc, eq, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
 
 import {
   ENDING_NOTICE_DAYS,
@@ -11,19 +11,20 @@ import { addDays, type DateRange, type LocalDate } from '@/domain/dates';
 import { componentEndDate, listCycleComponents } from './components';
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
+import { prepareOnce, RANGE_PLACEHOLDERS, type SelectBuilder } from './prepared-query';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 
-/** Returns the newest cycle first. */
-function selectCycles(database: Database, condition?: SQL): CycleWithDates[] {
+/** Selects the newest cycle first. */
+function selectCycles(database: Database, condition?: SQL): SelectBuilder<CycleWithDates> {
   const lastDoseTime = database
     .select({ scheduledAt: max(doses.scheduledAt) })
     .from(doses)
     .where(eq(doses.componentId, cycleComponents.id));
 
-  const rows = database
+  return database
     .select({
-      cycle: cycles,
+      ...getTableColumns(cycles),
       lastDoseDate: sql<LocalDate | null>`date(max(${lastDoseTime}))`,
       lastPlannedDate: sql<LocalDate | null>`max(${componentEndDate})
         filter (where ${isNull(cycleComponents.stoppedAt)})`,
@@ -32,30 +33,40 @@ function selectCycles(database: Database, condition?: SQL): CycleWithDates[] {
     .innerJoin(cycleComponents, eq(cycleComponents.cycleId, cycles.id))
     .where(condition)
     .groupBy(cycles.id)
-    .orderBy(desc(cycles.startDate), desc(cycles.createdAt))
-    .all();
-  return rows.map(({ cycle, ...dates }) => ({ ...cycle, ...dates }));
+    .orderBy(desc(cycles.startDate), desc(cycles.createdAt));
 }
 
 export function listCycles(database: Database): CycleWithDates[] {
-  return selectCycles(database);
+  return selectCycles(database).all();
 }
+
+const getCycleQuery = prepareOnce((database) =>
+  selectCycles(database, eq(cycles.id, sql.placeholder('cycleId'))),
+);
 
 export function findCycle(database: Database, cycleId: string): CycleWithDates | undefined {
-  return selectCycles(database, eq(cycles.id, cycleId))[0];
+  return getCycleQuery(database).all({ cycleId })[0];
 }
+
+const getAnyCycleQuery = prepareOnce((database) =>
+  database.select({ id: cycles.id }).from(cycles).limit(1),
+);
 
 export function hasCycles(database: Database): boolean {
-  return database.select({ id: cycles.id }).from(cycles).limit(1).get() !== undefined;
+  return getAnyCycleQuery(database).get() !== undefined;
 }
 
-export function listCyclesWithDosesIn(database: Database, range: DateRange): CycleWithDates[] {
+const getCyclesWithDosesQuery = prepareOnce((database) => {
   const cycleIds = database
     .select({ cycleId: cycleComponents.cycleId })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
-    .where(isScheduledIn(range));
+    .where(isScheduledIn(RANGE_PLACEHOLDERS));
   return selectCycles(database, inArray(cycles.id, cycleIds));
+});
+
+export function listCyclesWithDosesIn(database: Database, range: DateRange): CycleWithDates[] {
+  return getCyclesWithDosesQuery(database).all({ ...range });
 }
 
 export function findEndingCycle(database: Database, today: LocalDate): CycleWithDates | undefined {

@@ -19,5 +19,7 @@ export function runWrite<Input, Output>(
   write: Write<Input, Output>,
   input: Input,
 ): Output {
-  return context.database.transaction((database) => write({ ...context, database }, input));
+  // There is one connection, so every statement of `context.database` is inside the transaction.
+  // Drizzle's transaction object is new each time, and would have no prepared queries.
+  return context.database.transaction(() => write(context, input));
 }

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, isNull, lt, min, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -14,77 +14,20 @@ import {
   type DoseTimeAndState,
   type DoseWithVial,
 } from '@/domain/dose';
-import { getItemKey, getItemName } from '@/domain/item';
+import { getItemKey } from '@/domain/item';
 
 import type { Database } from './database';
-import { hasDoseIdIn, isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
-import { selectLastTakenDoseId, selectMostRecentDoseId } from './last-taken-dose';
+import { buildDoseDetail, selectDoseDetails } from './dose-details';
+import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
 import { listOtherDateDoses } from './other-date-doses';
-import { NO_LIMIT } from './paging';
-import { blends } from './schema/blends';
+import { inlineConstants, isInJsonArray, prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 import { listOpenVials } from './vial-queries';
 
 export const CATCH_UP_DAY_COUNT = 14;
 
-const movedDoses = alias(doses, 'movedDoses');
-const originalDoses = alias(doses, 'originalDoses');
-const lastTakenDoses = alias(doses, 'lastTakenDoses');
-const mostRecentDoses = alias(doses, 'mostRecentDoses');
 const nextDoses = alias(doses, 'nextDoses');
-
-const SCHEDULE_COLUMNS = {
-  frequency: cycleComponents.frequency,
-  everyN: cycleComponents.everyN,
-  weekdays: cycleComponents.weekdays,
-  timesPerWeek: cycleComponents.timesPerWeek,
-  activeDayCount: cycleComponents.activeDayCount,
-  inactiveDayCount: cycleComponents.inactiveDayCount,
-  timesOfDay: cycleComponents.timesOfDay,
-};
-
-/** Returns doses in time order. */
-function selectDoseDetails(database: Database, condition?: SQL, limit = NO_LIMIT): DoseDetail[] {
-  const lastTakenDoseId = selectLastTakenDoseId(database, eq(doses.state, 'pending'));
-  const mostRecentDoseId = selectMostRecentDoseId(database, eq(doses.state, 'pending'));
-  const { cycleId, catalogId, blendId, customName, stoppedAt } = cycleComponents;
-
-  const rows = database
-    .select({
-      dose: doses,
-      component: { cycleId, catalogId, blendId, customName, stoppedAt },
-      blendName: blends.name,
-      movedDose: { scheduledAt: movedDoses.scheduledAt, state: movedDoses.state },
-      originalDose: { id: originalDoses.id, scheduledAt: originalDoses.scheduledAt },
-      lastTakenDose: { unit: lastTakenDoses.unit, amountTaken: lastTakenDoses.amountTaken },
-      mostRecentDose: {
-        scheduledAt: mostRecentDoses.scheduledAt,
-        actualAt: mostRecentDoses.actualAt,
-      },
-      schedule: SCHEDULE_COLUMNS,
-    })
-    .from(doses)
-    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
-    .leftJoin(blends, eq(blends.id, blendId))
-    .leftJoin(movedDoses, eq(movedDoses.id, doses.rescheduledToDoseId))
-    .leftJoin(originalDoses, eq(originalDoses.rescheduledToDoseId, doses.id))
-    .leftJoin(lastTakenDoses, eq(lastTakenDoses.id, lastTakenDoseId))
-    .leftJoin(mostRecentDoses, eq(mostRecentDoses.id, mostRecentDoseId))
-    .where(condition)
-    .orderBy(asc(doses.scheduledAt), asc(cycleId), asc(cycleComponents.sortIndex), asc(doses.id))
-    .limit(limit)
-    .all();
-
-  return rows.map(({ dose, component, blendName, ...relatedDoses }) => ({
-    ...dose,
-    ...relatedDoses,
-    itemKey: getItemKey(component),
-    itemName: getItemName(component, blendName),
-    cycleId: component.cycleId,
-    componentStoppedAt: component.stoppedAt,
-  }));
-}
 
 type OtherDateDoses = ReturnType<typeof listOtherDateDoses>;
 
@@ -112,49 +55,70 @@ function buildDosesWithVials(
   });
 }
 
-function selectDosesWithVials(database: Database, condition: SQL): DoseWithVial[] {
-  const details = selectDoseDetails(database, condition);
+function attachVialsAndOtherDateDoses(database: Database, details: DoseDetail[]): DoseWithVial[] {
   const pendingDoses = details.filter(({ state }) => state === 'pending');
   return buildDosesWithVials(database, details, listOtherDateDoses(database, pendingDoses));
 }
 
+const getDoseQuery = prepareOnce((database) =>
+  selectDoseDetails(database, eq(doses.id, sql.placeholder('doseId'))),
+);
+
 export function findDose(database: Database, doseId: string): DoseWithVial | undefined {
-  return selectDosesWithVials(database, eq(doses.id, doseId))[0];
+  const details = getDoseQuery(database).all({ doseId }).map(buildDoseDetail);
+  return attachVialsAndOtherDateDoses(database, details)[0];
 }
 
 export function getDose(database: Database, doseId: string): DoseDetail {
-  const [dose] = selectDoseDetails(database, eq(doses.id, doseId));
+  const [dose] = getDoseQuery(database).all({ doseId }).map(buildDoseDetail);
   if (!dose) {
     throw new Error(`Dose ${doseId} does not exist.`);
   }
   return dose;
 }
 
+const getDosesByIdQuery = prepareOnce((database) =>
+  selectDoseDetails(database, isInJsonArray(doses.id, sql.placeholder('doseIds'))),
+);
+
 export function listDosesById(database: Database, doseIds: string[]): DoseWithVial[] {
-  return selectDosesWithVials(database, hasDoseIdIn(doseIds));
+  const rows = getDosesByIdQuery(database).all({ doseIds: JSON.stringify(doseIds) });
+  return attachVialsAndOtherDateDoses(database, rows.map(buildDoseDetail));
 }
 
+const getDosesInRangeQuery = prepareOnce((database) =>
+  selectDoseDetails(database, isScheduledIn(RANGE_PLACEHOLDERS)),
+);
+
 export function listDosesOnDate(database: Database, date: LocalDate): DoseWithVial[] {
-  return selectDosesWithVials(database, isScheduledIn({ startDate: date, endDate: date }));
+  const rows = getDosesInRangeQuery(database).all({ startDate: date, endDate: date });
+  return attachVialsAndOtherDateDoses(database, rows.map(buildDoseDetail));
 }
+
+const getPlannedOrTakenDosesQuery = prepareOnce((database) => {
+  const date = sql.placeholder('date');
+  const isPlannedOnDate = isScheduledIn({ startDate: date, endDate: date });
+  const isTakenOnDate = and(
+    eq(doses.state, 'taken'),
+    gt(doses.actualAt, date),
+    lt(doses.actualAt, sql.placeholder('nextDate')),
+  );
+  const condition = and(isScheduledIn(RANGE_PLACEHOLDERS), or(isPlannedOnDate, isTakenOnDate));
+  return selectDoseDetails(database, inlineConstants(condition));
+});
 
 /**
  * Returns the doses that are planned for `date` or were taken on it. `otherDateDose` is null on
  * each, because the list itself holds that dose.
  */
 export function listDosesPlannedOrTakenOn(database: Database, date: LocalDate): DoseWithVial[] {
-  const searchRange = {
+  const rows = getPlannedOrTakenDosesQuery(database).all({
+    date,
+    nextDate: addDays(date, 1),
     startDate: addDays(date, -SEARCH_DAY_COUNT),
     endDate: addDays(date, SEARCH_DAY_COUNT),
-  };
-  const isPlannedOnDate = isScheduledIn({ startDate: date, endDate: date });
-  const isTakenOnDate = and(
-    eq(doses.state, 'taken'),
-    gt(doses.actualAt, date),
-    lt(doses.actualAt, addDays(date, 1)),
-  );
-  const condition = and(isScheduledIn(searchRange), or(isPlannedOnDate, isTakenOnDate));
-  return buildDosesWithVials(database, selectDoseDetails(database, condition), []);
+  });
+  return buildDosesWithVials(database, rows.map(buildDoseDetail), []);
 }
 
 /** Returns the first pending dose after `dateTime`, of one component if `componentId` is given. */
@@ -168,54 +132,66 @@ export function findNextPendingDose(
     eq(doses.state, 'pending'),
     componentId === undefined ? undefined : eq(doses.componentId, componentId),
   );
-  return selectDoseDetails(database, condition, 1)[0];
+  return selectDoseDetails(database, condition, 1).all().map(buildDoseDetail)[0];
 }
+
+const getNextPendingDosesQuery = prepareOnce((database) => {
+  const nextTime = database
+    .select({ scheduledAt: min(nextDoses.scheduledAt) })
+    .from(nextDoses)
+    .where(
+      and(gt(nextDoses.scheduledAt, sql.placeholder('dateTime')), eq(nextDoses.state, 'pending')),
+    );
+  const condition = and(eq(doses.scheduledAt, nextTime), eq(doses.state, 'pending'));
+  return selectDoseDetails(database, inlineConstants(condition));
+});
 
 /** Returns every pending dose at the first time after `dateTime` that has one. */
 export function listNextPendingDoses(database: Database, dateTime: LocalDateTime): DoseDetail[] {
-  const nextTime = database
-    .select({ scheduledAt: nextDoses.scheduledAt })
-    .from(nextDoses)
-    .where(and(gt(nextDoses.scheduledAt, dateTime), eq(nextDoses.state, 'pending')))
-    .orderBy(asc(nextDoses.scheduledAt))
-    .limit(1);
-  return selectDoseDetails(
-    database,
-    and(eq(doses.scheduledAt, nextTime), eq(doses.state, 'pending')),
-  );
+  return getNextPendingDosesQuery(database).all({ dateTime }).map(buildDoseDetail);
 }
 
-/** Returns the id of the cycle that has the dose with the latest `scheduledAt`. */
-export function findLastDoseCycleId(database: Database): string | undefined {
-  const row = database
+const getLastDoseCycleIdQuery = prepareOnce((database) =>
+  database
     .select({ cycleId: cycleComponents.cycleId })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
     .orderBy(desc(doses.scheduledAt))
-    .limit(1)
-    .get();
-  return row?.cycleId;
+    .limit(1),
+);
+
+/** Returns the id of the cycle that has the dose with the latest `scheduledAt`. */
+export function findLastDoseCycleId(database: Database): string | undefined {
+  return getLastDoseCycleIdQuery(database).get()?.cycleId;
 }
 
-export function listDoseStates(database: Database, range: DateRange): DoseTimeAndState[] {
-  return database
+const getDoseStatesQuery = prepareOnce((database) =>
+  database
     .select({ scheduledAt: doses.scheduledAt, state: doses.state })
     .from(doses)
-    .where(isScheduledIn(range))
-    .orderBy(asc(doses.scheduledAt))
-    .all();
+    .where(isScheduledIn(RANGE_PLACEHOLDERS))
+    .orderBy(asc(doses.scheduledAt)),
+);
+
+export function listDoseStates(database: Database, range: DateRange): DoseTimeAndState[] {
+  return getDoseStatesQuery(database).all({ ...range });
 }
 
-/** Returns the pending doses of the days before `today`, outside archived cycles. */
-export function listUnloggedDoseIds(database: Database, today: LocalDate): string[] {
-  const range = { startDate: addDays(today, -CATCH_UP_DAY_COUNT), endDate: addDays(today, -1) };
-  const rows = database
+const getUnloggedDoseIdsQuery = prepareOnce((database) =>
+  database
     .select({ id: doses.id })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
     .innerJoin(cycles, eq(cycles.id, cycleComponents.cycleId))
-    .where(and(isScheduledIn(range), eq(doses.state, 'pending'), isNull(cycles.archivedAt)))
-    .all();
+    .where(
+      and(isScheduledIn(RANGE_PLACEHOLDERS), eq(doses.state, 'pending'), isNull(cycles.archivedAt)),
+    ),
+);
+
+/** Returns the pending doses of the days before `today`, outside archived cycles. */
+export function listUnloggedDoseIds(database: Database, today: LocalDate): string[] {
+  const range = { startDate: addDays(today, -CATCH_UP_DAY_COUNT), endDate: addDays(today, -1) };
+  const rows = getUnloggedDoseIdsQuery(database).all(range);
   return rows.map(({ id }) => id);
 }
 

@@ -1,31 +1,32 @@
-import { asc, between, eq, sql, type SQL } from 'drizzle-orm';
+import { asc, between, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { CycleComponent } from '@/domain/component';
-import { combineDateAndTime, type DateRange } from '@/domain/dates';
+import type { DateRange, LocalDate } from '@/domain/dates';
 import type { Dose } from '@/domain/dose';
 import type { GeneratedDose } from '@/domain/schedule';
 
 import type { Database, WriteContext } from './database';
+import { isInJsonArray, prepareOnce } from './prepared-query';
+import { bindField } from './row-placeholders';
 import { doses } from './schema/doses';
 
 /** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
 export const SEARCH_DAY_COUNT = 35;
 
-export function isScheduledIn({ startDate, endDate }: DateRange): SQL {
-  return between(
-    doses.scheduledAt,
-    combineDateAndTime(startDate, '00:00'),
-    combineDateAndTime(endDate, '23:59'),
-  );
+export function isScheduledIn(range: Record<keyof DateRange, LocalDate | Placeholder>): SQL {
+  const { startDate, endDate } = range;
+  return between(doses.scheduledAt, sql`${startDate} || 'T00:00'`, sql`${endDate} || 'T23:59'`);
 }
 
-/** Binds the list as one JSON parameter, because SQLite allows at most 32,766 parameters. */
-export function hasDoseIdIn(doseIds: string[]): SQL {
-  return sql`${doses.id} in (select value from json_each(${JSON.stringify(doseIds)}))`;
-}
+const getDoseRowsQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(doses)
+    .where(isInJsonArray(doses.id, sql.placeholder('doseIds'))),
+);
 
 export function listDoseRows(database: Database, doseIds: string[]): Dose[] {
-  return database.select().from(doses).where(hasDoseIdIn(doseIds)).all();
+  return getDoseRowsQuery(database).all({ doseIds: JSON.stringify(doseIds) });
 }
 
 export function listComponentDoses(database: Database, componentId: string): Dose[] {
@@ -37,37 +38,32 @@ export function listComponentDoses(database: Database, componentId: string): Dos
     .all();
 }
 
-// Wrapping a placeholder in `sql` skips drizzle's per-value encoding, which these columns don't need.
-function bindField(name: keyof Dose): SQL {
-  return sql`${sql.placeholder(name)}`;
-}
+const getDoseInsertQuery = prepareOnce((database) =>
+  database.insert(doses).values({
+    id: bindField('id'),
+    componentId: bindField('componentId'),
+    scheduledAt: bindField('scheduledAt'),
+    plannedAmount: bindField('plannedAmount'),
+    unit: bindField('unit'),
+    origin: 'plan',
+    state: 'pending',
+  }),
+);
 
 export function insertGeneratedDoses(
   { database, generateId }: WriteContext,
   component: CycleComponent,
   generatedDoses: GeneratedDose[],
 ): void {
-  const statement = database
-    .insert(doses)
-    .values({
-      id: bindField('id'),
-      componentId: component.id,
-      scheduledAt: bindField('scheduledAt'),
-      plannedAmount: bindField('plannedAmount'),
-      unit: component.unit,
-      origin: 'plan',
-      state: 'pending',
-    })
-    .prepare();
-
+  const query = getDoseInsertQuery(database);
+  const { id: componentId, unit } = component;
   for (const { scheduledAt, plannedAmount } of generatedDoses) {
-    statement.run({ id: generateId(), scheduledAt, plannedAmount });
+    query.run({ id: generateId(), componentId, scheduledAt, plannedAmount, unit });
   }
 }
 
-/** Writes every field that can change after a dose is inserted. */
-export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
-  const statement = database
+const getDoseUpdateQuery = prepareOnce((database) =>
+  database
     .update(doses)
     .set({
       scheduledAt: bindField('scheduledAt'),
@@ -82,14 +78,20 @@ export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
       note: bindField('note'),
       editedAt: bindField('editedAt'),
     } satisfies Record<Exclude<keyof Dose, 'id' | 'componentId' | 'origin'>, SQL>)
-    .where(eq(doses.id, bindField('id')))
-    .prepare();
+    .where(eq(doses.id, bindField('id'))),
+);
 
+/** Writes every field that can change after a dose is inserted. */
+export function updateDoseRows(database: Database, changedDoses: Dose[]): void {
   for (const dose of changedDoses) {
-    statement.run({ ...dose });
+    getDoseUpdateQuery(database).run({ ...dose });
   }
 }
 
+const getDoseDeleteQuery = prepareOnce((database) =>
+  database.delete(doses).where(isInJsonArray(doses.id, sql.placeholder('doseIds'))),
+);
+
 export function deleteDoseRows(database: Database, doseIds: string[]): void {
-  database.delete(doses).where(hasDoseIdIn(doseIds)).run();
+  getDoseDeleteQuery(database).run({ doseIds: JSON.stringify(doseIds) });
 }

@@ -6,20 +6,24 @@ import { journalEntrySchema, listSearchWords, type JournalEntry } from '@/domain
 
 import type { Database, WriteContext } from './database';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { journalEntries } from './schema/journal-entries';
 
 const GLOB_WILDCARDS = ['*', '?', '['];
 
-/** Returns the latest entry first. */
-function selectEntries(database: Database, condition?: SQL, limit = NO_LIMIT): JournalEntry[] {
+/** Selects the latest entry first. */
+function selectEntries(
+  database: Database,
+  condition?: SQL,
+  limit = NO_LIMIT,
+): SelectBuilder<JournalEntry> {
   return database
     .select()
     .from(journalEntries)
     .where(condition)
     .orderBy(desc(journalEntries.date), desc(rowId))
-    .limit(limit)
-    .all();
+    .limit(limit);
 }
 
 function convertToGlobClass(character: string): string {
@@ -44,15 +48,23 @@ export function listJournalEntries(
   limit: number,
   searchText: string,
 ): JournalEntry[] {
-  return selectEntries(database, and(...listSearchWords(searchText).map(containsWord)), limit);
+  return selectEntries(
+    database,
+    and(...listSearchWords(searchText).map(containsWord)),
+    limit,
+  ).all();
 }
 
+const getEntriesOnDateQuery = prepareOnce((database) =>
+  selectEntries(database, eq(journalEntries.date, sql.placeholder('date'))),
+);
+
 export function listJournalEntriesOnDate(database: Database, date: LocalDate): JournalEntry[] {
-  return selectEntries(database, eq(journalEntries.date, date));
+  return getEntriesOnDateQuery(database).all({ date });
 }
 
 export function findJournalEntry(database: Database, entryId: string): JournalEntry | undefined {
-  return selectEntries(database, eq(journalEntries.id, entryId))[0];
+  return selectEntries(database, eq(journalEntries.id, entryId)).all()[0];
 }
 
 /** Creates or updates an entry. */

@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 import { SEARCH_DAY_COUNT } from './dose-rows';
+import { inlineConstants } from './prepared-query';
 import { doses } from './schema/doses';
 
 const earlierDoses = alias(doses, 'earlierDoses');
@@ -13,7 +14,7 @@ const nearbyDoses = alias(doses, 'nearbyDoses');
  * the component's last taken dose before it. Extra doses are ignored.
  */
 export function selectLastTakenDoseId(database: Database, condition?: SQL): SQLWrapper {
-  return database
+  const subquery = database
     .select({ id: earlierDoses.id })
     .from(earlierDoses)
     .where(
@@ -27,6 +28,7 @@ export function selectLastTakenDoseId(database: Database, condition?: SQL): SQLW
     )
     .orderBy(desc(earlierDoses.scheduledAt))
     .limit(1);
+  return inlineConstants(subquery);
 }
 
 /**
@@ -36,7 +38,7 @@ export function selectLastTakenDoseId(database: Database, condition?: SQL): SQLW
 export function selectMostRecentDoseId(database: Database, condition: SQL): SQLWrapper {
   const startDate = sql`date(${doses.scheduledAt}, ${`-${SEARCH_DAY_COUNT} days`})`;
   const endDate = sql`date(${doses.scheduledAt}, ${`+${SEARCH_DAY_COUNT} days`})`;
-  return database
+  const subquery = database
     .select({ id: nearbyDoses.id })
     .from(nearbyDoses)
     .where(
@@ -49,4 +51,5 @@ export function selectMostRecentDoseId(database: Database, condition: SQL): SQLW
     )
     .orderBy(desc(nearbyDoses.actualAt))
     .limit(1);
+  return inlineConstants(subquery);
 }

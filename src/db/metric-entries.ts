@@ -13,6 +13,7 @@ import type { TrendPoint } from '@/domain/trend';
 import type { Database, WriteContext } from './database';
 import { getMetricType } from './metric-types';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { metricEntries } from './schema/metrics';
 
@@ -21,15 +22,18 @@ export const NEAREST_WEIGHT_DAYS = 7;
 // Timestamps carry their UTC offset, so their text order is not their time order after travel.
 const creationInstant = sql`unixepoch(${metricEntries.createdAt})`;
 
-/** Returns the latest entry first. */
-function selectEntries(database: Database, condition?: SQL, limit = NO_LIMIT): MetricEntry[] {
+/** Selects the latest entry first. */
+function selectEntries(
+  database: Database,
+  condition?: SQL,
+  limit = NO_LIMIT,
+): SelectBuilder<MetricEntry> {
   return database
     .select()
     .from(metricEntries)
     .where(condition)
     .orderBy(desc(metricEntries.date), desc(creationInstant), desc(rowId))
-    .limit(limit)
-    .all();
+    .limit(limit);
 }
 
 export function listMetricEntries(
@@ -37,15 +41,19 @@ export function listMetricEntries(
   limit: number,
   typeId: string,
 ): MetricEntry[] {
-  return selectEntries(database, eq(metricEntries.typeId, typeId), limit);
+  return selectEntries(database, eq(metricEntries.typeId, typeId), limit).all();
 }
 
+const getEntriesOnDateQuery = prepareOnce((database) =>
+  selectEntries(database, eq(metricEntries.date, sql.placeholder('date'))),
+);
+
 export function listMetricEntriesOnDate(database: Database, date: LocalDate): MetricEntry[] {
-  return selectEntries(database, eq(metricEntries.date, date));
+  return getEntriesOnDateQuery(database).all({ date });
 }
 
 export function findMetricEntry(database: Database, entryId: string): MetricEntry | undefined {
-  return selectEntries(database, eq(metricEntries.id, entryId))[0];
+  return selectEntries(database, eq(metricEntries.id, entryId)).all()[0];
 }
 
 /** Returns the latest entry on or before `date`. */
@@ -55,7 +63,7 @@ export function findLatestMetricEntry(
   date: LocalDate,
 ): MetricEntry | undefined {
   const condition = and(eq(metricEntries.typeId, typeId), lte(metricEntries.date, date));
-  return selectEntries(database, condition, 1)[0];
+  return selectEntries(database, condition, 1).all()[0];
 }
 
 export function findFirstMetricDate(database: Database, typeId: string): LocalDate | null {

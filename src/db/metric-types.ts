@@ -4,6 +4,7 @@ import { assertValid } from '@/domain/field-schemas';
 import { BUILT_IN_METRIC_TYPES, metricTypeSchema, type MetricType } from '@/domain/metric';
 
 import type { Database, WriteContext } from './database';
+import { prepareOnce } from './prepared-query';
 import { metricEntries, metricTypes } from './schema/metrics';
 
 /** Does nothing if the rows exist. */
@@ -11,13 +12,16 @@ export function insertBuiltInMetricTypes(database: Database): void {
   database.insert(metricTypes).values(BUILT_IN_METRIC_TYPES).onConflictDoNothing().run();
 }
 
-export function listCustomMetricTypes(database: Database): MetricType[] {
-  return database
+const getCustomTypesQuery = prepareOnce((database) =>
+  database
     .select()
     .from(metricTypes)
     .where(eq(metricTypes.builtIn, false))
-    .orderBy(sql`${metricTypes.name} collate nocase`)
-    .all();
+    .orderBy(sql`${metricTypes.name} collate nocase`),
+);
+
+export function listCustomMetricTypes(database: Database): MetricType[] {
+  return getCustomTypesQuery(database).all();
 }
 
 /** Returns the built-in types, then the custom ones by name. */

@@ -6,6 +6,7 @@ import { getItemKey } from '@/domain/item';
 
 import type { Database } from './database';
 import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
+import { prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 
@@ -19,6 +20,28 @@ interface OtherDateDose {
 function selectDatePart(column: SQLWrapper): SQL {
   return sql`substr(${column}, 1, 10)`;
 }
+
+const getOtherDateDosesQuery = prepareOnce((database) => {
+  const { catalogId, blendId, customName } = cycleComponents;
+
+  // `actualAt` is never null on a taken dose.
+  return database
+    .select({
+      item: { catalogId, blendId, customName },
+      scheduledAt: doses.scheduledAt,
+      actualAt: sql<Timestamp>`${doses.actualAt}`,
+    })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .where(
+      and(
+        isScheduledIn(RANGE_PLACEHOLDERS),
+        eq(doses.state, 'taken'),
+        ne(selectDatePart(doses.actualAt), selectDatePart(doses.scheduledAt)),
+      ),
+    )
+    .orderBy(asc(doses.actualAt));
+});
 
 /**
  * Returns the doses near `pendingDoses`, which are in time order, that were taken on another date
@@ -34,25 +57,6 @@ export function listOtherDateDoses(database: Database, pendingDoses: Dose[]): Ot
     startDate: addDays(getDoseDate(firstDose), -SEARCH_DAY_COUNT),
     endDate: addDays(getDoseDate(lastDose), SEARCH_DAY_COUNT),
   };
-  const { catalogId, blendId, customName } = cycleComponents;
-
-  // `actualAt` is never null on a taken dose.
-  const rows = database
-    .select({
-      item: { catalogId, blendId, customName },
-      scheduledAt: doses.scheduledAt,
-      actualAt: sql<Timestamp>`${doses.actualAt}`,
-    })
-    .from(doses)
-    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
-    .where(
-      and(
-        isScheduledIn(range),
-        eq(doses.state, 'taken'),
-        ne(selectDatePart(doses.actualAt), selectDatePart(doses.scheduledAt)),
-      ),
-    )
-    .orderBy(asc(doses.actualAt))
-    .all();
+  const rows = getOtherDateDosesQuery(database).all(range);
   return rows.map(({ item, ...times }) => ({ ...times, itemKey: getItemKey(item) }));
 }

@@ -6,18 +6,18 @@ import { photoSchema, type Photo } from '@/domain/photo';
 
 import type { Database, WriteContext } from './database';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { photos } from './schema/photos';
 
-/** Returns the newest photo first. */
-function selectPhotos(database: Database, condition?: SQL, limit = NO_LIMIT): Photo[] {
+/** Selects the newest photo first. */
+function selectPhotos(database: Database, condition?: SQL, limit = NO_LIMIT): SelectBuilder<Photo> {
   return database
     .select()
     .from(photos)
     .where(condition)
     .orderBy(desc(photos.date), desc(rowId))
-    .limit(limit)
-    .all();
+    .limit(limit);
 }
 
 function selectOldestPhoto(database: Database, condition?: SQL): Photo | undefined {
@@ -25,15 +25,19 @@ function selectOldestPhoto(database: Database, condition?: SQL): Photo | undefin
 }
 
 export function listPhotos(database: Database, limit: number): Photo[] {
-  return selectPhotos(database, undefined, limit);
+  return selectPhotos(database, undefined, limit).all();
 }
 
+const getPhotosOnDateQuery = prepareOnce((database) =>
+  selectPhotos(database, eq(photos.date, sql.placeholder('date'))),
+);
+
 export function listPhotosOnDate(database: Database, date: LocalDate): Photo[] {
-  return selectPhotos(database, eq(photos.date, date));
+  return getPhotosOnDateQuery(database).all({ date });
 }
 
 export function findPhoto(database: Database, photoId: string): Photo | undefined {
-  return selectPhotos(database, eq(photos.id, photoId))[0];
+  return selectPhotos(database, eq(photos.id, photoId)).all()[0];
 }
 
 export function findOldestPhoto(database: Database): Photo | undefined {
@@ -52,16 +56,19 @@ export function findAdjacentPhotos(
     .where(eq(photos.id, photoId));
   return {
     newerPhoto: selectOldestPhoto(database, sql`${sortKey} > ${currentSortKey}`),
-    olderPhoto: selectPhotos(database, sql`${sortKey} < ${currentSortKey}`, 1)[0],
+    olderPhoto: selectPhotos(database, sql`${sortKey} < ${currentSortKey}`, 1).all()[0],
   };
 }
 
-export function listPhotoDates(database: Database, { startDate, endDate }: DateRange): LocalDate[] {
-  const rows = database
+const getPhotoDatesQuery = prepareOnce((database) =>
+  database
     .selectDistinct({ date: photos.date })
     .from(photos)
-    .where(between(photos.date, startDate, endDate))
-    .all();
+    .where(between(photos.date, sql.placeholder('startDate'), sql.placeholder('endDate'))),
+);
+
+export function listPhotoDates(database: Database, { startDate, endDate }: DateRange): LocalDate[] {
+  const rows = getPhotoDatesQuery(database).all({ startDate, endDate });
   return rows.map(({ date }) => date);
 }
 

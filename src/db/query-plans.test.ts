@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
-
 import { buildNow } from '../../test/build-now';
 import { createTestApp } from '../../test/create-test-app';
+import { listQueryPlanSteps } from '../../test/list-query-plan-steps';
 import { isRecipeFixed } from './blends';
 import { listCycleComponents, listUnfinishedComponents } from './components';
 import {
@@ -51,12 +50,9 @@ it.each([
   [listBackdatedDoseIds, ['cycle-1', NOW.date]],
   [isRecipeFixed, ['blend-1']],
 ])('%p scans no table', async (runQuery, parameters) => {
-  const { database, services } = await createTestApp();
-  const prepareSpy = jest.spyOn(services.database.client, 'prepareSync');
-  runQuery(database, ...parameters);
-  const [[query]] = prepareSpy.mock.calls;
+  const app = await createTestApp();
 
-  const steps = database.all<{ detail: string }>(sql.raw(`EXPLAIN QUERY PLAN ${query}`));
+  const steps = listQueryPlanSteps(app, () => runQuery(app.database, ...parameters));
 
-  expect(steps.filter(({ detail }) => /^SCAN (?!json_each)/.test(detail))).toEqual([]);
+  expect(steps.filter((step) => /^SCAN (?!json_each)/.test(step))).toEqual([]);
 });

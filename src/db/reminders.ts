@@ -1,4 +1,4 @@
-import { and, asc, eq, gt } from 'drizzle-orm';
+import { and, asc, eq, gt, sql } from 'drizzle-orm';
 
 import type { LocalDateTime } from '@/domain/dates';
 import {
@@ -10,26 +10,30 @@ import {
 import type { Now } from '@/domain/time';
 
 import type { Database } from './database';
+import { prepareOnce } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 import { getSettings } from './settings';
 
-/** Returns the distinct times of the pending doses whose component has `reminderOn`. */
-function listDoseTimes(database: Database, { after, limit }: DoseTimePage): LocalDateTime[] {
-  const rows = database
+const getDoseTimesQuery = prepareOnce((database) =>
+  database
     .selectDistinct({ scheduledAt: doses.scheduledAt })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
     .where(
       and(
-        gt(doses.scheduledAt, after),
+        gt(doses.scheduledAt, sql.placeholder('after')),
         eq(doses.state, 'pending'),
         eq(cycleComponents.reminderOn, true),
       ),
     )
     .orderBy(asc(doses.scheduledAt))
-    .limit(limit)
-    .all();
+    .limit(sql.placeholder('limit')),
+);
+
+/** Returns the distinct times of the pending doses whose component has `reminderOn`. */
+function listDoseTimes(database: Database, { after, limit }: DoseTimePage): LocalDateTime[] {
+  const rows = getDoseTimesQuery(database).all({ after, limit });
   return rows.map(({ scheduledAt }) => scheduledAt);
 }
 

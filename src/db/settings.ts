@@ -8,12 +8,15 @@ import {
 } from '@/domain/settings';
 
 import type { Database, WriteContext } from './database';
+import { prepareOnce } from './prepared-query';
 import { settings } from './schema/settings';
 
 const SETTINGS_ROW_ID = 1;
 
+const getSettingsQuery = prepareOnce((database) => database.select().from(settings));
+
 export function getSettings(database: Database): Settings {
-  const row = database.select().from(settings).get();
+  const row = getSettingsQuery(database).get();
   if (!row) {
     throw new Error('The settings row is missing; expected insertDefaultSettings at launch.');
   }

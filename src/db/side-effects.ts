@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, max, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, max, or, sql, type SQL } from 'drizzle-orm';
 
 import { addDays, type DateRange } from '@/domain/dates';
 import { MINUTES_PER_DAY } from '@/domain/duration';
@@ -13,24 +13,28 @@ import {
 
 import type { Database, WriteContext } from './database';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { sideEffects } from './schema/side-effects';
 
 const RECENT_NAME_ROW_COUNT = 200;
 
-/** Returns the latest start first. */
-function selectSideEffects(database: Database, condition?: SQL, limit = NO_LIMIT): SideEffect[] {
+/** Selects the latest start first. */
+function selectSideEffects(
+  database: Database,
+  condition?: SQL,
+  limit = NO_LIMIT,
+): SelectBuilder<SideEffect> {
   return database
     .select()
     .from(sideEffects)
     .where(condition)
     .orderBy(desc(sideEffects.startedAt), desc(rowId))
-    .limit(limit)
-    .all();
+    .limit(limit);
 }
 
 export function findSideEffect(database: Database, sideEffectId: string): SideEffect | undefined {
-  return selectSideEffects(database, eq(sideEffects.id, sideEffectId))[0];
+  return selectSideEffects(database, eq(sideEffects.id, sideEffectId)).all()[0];
 }
 
 /** Returns the ongoing side effects, and those in `includedIds` whatever their state. */
@@ -39,20 +43,36 @@ export function listOngoingSideEffects(
   includedIds: string[] = [],
 ): SideEffect[] {
   const isIncluded = includedIds.map((id) => eq(sideEffects.id, id));
-  return selectSideEffects(database, or(eq(sideEffects.ongoing, true), ...isIncluded));
+  return selectSideEffects(database, or(eq(sideEffects.ongoing, true), ...isIncluded)).all();
 }
 
 export function listEndedSideEffects(database: Database, limit: number): SideEffect[] {
-  return selectSideEffects(database, eq(sideEffects.ongoing, false), limit);
+  return selectSideEffects(database, eq(sideEffects.ongoing, false), limit).all();
 }
 
+const getLongestDurationQuery = prepareOnce((database) =>
+  database.select({ minuteCount: max(sideEffects.durationMinutes) }).from(sideEffects),
+);
+
 function getLongestDurationDays(database: Database): number {
-  const row = database
-    .select({ minuteCount: max(sideEffects.durationMinutes) })
-    .from(sideEffects)
-    .get();
+  const row = getLongestDurationQuery(database).get();
   return Math.ceil((row?.minuteCount ?? 0) / MINUTES_PER_DAY);
 }
+
+const getOngoingQuery = prepareOnce((database) =>
+  selectSideEffects(database, eq(sideEffects.ongoing, true)),
+);
+
+const getEndedCandidatesQuery = prepareOnce((database) =>
+  selectSideEffects(
+    database,
+    and(
+      eq(sideEffects.ongoing, false),
+      gte(sideEffects.startedAt, sql.placeholder('earliestStartDate')),
+      lt(sideEffects.startedAt, sql.placeholder('dayAfterRange')),
+    ),
+  ),
+);
 
 /** Returns the side effects that cover a day of `range`, each with the days that it covers. */
 export function listSideEffectsIn(
@@ -62,16 +82,13 @@ export function listSideEffectsIn(
 ): { sideEffect: SideEffect; coveredRange: DateRange }[] {
   // The longest duration bounds the index scan. The extra day allows for a DST shift.
   const earliestStartDate = addDays(range.startDate, -getLongestDurationDays(database) - 1);
-  const endedCandidates = selectSideEffects(
-    database,
-    and(
-      eq(sideEffects.ongoing, false),
-      gte(sideEffects.startedAt, earliestStartDate),
-      lt(sideEffects.startedAt, addDays(range.endDate, 1)),
-    ),
-  );
+  const dayAfterRange = addDays(range.endDate, 1);
+  const endedCandidates = getEndedCandidatesQuery(database).all({
+    earliestStartDate,
+    dayAfterRange,
+  });
 
-  return [...listOngoingSideEffects(database), ...endedCandidates]
+  return [...getOngoingQuery(database).all(), ...endedCandidates]
     .map((sideEffect) => ({ sideEffect, coveredRange: getSideEffectRange(sideEffect, currentDay) }))
     .filter(
       ({ coveredRange }) =>

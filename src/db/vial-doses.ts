@@ -1,45 +1,58 @@
-import { and, asc, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gte, sql, type SQL } from 'drizzle-orm';
 
 import { addDays, getDatePart, type LocalDate } from '@/domain/dates';
 import type { Dose } from '@/domain/dose';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey, type Item } from '@/domain/item';
+import type { Vial } from '@/domain/vial';
 import { findVialIdAt, listOverdrawnDoses, type TakenDose } from '@/domain/vial-assignment';
 import type { PlannedDose } from '@/domain/vial-supply';
 
 import type { Database } from './database';
+import { isInJsonArray, prepareOnce } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 import { getVial, listVialsOpenSince, mayHaveItem } from './vial-queries';
 
-function selectItemKeys(database: Database, condition: SQL): { id: string; itemKey: string }[] {
-  const { id, catalogId, blendId, customName } = cycleComponents;
-  const components = database
-    .select({ id, catalogId, blendId, customName })
+const ITEM_COLUMNS = {
+  catalogId: cycleComponents.catalogId,
+  blendId: cycleComponents.blendId,
+  customName: cycleComponents.customName,
+};
+
+const getItemComponentsQuery = prepareOnce((database) =>
+  database
+    .select({ id: cycleComponents.id, ...ITEM_COLUMNS })
     .from(cycleComponents)
-    .where(condition)
-    .all();
-  return components.map((component) => ({ id: component.id, itemKey: getItemKey(component) }));
-}
+    .where(mayHaveItem(cycleComponents)),
+);
 
-/** Selects the doses of every component of `item`, in any cycle. */
-function belongsToItem(database: Database, item: Item): SQL {
+/** Returns the id of every component of `item`, in any cycle. */
+function listItemComponentIds(database: Database, item: Item): string[] {
   const itemKey = getItemKey(item);
-  const componentIds = selectItemKeys(database, mayHaveItem(cycleComponents, item))
-    .filter((component) => component.itemKey === itemKey)
-    .map(({ id }) => id);
-  return inArray(doses.componentId, componentIds);
+  const candidates = getItemComponentsQuery(database).all({ ...item });
+  return candidates.filter((component) => getItemKey(component) === itemKey).map(({ id }) => id);
 }
 
-/** Returns the pending doses of `item` that are dated `today` or later, in time order. */
-export function listPlannedDoses(database: Database, item: Item, today: LocalDate): PlannedDose[] {
+const getPlannedDosesQuery = prepareOnce((database) => {
   const { componentId, scheduledAt, plannedAmount, unit, state } = doses;
   return database
     .select({ componentId, scheduledAt, amount: plannedAmount, unit })
     .from(doses)
-    .where(and(belongsToItem(database, item), gte(scheduledAt, today), eq(state, 'pending')))
-    .orderBy(asc(scheduledAt))
-    .all();
+    .where(
+      and(
+        isInJsonArray(componentId, sql.placeholder('componentIds')),
+        gte(scheduledAt, sql.placeholder('today')),
+        eq(state, 'pending'),
+      ),
+    )
+    .orderBy(asc(scheduledAt));
+});
+
+/** Returns the pending doses of `item` that are dated `today` or later, in time order. */
+export function listPlannedDoses(database: Database, item: Item, today: LocalDate): PlannedDose[] {
+  const componentIds = JSON.stringify(listItemComponentIds(database, item));
+  return getPlannedDosesQuery(database).all({ componentIds, today });
 }
 
 function selectTakenDoses(database: Database, condition?: SQL): TakenDose[] {
@@ -80,7 +93,11 @@ export function listUncountedDoses(database: Database, vialId: string): TakenDos
   if (vial.closedAt !== null) {
     return [];
   }
-  const isSinceMixing = and(belongsToItem(database, vial), gte(doses.actualAt, vial.mixedDate));
+  const componentIds = JSON.stringify(listItemComponentIds(database, vial));
+  const isSinceMixing = and(
+    isInJsonArray(doses.componentId, componentIds),
+    gte(doses.actualAt, vial.mixedDate),
+  );
   return selectTakenDoses(database, isSinceMixing)
     .filter((dose) => dose.vialId !== vialId)
     .filter(
@@ -90,6 +107,13 @@ export function listUncountedDoses(database: Database, vialId: string): TakenDos
         isOverdrawnDose(database, dose.id, dose.vialId),
     );
 }
+
+const getComponentItemQuery = prepareOnce((database) =>
+  database
+    .select(ITEM_COLUMNS)
+    .from(cycleComponents)
+    .where(eq(cycleComponents.id, sql.placeholder('componentId'))),
+);
 
 /** Returns `takenDoses`, each with the vial of its item that was open at its `actualAt`. */
 export function assignOpenVials(database: Database, takenDoses: Dose[]): Dose[] {
@@ -104,11 +128,11 @@ export function assignOpenVials(database: Database, takenDoses: Dose[]): Dose[] 
   }
 
   const vialsByItemKey = groupByKey(vials, getItemKey);
-  const componentIds = [...new Set(takenDoses.map(({ componentId }) => componentId))];
-  const components = selectItemKeys(database, inArray(cycleComponents.id, componentIds));
-  const vialsByComponentId = new Map(
-    components.map(({ id, itemKey }) => [id, vialsByItemKey.get(itemKey)]),
-  );
+  const vialsByComponentId = new Map<string, Vial[] | undefined>();
+  for (const componentId of new Set(takenDoses.map((dose) => dose.componentId))) {
+    const item = getComponentItemQuery(database).get({ componentId });
+    vialsByComponentId.set(componentId, item && vialsByItemKey.get(getItemKey(item)));
+  }
   return takenDoses.map((dose) => {
     const itemVials = vialsByComponentId.get(dose.componentId);
     return itemVials && dose.actualAt !== null

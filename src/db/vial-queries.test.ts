@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-
 import { buildDose } from '../../test/build-dose';
+import { listQueryPlanSteps } from '../../test/list-query-plan-steps';
 import { createVialCycle } from '../../test/vial-builders';
 import { countDaysSinceSiteUse } from './dose-sites';
 import { listOtherDateDoses } from './other-date-doses';
@@ -14,13 +13,10 @@ it.each([
   [listOtherDateDoses, [[buildDose()]]],
   [countDaysSinceSiteUse, ['2027-02-01', 'dose-1']],
 ])('%p scans no table', async (runQuery, parameters) => {
-  const { database, services, saveVial } = await createVialCycle();
-  saveVial();
-  const prepareSpy = jest.spyOn(services.database.client, 'prepareSync');
-  runQuery(database, ...parameters);
-  const queries = prepareSpy.mock.calls.map(([query]) => query);
+  const app = await createVialCycle();
+  app.saveVial();
 
-  const steps = queries.flatMap((query) => database.all(sql.raw(`EXPLAIN QUERY PLAN ${query}`)));
+  const steps = listQueryPlanSteps(app, () => runQuery(app.database, ...parameters));
 
-  expect(steps.filter(({ detail }) => detail.startsWith('SCAN'))).toEqual([]);
+  expect(steps.filter((step) => step.startsWith('SCAN'))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { count, desc, eq, gte, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
+import type { Quantity } from '@/domain/amount';
 import type { Ingredient } from '@/domain/blend';
 import type { LocalDate } from '@/domain/dates';
 import { groupByKey } from '@/domain/group-by';
@@ -16,6 +17,7 @@ import {
 import { listIngredientsByBlendId } from './blends';
 import type { Database } from './database';
 import { NO_LIMIT } from './paging';
+import { prepareOnce, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { blends } from './schema/blends';
 import type { cycleComponents } from './schema/cycles';
@@ -23,27 +25,31 @@ import { doses } from './schema/doses';
 import { vials } from './schema/vials';
 
 /**
- * Selects a superset of the rows of `item`, because SQL cannot normalize a custom name. Compare
- * `getItemKey` of the results.
+ * Selects a superset of the rows of the item with the placeholders `catalogId` and `blendId`. Both
+ * are null for every custom name, which SQL cannot normalize, so compare `getItemKey` of the results.
  */
-export function mayHaveItem(table: typeof vials | typeof cycleComponents, item: Item): SQL {
-  if (item.catalogId !== null) {
-    return eq(table.catalogId, item.catalogId);
-  }
-  return item.blendId === null ? isNotNull(table.customName) : eq(table.blendId, item.blendId);
+export function mayHaveItem(table: typeof vials | typeof cycleComponents): SQL {
+  return sql`${table.catalogId} is ${sql.placeholder('catalogId')}
+    and ${table.blendId} is ${sql.placeholder('blendId')}`;
 }
 
-/** Returns the latest `mixedDate` first. */
-function selectVials(database: Database, condition?: SQL, limit = NO_LIMIT): NamedVial[] {
-  const rows = database
+interface VialRow {
+  vial: Vial;
+  blendName: string | null;
+}
+
+/** Selects the latest `mixedDate` first. */
+function selectVials(database: Database, condition: SQL, limit = NO_LIMIT): SelectBuilder<VialRow> {
+  return database
     .select({ vial: vials, blendName: blends.name })
     .from(vials)
     .leftJoin(blends, eq(blends.id, vials.blendId))
     .where(condition)
     .orderBy(desc(vials.mixedDate), desc(sql`${vials}.${rowId}`))
-    .limit(limit)
-    .all();
+    .limit(limit);
+}
 
+function buildNamedVials(database: Database, rows: VialRow[]): NamedVial[] {
   const blendIds = rows.flatMap(({ vial }) => vial.blendId ?? []);
   const recipes: ReadonlyMap<string | null, Ingredient[]> = listIngredientsByBlendId(
     database,
@@ -56,31 +62,37 @@ function selectVials(database: Database, condition?: SQL, limit = NO_LIMIT): Nam
   }));
 }
 
-function attachUsage(database: Database, namedVials: NamedVial[]): VialDetail[] {
-  if (namedVials.length === 0) {
-    return [];
-  }
-  const vialIds = namedVials.map(({ id }) => id);
-  const totals = database
+interface VialTotal extends Quantity {
+  vialId: string | null;
+}
+
+function selectVialTotals(database: Database, condition: SQL): SelectBuilder<VialTotal> {
+  return database
     .select({
       vialId: doses.vialId,
       amount: sql<number>`sum(${doses.amountTaken})`,
       unit: doses.unit,
     })
     .from(doses)
-    .where(inArray(doses.vialId, vialIds))
-    .groupBy(doses.vialId, doses.unit)
-    .all();
-
-  const totalsByVialId = groupByKey(totals, ({ vialId }) => vialId);
-  return namedVials.map((vial) => ({
-    ...vial,
-    takenQuantities: totalsByVialId.get(vial.id) ?? [],
-  }));
+    .where(condition)
+    .groupBy(doses.vialId, doses.unit);
 }
 
+const getVialTotalsQuery = prepareOnce((database) =>
+  selectVialTotals(database, eq(doses.vialId, sql.placeholder('vialId'))),
+);
+
+function attachUsage(database: Database, vial: NamedVial): VialDetail {
+  return { ...vial, takenQuantities: getVialTotalsQuery(database).all({ vialId: vial.id }) };
+}
+
+const getVialQuery = prepareOnce((database) =>
+  selectVials(database, eq(vials.id, sql.placeholder('vialId'))),
+);
+
 export function findVial(database: Database, vialId: string): VialDetail | undefined {
-  return attachUsage(database, selectVials(database, eq(vials.id, vialId)))[0];
+  const [vial] = buildNamedVials(database, getVialQuery(database).all({ vialId }));
+  return vial && attachUsage(database, vial);
 }
 
 export function getVial(database: Database, vialId: string): VialDetail {
@@ -91,27 +103,40 @@ export function getVial(database: Database, vialId: string): VialDetail {
   return vial;
 }
 
+const getOpenVialsQuery = prepareOnce((database) => selectVials(database, isNull(vials.closedAt)));
+
+const getOpenVialTotalsQuery = prepareOnce((database) => {
+  const openVialIds = database.select({ id: vials.id }).from(vials).where(isNull(vials.closedAt));
+  return selectVialTotals(database, inArray(doses.vialId, openVialIds));
+});
+
 export function listOpenVials(database: Database): VialDetail[] {
-  return attachUsage(database, selectVials(database, isNull(vials.closedAt)));
+  const openVials = buildNamedVials(database, getOpenVialsQuery(database).all());
+  if (openVials.length === 0) {
+    return [];
+  }
+  const totalsByVialId = groupByKey(getOpenVialTotalsQuery(database).all(), ({ vialId }) => vialId);
+  return openVials.map((vial) => ({ ...vial, takenQuantities: totalsByVialId.get(vial.id) ?? [] }));
 }
 
+const getOpenVialCountQuery = prepareOnce((database) =>
+  database.select({ vialCount: count() }).from(vials).where(isNull(vials.closedAt)),
+);
+
 export function countOpenVials(database: Database): number {
-  const row = database
-    .select({ vialCount: count() })
-    .from(vials)
-    .where(isNull(vials.closedAt))
-    .get();
-  return row?.vialCount ?? 0;
+  return getOpenVialCountQuery(database).get()?.vialCount ?? 0;
 }
 
 export function listClosedVials(database: Database, limit: number): NamedVial[] {
-  return selectVials(database, isNotNull(vials.closedAt), limit);
+  return buildNamedVials(database, selectVials(database, isNotNull(vials.closedAt), limit).all());
 }
+
+const getItemVialsQuery = prepareOnce((database) => selectVials(database, mayHaveItem(vials)));
 
 /** Returns the vials of `item`, the latest first. */
 export function listItemVials(database: Database, item: Item): NamedVial[] {
   const itemKey = getItemKey(item);
-  const candidates = selectVials(database, mayHaveItem(vials, item));
+  const candidates = buildNamedVials(database, getItemVialsQuery(database).all({ ...item }));
   return sortLatestFirst(candidates.filter((vial) => getItemKey(vial) === itemKey));
 }
 
@@ -119,7 +144,7 @@ export function listItemVials(database: Database, item: Item): NamedVial[] {
 export function findCurrentVial(database: Database, item: Item): VialDetail | undefined {
   const itemVials = listItemVials(database, item);
   const vial = itemVials.find(({ closedAt }) => closedAt === null) ?? itemVials[0];
-  return vial && attachUsage(database, [vial])[0];
+  return vial && attachUsage(database, vial);
 }
 
 /**
@@ -138,13 +163,16 @@ export function listAssignableVials(
   return [...itemVials, getVial(database, assignedVialId)];
 }
 
-/** Returns the vials that are open or were closed on `date` or later, the last inserted first. */
-export function listVialsOpenSince(database: Database, date: LocalDate): Vial[] {
-  const rows = database
+const getVialsOpenSinceQuery = prepareOnce((database) =>
+  database
     .select({ vial: vials, rowId })
     .from(vials)
-    .where(or(isNull(vials.closedAt), gte(vials.closedAt, date)))
-    .all();
+    .where(or(isNull(vials.closedAt), gte(vials.closedAt, sql.placeholder('date')))),
+);
+
+/** Returns the vials that are open or were closed on `date` or later, the last inserted first. */
+export function listVialsOpenSince(database: Database, date: LocalDate): Vial[] {
+  const rows = getVialsOpenSinceQuery(database).all({ date });
   // `order by rowid` would make SQLite scan the table instead of using the index.
   return rows.sort((first, second) => second.rowId - first.rowId).map(({ vial }) => vial);
 }

@@ -8,7 +8,8 @@ import { sortLatestFirst, vialSchema, type Vial } from '@/domain/vial';
 
 import { belongsToCycle } from './cycle-doses';
 import type { Database, WriteContext } from './database';
-import { hasDoseIdIn, updateDoseRows } from './dose-rows';
+import { updateDoseRows } from './dose-rows';
+import { isInJsonArray } from './prepared-query';
 import { doses } from './schema/doses';
 import { vials } from './schema/vials';
 import { assignOpenVials, listUncountedDoses } from './vial-doses';
@@ -76,7 +77,11 @@ export function saveVial(context: WriteContext, input: VialInput): void {
 /** Counts in the vial every dose that `listUncountedDoses` returns. */
 export function assignUncountedDoses({ database }: WriteContext, vialId: string): void {
   const doseIds = listUncountedDoses(database, vialId).map(({ id }) => id);
-  database.update(doses).set({ vialId }).where(hasDoseIdIn(doseIds)).run();
+  database
+    .update(doses)
+    .set({ vialId })
+    .where(isInJsonArray(doses.id, JSON.stringify(doseIds)))
+    .run();
 }
 
 /** Only the latest vial of an item that has no open one can be reopened. */

@@ -24,10 +24,18 @@ const TIMESTAMP_FORMAT = "yyyy-MM-dd'T'HH:mm:ssZZ";
 const UTC_OFFSET_LENGTH = '+00:00'.length;
 const MAX_DST_SHIFT_MINUTES = 120;
 
+// The check in `resolveZone` costs as much as the conversion that follows it.
+const zonesByName = new Map<string, Zone>();
+
 // Luxon derives offsets from `formatToParts`, whose parts Hermes on iOS can mislabel.
 function resolveZone(timeZone: string): Zone {
-  const zone = IANAZone.create(timeZone);
-  return Number.isNaN(zone.offset(0)) ? SystemZone.instance : zone;
+  let zone = zonesByName.get(timeZone);
+  if (zone === undefined) {
+    const namedZone = IANAZone.create(timeZone);
+    zone = Number.isNaN(namedZone.offset(0)) ? SystemZone.instance : namedZone;
+    zonesByName.set(timeZone, zone);
+  }
+  return zone;
 }
 
 /**

@@ -69,6 +69,20 @@ it('finalizes the least recently used statement when the cache is full', () => {
   expect(firstStatement.finalizeSync).toHaveBeenCalledTimes(1);
 });
 
+it('prepares an evicted statement again for a caller that kept it', () => {
+  const { client, prepareSync, firstStatement } = openClient();
+  const select = client.prepareSync('select 1');
+  select.executeSync([]);
+  for (let index = 0; index < MAX_STATEMENT_COUNT; index += 1) {
+    client.prepareSync(`select 2, ${index}`).executeSync([]);
+  }
+
+  select.executeSync([]);
+
+  expect(prepareSync).toHaveBeenLastCalledWith('select 1');
+  expect(firstStatement.executeSync).toHaveBeenCalledTimes(1);
+});
+
 it('reads every row when only the first is requested', () => {
   const { client, firstStatement } = openClient();
 
