@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { getComponent } from '@/db/components';
 import { editDose, type DoseOutcome } from '@/db/dose-edits';
+import { getDatePart } from '@/domain/dates';
 import { parseDecimal } from '@/domain/decimal';
 import type { DoseState, DoseWithVial } from '@/domain/dose';
 import { canUndoDose, hasFixedState, resetDose } from '@/domain/dose-actions';
@@ -110,9 +111,10 @@ export const DoseEditForm = memo(function DoseEditForm({
     }
     toast.showSuccess(staysPending ? 'Note saved' : 'Dose saved');
     closeWithoutPrompt();
+    const savedDate = dose.actualAt && getDatePart(dose.actualAt);
     if (reusesAmount) {
       offerAmount(dose.id);
-    } else if (dose.state !== 'taken') {
+    } else if (getDatePart(values.takenAt) !== savedDate) {
       offerShift(dose.id);
     }
   }

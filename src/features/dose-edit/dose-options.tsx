@@ -45,7 +45,9 @@ export function DoseOptions({
   const requestConfirmation = useConfirmation();
   const { revertDose } = useDoseActions(onDone);
   const { offerShift } = useFollowUpOffers();
-  const canShift = useDatabaseQuery(findShiftedComponent, dose, now) !== null;
+  const shiftedComponent = useDatabaseQuery(findShiftedComponent, dose, now);
+  // The shift counts from the saved date taken, which the form may no longer show.
+  const canShift = shiftedComponent !== null && !hasUnsavedChanges;
   const writeDeletion = useDatabaseMutation(deleteExtraDose, { successMessage: 'Dose deleted' });
 
   function requestUndo(): void {
