@@ -9,6 +9,7 @@ import { listPlanEdits } from '@/db/plan-edits';
 import { getCycleStatus, upsertComponent, type CyclePlan } from '@/domain/cycle';
 import { getTimePart, type LocalDate, type LocalDateTime } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
+import { findShiftableDose, shiftNextDose } from '@/domain/next-dose-shift';
 import { hasPassed } from '@/domain/time';
 
 import {
@@ -83,6 +84,11 @@ export async function createTestCycle(
         .filter((dose) => getDoseDate(dose) === date)
         .map((dose) => `${getTimePart(dose.scheduledAt)} ${dose.state}`),
 
+    /** Returns `draft` with its next dose moved to `date`. */
+    draftShift(date: LocalDate, draft = getComponent()) {
+      const dose = requireValue(findShiftableDose(listDoses(), clock.getNow()), 'a next dose');
+      return shiftNextDose({ saved: getSavedComponent(), draft, dose, date });
+    },
     previewEdit: (changes: ComponentOverrides) =>
       requireValue(listPlanEdits(database, buildEditedPlan(changes), clock.getNow())[0], 'an edit'),
     editComponent: (changes: ComponentOverrides) =>

@@ -13,7 +13,7 @@ import {
   timestampSchema,
   weekdaySchema,
 } from './field-schemas';
-import { itemFieldSchemas, type Item, type NamedItem } from './item';
+import { getItemKey, itemFieldSchemas, type Item, type NamedItem } from './item';
 import { FREQUENCIES, type Plan } from './schedule';
 
 export const MAX_DURATION_DAYS = 365;
@@ -88,4 +88,13 @@ export const componentSchema = createRecordSchema<CycleComponent>({
 
 export function isStopped(component: Pick<CycleComponent, 'stoppedAt'>): boolean {
   return component.stoppedAt !== null;
+}
+
+/** Whether `later` has the item of `earlier` and starts after its end, within one cycle. */
+export function isSuccessor(later: CycleComponent, earlier: CycleComponent): boolean {
+  return (
+    later.id !== earlier.id &&
+    getItemKey(later) === getItemKey(earlier) &&
+    later.startOffsetDays >= earlier.startOffsetDays + earlier.durationDays
+  );
 }

@@ -1,4 +1,4 @@
-import { isStopped, type CycleComponent, type NamedComponent } from './component';
+import { isStopped, isSuccessor, type CycleComponent, type NamedComponent } from './component';
 import {
   countDaysBetween,
   getLaterDate,
@@ -16,7 +16,7 @@ import {
   timestampSchema,
 } from './field-schemas';
 import { getItemKey } from './item';
-import { createRepeatedComponent } from './repeat-schedule';
+import { createRepeatedComponents } from './repeat-schedule';
 
 export const MAX_COMPONENT_COUNT = 20;
 export const ENDING_NOTICE_DAYS = 3;
@@ -89,12 +89,7 @@ export function listActiveComponents(plan: CyclePlan): NamedComponent[] {
 
 /** Returns the active components that have the item of `component` and start after its end. */
 export function listSuccessors(plan: CyclePlan, component: CycleComponent): NamedComponent[] {
-  return listActiveComponents(plan).filter(
-    (other) =>
-      other.id !== component.id &&
-      getItemKey(other) === getItemKey(component) &&
-      other.startOffsetDays >= component.startOffsetDays + component.durationDays,
-  );
+  return listActiveComponents(plan).filter((other) => isSuccessor(other, component));
 }
 
 /** Replaces the component that has the same id, or appends a new one. */
@@ -141,10 +136,15 @@ interface CycleCopyInput {
 /** Copies a plan under new ids, without its pauses, anchors or stops. */
 export function copyCyclePlan({ plan, doses, startDate, generateId }: CycleCopyInput): CyclePlan {
   const cycleId = generateId();
-  const components = truncateReplacedComponents(plan.components).map((component) => {
-    const componentDoses = doses.filter(({ componentId }) => componentId === component.id);
-    const source = { startDate: plan.startDate, component, doses: componentDoses };
-    return { ...createRepeatedComponent(source, startDate), id: generateId(), cycleId };
-  });
+  const sources = truncateReplacedComponents(plan.components).map((component) => ({
+    startDate: plan.startDate,
+    component,
+    doses: doses.filter(({ componentId }) => componentId === component.id),
+  }));
+  const components = createRepeatedComponents(sources, startDate).map((component) => ({
+    ...component,
+    id: generateId(),
+    cycleId,
+  }));
   return { id: cycleId, name: plan.name, notes: plan.notes, startDate, components };
 }

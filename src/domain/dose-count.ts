@@ -72,3 +72,23 @@ export function setAmountSteps(component: NamedComponent, steps: AmountStep[]): 
     .sort((first, second) => first.startDayIndex - second.startDayIndex);
   return { ...component, amount: amountsByDayIndex.get(0) ?? component.amount, amountSteps };
 }
+
+/**
+ * Fits the duration and the steps of `component` so that it has one dose day for each of `amounts`,
+ * as far as the longest duration allows.
+ */
+export function fitDoseDayAmounts(
+  component: NamedComponent,
+  startDate: LocalDate,
+  amounts: number[],
+): NamedComponent {
+  const doseDays = listDoseDayIndexes(startDate, { ...component, durationDays: MAX_DURATION_DAYS });
+  const lastDoseDay = doseDays.slice(0, amounts.length).at(-1) ?? 0;
+  const firstSurplusDay = doseDays[amounts.length] ?? MAX_DURATION_DAYS;
+  const durationDays = Math.min(Math.max(component.durationDays, lastDoseDay + 1), firstSurplusDay);
+
+  const steps = amounts
+    .map((amount, index) => ({ startDayIndex: doseDays[index] ?? MAX_DURATION_DAYS, amount }))
+    .filter(({ amount }, index) => amount !== (amounts[index - 1] ?? component.amount));
+  return setAmountSteps({ ...component, durationDays }, steps);
+}

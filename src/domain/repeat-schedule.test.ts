@@ -1,3 +1,4 @@
+import { readTables } from '@/db/all-tables';
 import { endCycle } from '@/db/cycle-writes';
 
 import {
@@ -6,6 +7,7 @@ import {
   WEEKLY,
   type TestCycle,
 } from '../../test/create-test-cycle';
+import { copyCyclePlan } from './cycle';
 import { shiftLaterDoses } from './dose-follow-ups';
 import { pauseComponent } from './pause';
 import { createRepeatedComponent } from './repeat-schedule';
@@ -25,6 +27,15 @@ function pauseTenDays(cycle: TestCycle) {
   const range = { startDate: '2027-02-04', endDate: '2027-02-13' };
   const options = { startDate: '2027-02-01', keepsDoseCount: true, now: cycle.clock.getNow() };
   cycle.editComponent(pauseComponent(cycle.getComponent(), range, options));
+}
+
+function takeLateAndShift(cycle: TestCycle, scheduledAt: string, takenAt: string) {
+  cycle.clock.setDateTime(takenAt);
+  cycle.takeDose(scheduledAt);
+  const lateDose = cycle.getDoseAt(scheduledAt);
+  cycle.editComponent(
+    requireValue(shiftLaterDoses(cycle.getSavedComponent(), lateDose, cycle.clock.getNow())),
+  );
 }
 
 describe('createRepeatedComponent', () => {
@@ -54,13 +65,8 @@ describe('createRepeatedComponent', () => {
       ...WEEKLY,
       amountSteps: [{ startDayIndex: 14, amount: 500 }],
     });
-    cycle.clock.setDateTime('2027-02-10T09:00');
-    cycle.takeDose('2027-02-08T08:00');
-    const lateDose = cycle.getDoseAt('2027-02-08T08:00');
 
-    cycle.editComponent(
-      requireValue(shiftLaterDoses(cycle.getSavedComponent(), lateDose, cycle.clock.getNow())),
-    );
+    takeLateAndShift(cycle, '2027-02-08T08:00', '2027-02-10T09:00');
 
     expect(listRepeatedAmounts(cycle)).toEqual([250, 250, 500, 500]);
   });
@@ -113,5 +119,75 @@ describe('createRepeatedComponent', () => {
     cycle.editComponent(changes);
 
     expect(repeatComponent(cycle).durationDays).toBe(28);
+  });
+});
+
+describe('a source that was either shifted or changed to every N days', () => {
+  it('gains no dose from two daily doses before a weekly plan', async () => {
+    const cycle = await createTestCycle({ durationDays: 28 });
+    cycle.takeDosesUntil('2027-02-02T12:00');
+
+    cycle.editComponent(WEEKLY);
+
+    expect(listRepeatedAmounts(cycle)).toHaveLength(4);
+  });
+
+  it.each([
+    [500, 30],
+    [100, 24],
+  ])(
+    'starts a step from 250 to %i, planned for day 28, on day %i',
+    async (amount, expectedIndex) => {
+      const amountSteps = [{ startDayIndex: 28, amount }];
+      const cycle = await createTestCycle({ ...WEEKLY, durationDays: 56, amountSteps });
+      cycle.takeDosesUntil('2027-02-08T12:00');
+
+      cycle.editComponent({ everyN: 3 });
+
+      expect(repeatComponent(cycle).amountSteps).toEqual([
+        { startDayIndex: expectedIndex, amount },
+      ]);
+    },
+  );
+
+  it('raises no amount early after a change that follows the first dose', async () => {
+    const amountSteps = [{ startDayIndex: 14, amount: 500 }];
+    const cycle = await createTestCycle({ ...WEEKLY, amountSteps });
+    cycle.takeDosesUntil('2027-02-06T12:00');
+
+    cycle.editComponent({ everyN: 2 });
+
+    expect(repeatComponent(cycle).amountSteps).toEqual(amountSteps);
+  });
+
+  it('gains no dose from shifts after each of its first three doses', async () => {
+    const cycle = await createTestCycle(WEEKLY);
+
+    takeLateAndShift(cycle, '2027-02-01T08:00', '2027-02-04T09:00');
+    takeLateAndShift(cycle, '2027-02-11T08:00', '2027-02-14T09:00');
+    takeLateAndShift(cycle, '2027-02-21T08:00', '2027-02-24T09:00');
+
+    expect(listRepeatedAmounts(cycle)).toHaveLength(4);
+  });
+});
+
+describe('the copy of two consecutive components of one item', () => {
+  it.each(['2027-02-09', '2027-02-21'])('is weekly again after a shift to %s', async (date) => {
+    const components = [WEEKLY, { ...WEEKLY, startOffsetDays: 28, durationDays: 7 }];
+    const cycle = await createTestCycle({}, { components });
+    cycle.takeDosesUntil('2027-02-08T12:00');
+    cycle.editComponent(cycle.draftShift(date));
+
+    const copy = copyCyclePlan({
+      plan: cycle.getPlan(),
+      doses: readTables(cycle.database).doses,
+      startDate: REPEAT_START_DATE,
+      generateId: cycle.services.generateId,
+    });
+
+    const dates = copy.components
+      .flatMap((component) => generateDoses(REPEAT_START_DATE, component))
+      .map(({ scheduledAt }) => scheduledAt.slice(5, 10));
+    expect(dates).toEqual(['06-02', '06-09', '06-16', '06-23', '06-30']);
   });
 });

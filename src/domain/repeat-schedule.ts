@@ -1,9 +1,12 @@
-import { MAX_DURATION_DAYS, type NamedComponent } from './component';
+import { isSuccessor, MAX_DURATION_DAYS, type NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
-import type { LocalDate } from './dates';
+import { addDays, getDatePart, type LocalDate } from './dates';
 import { getDoseDate } from './dose';
-import { setAmountSteps } from './dose-count';
-import { getPlanDayIndex, listDoseDayIndexes } from './schedule';
+import { fitDoseDayAmounts } from './dose-count';
+import { getAmountForDay, getPlanDayIndex, listDoseDayIndexes } from './schedule';
+
+/** What set a component's `anchorDate`. Earlier frequencies are not stored, so it is inferred. */
+type AnchorCause = 'none' | 'shift' | 'frequencyChange' | 'unknown';
 
 /** Returns the day indexes of the saved doses, followed by those that a stop removed. */
 function listPlannedDays({ startDate, component, doses }: SavedComponent): number[] {
@@ -26,34 +29,71 @@ function listIntervals(dayIndexes: number[]): number[] {
   });
 }
 
-/**
- * A shift and a frequency change both set `anchorDate`. Only an `everyNDays` plan can be shifted.
- * Its doses then exceed its duration by at most one interval, and earlier ones are `everyN` apart.
- */
-function hasChangedFrequency(
-  { startDate, component }: SavedComponent,
-  plannedDays: number[],
-): boolean {
-  const { anchorDate, everyN, durationDays } = component;
-  if (anchorDate === null) {
-    return false;
-  }
-  if (everyN === null || (plannedDays.length - 1) * everyN >= durationDays + everyN) {
-    return true;
-  }
-  const anchorIndex = getPlanDayIndex(startDate, component, anchorDate);
-  const earlierIntervals = listIntervals(plannedDays.filter((dayIndex) => dayIndex < anchorIndex));
-  // A single other interval can result from a pause or an earlier shift.
-  return earlierIntervals.length > 1 && !earlierIntervals.includes(everyN);
+/** Whether one of `dayIndexes` is `everyN` days after the date on which a dose was taken late. */
+function followsLateDose(source: SavedComponent, dayIndexes: number[], everyN: number): boolean {
+  return source.doses.some((dose) => {
+    const takenDate = getDatePart(dose.actualAt ?? dose.scheduledAt);
+    const takenIndex = getPlanDayIndex(source.startDate, source.component, takenDate);
+    return takenDate > getDoseDate(dose) && dayIndexes.includes(takenIndex + everyN);
+  });
 }
 
-/** Doses of an earlier frequency do not count; the current pattern stands in for them. */
-function listSourceDays(source: SavedComponent): number[] {
+/**
+ * Only an `everyNDays` plan can be shifted. Its doses then exceed its duration by at most one
+ * interval, and earlier ones are `everyN` days apart.
+ */
+function inferAnchorCause(source: SavedComponent, plannedDays: number[]): AnchorCause {
+  const { startDate, component } = source;
+  const { anchorDate, everyN, durationDays } = component;
+  if (anchorDate === null) {
+    return 'none';
+  }
+  if (everyN === null || (plannedDays.length - 1) * everyN >= durationDays + everyN) {
+    return 'frequencyChange';
+  }
+  const anchorIndex = getPlanDayIndex(startDate, component, anchorDate);
+  const earlierDays = plannedDays.filter((dayIndex) => dayIndex < anchorIndex);
+  const earlierIntervals = listIntervals(earlierDays);
+  if (earlierIntervals.includes(everyN)) {
+    return 'shift';
+  }
+  // Another interval can also result from a pause or an earlier shift.
+  const isInconclusive =
+    earlierIntervals.length < 2 || followsLateDose(source, earlierDays, everyN);
+  return isInconclusive ? 'unknown' : 'frequencyChange';
+}
+
+/** Returns the lower amount at each index that both lists have. */
+function listLowerAmounts(firstAmounts: number[], secondAmounts: number[]): number[] {
+  return firstAmounts.flatMap((amount, index) => {
+    const otherAmount = secondAmounts[index];
+    return otherAmount === undefined ? [] : Math.min(amount, otherAmount);
+  });
+}
+
+/** Returns the amount of each dose day that the copy of `source` should have. */
+function listRepeatedAmounts(source: SavedComponent): number[] {
   const { startDate, component } = source;
   const plannedDays = listPlannedDays(source);
-  return hasChangedFrequency(source, plannedDays)
-    ? listDoseDayIndexes(startDate, { ...component, anchorDate: null, stoppedAt: null })
-    : plannedDays;
+  const patternDays = listDoseDayIndexes(startDate, {
+    ...component,
+    anchorDate: null,
+    stoppedAt: null,
+  });
+  const plannedAmounts = plannedDays.map((dayIndex) => getAmountForDay(component, dayIndex));
+  const patternAmounts = patternDays.map((dayIndex) => getAmountForDay(component, dayIndex));
+
+  switch (inferAnchorCause(source, plannedDays)) {
+    case 'none':
+    case 'shift':
+      return plannedAmounts;
+    case 'frequencyChange':
+      // Doses of the earlier frequency do not count; the current pattern stands in for them.
+      return patternAmounts;
+    case 'unknown':
+      // Under either cause, this adds no dose and raises no amount early.
+      return listLowerAmounts(plannedAmounts, patternAmounts);
+  }
 }
 
 /**
@@ -67,22 +107,63 @@ export function createRepeatedComponent(
 ): NamedComponent {
   const { component } = source;
   const copy = { ...component, pauses: [], anchorDate: null, stoppedAt: null };
-  const sourceDays = listSourceDays(source);
+  const amounts = listRepeatedAmounts(source);
   // Extending a component that had ended leaves pattern days without doses.
-  const hasGap = sourceDays.length < listDoseDayIndexes(source.startDate, copy).length;
+  const hasGap = amounts.length < listDoseDayIndexes(source.startDate, copy).length;
   const wasInterrupted = hasGap || component.pauses.length > 0 || component.anchorDate !== null;
-  if (!wasInterrupted || sourceDays.length === 0) {
-    return copy;
+  return wasInterrupted && amounts.length > 0 ? fitDoseDayAmounts(copy, startDate, amounts) : copy;
+}
+
+/** Returns the last of the `dayIndexes` of `component`, counted from the cycle's start. */
+function getLastCycleDay(component: NamedComponent, dayIndexes: number[]): number {
+  return component.startOffsetDays + Math.max(0, ...dayIndexes);
+}
+
+interface RepeatedComponent {
+  source: SavedComponent;
+  copy: NamedComponent;
+}
+
+/** Returns the offset at which the copy of `source` keeps its distance from `predecessors`. */
+function getRepeatedOffset(source: SavedComponent, predecessors: RepeatedComponent[]): number {
+  const { startOffsetDays } = source.component;
+  if (predecessors.length === 0) {
+    return startOffsetDays;
   }
+  const sourceLastDays = predecessors.map((earlier) =>
+    getLastCycleDay(earlier.source.component, listPlannedDays(earlier.source)),
+  );
+  // The source's start date is used so that another start weekday alone moves nothing.
+  const copyLastDays = predecessors.map(({ copy }) =>
+    getLastCycleDay(copy, listDoseDayIndexes(source.startDate, copy)),
+  );
+  const movedOffset = startOffsetDays + Math.max(...copyLastDays) - Math.max(...sourceLastDays);
+  const endOffsets = predecessors.map(({ copy }) => copy.startOffsetDays + copy.durationDays);
+  return Math.min(Math.max(movedOffset, ...endOffsets), MAX_DURATION_DAYS);
+}
 
-  const copyDays = listDoseDayIndexes(startDate, { ...copy, durationDays: MAX_DURATION_DAYS });
-  const lastDoseDay = copyDays[sourceDays.length - 1] ?? MAX_DURATION_DAYS - 1;
-  const firstSurplusDay = copyDays[sourceDays.length] ?? MAX_DURATION_DAYS;
-  const durationDays = Math.min(Math.max(component.durationDays, lastDoseDay + 1), firstSurplusDay);
-
-  const steps = component.amountSteps.map((step) => {
-    const doseDayIndex = sourceDays.filter((dayIndex) => dayIndex < step.startDayIndex).length;
-    return { ...step, startDayIndex: copyDays[doseDayIndex] ?? MAX_DURATION_DAYS };
-  });
-  return setAmountSteps({ ...copy, durationDays }, steps);
+/**
+ * Repeats each of `sources`. A later component of an item keeps its distance from
+ * the last dose before it, which moves when pauses and shifts are removed.
+ */
+export function createRepeatedComponents(
+  sources: SavedComponent[],
+  startDate: LocalDate,
+): NamedComponent[] {
+  const sourcesByStart = [...sources].sort(
+    (first, second) => first.component.startOffsetDays - second.component.startOffsetDays,
+  );
+  const repeats: RepeatedComponent[] = [];
+  for (const source of sourcesByStart) {
+    const predecessors = repeats.filter((earlier) =>
+      isSuccessor(source.component, earlier.source.component),
+    );
+    const startOffsetDays = getRepeatedOffset(source, predecessors);
+    const movedDayCount = startOffsetDays - source.component.startOffsetDays;
+    const copy = createRepeatedComponent(source, addDays(startDate, movedDayCount));
+    repeats.push({ source, copy: { ...copy, startOffsetDays } });
+  }
+  return repeats
+    .map(({ copy }) => copy)
+    .sort((first, second) => first.sortIndex - second.sortIndex);
 }
