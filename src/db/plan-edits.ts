@@ -14,6 +14,7 @@ import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
 import { assertChangeAllowed, assertNoRepeatedDay } from '@/domain/edit-guards';
 import { isJsonEqual } from '@/domain/equality';
 import { getItemKey } from '@/domain/item';
+import { moveSuccessors } from '@/domain/successor-moves';
 import type { Now } from '@/domain/time';
 
 import { deleteComponentRow, upsertComponentRow } from './components';
@@ -52,12 +53,17 @@ function listReplacedComponents(
 }
 
 /**
- * Returns what saving `plan` would do to each component that it adds, changes or removes. Throws a
- * `UserFacingError` if a rule refuses the edit, which can start to apply as `now` advances.
+ * Returns what saving `draft` would do to each component that it adds, changes, moves or removes.
+ * Throws a `UserFacingError` if a rule refuses the edit, which can start to apply as `now` advances.
  */
-export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): ComponentEdit[] {
-  const { startDate } = plan;
-  const savedPlan = findCyclePlan(database, plan.id) ?? { ...plan, components: [] };
+export function listPlanEdits(database: Database, draft: CyclePlan, now: Now): ComponentEdit[] {
+  const { startDate } = draft;
+  const savedPlan = findCyclePlan(database, draft.id) ?? { ...draft, components: [] };
+  const plan = moveSuccessors(draft, {
+    savedPlan,
+    loadComponent: (component) => loadSavedComponent(database, savedPlan, component),
+    now,
+  });
   const edits: ComponentEdit[] = [];
 
   function assertNoReplacedDayRepeated({ component, addedDoses }: ComponentEdit): void {
@@ -87,7 +93,7 @@ export function listPlanEdits(database: Database, plan: CyclePlan, now: Now): Co
       if (requiresRebuild(saved, { startDate, component })) {
         assertNoReplacedDayRepeated(edit);
       }
-      edits.push(edit);
+      edits.push({ ...edit, isMovedSuccessor: !draft.components.includes(component) });
     }
   }
 

@@ -1,6 +1,6 @@
 import { isStopped, type CycleComponent, type NamedComponent } from './component';
 import type { LocalDate } from './dates';
-import { isRecorded, type Dose } from './dose';
+import { getDoseDate, isRecorded, type Dose } from './dose';
 import type { DatedComponent } from './dose-actions';
 import {
   applyPlannedAmounts,
@@ -8,7 +8,12 @@ import {
   reconcileSchedule,
   type ReconciledDoses,
 } from './dose-reconciliation';
-import { getDefaultAnchorDate, isRunning, isSamePattern } from './frequency-change';
+import {
+  findLatestDoseDate,
+  getDefaultAnchorDate,
+  isRunning,
+  isSamePattern,
+} from './frequency-change';
 import { generateDoses } from './schedule';
 import type { Now } from './time';
 import { UserFacingError } from './user-facing-error';
@@ -19,6 +24,8 @@ export interface ComponentEdit extends ReconciledDoses {
   component: NamedComponent;
   previousComponent: NamedComponent | null;
   previousDoses: Dose[];
+  /** Whether the start moves because of an edit to an earlier component of the same item. */
+  isMovedSuccessor?: boolean;
 }
 
 /** A component as it is saved, with its doses in time order. */
@@ -173,4 +180,24 @@ export function listChangedDoses({ previousDoses, keptDoses }: ComponentEdit): D
       dose.state !== previousDose.state
     );
   });
+}
+
+export function hasNewPattern({ previousComponent, component }: ComponentEdit): boolean {
+  return previousComponent !== null && !isSamePattern(previousComponent, component);
+}
+
+/** The date of a component's last dose, before and after an edit. */
+export interface LastDoseDates {
+  previousLastDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+/** Returns undefined unless the component has doses both before and after `edit`. */
+export function findLastDoseDates(edit: ComponentEdit): LastDoseDates | undefined {
+  const previousLastDate = findLatestDoseDate(edit.previousDoses);
+  const lastDate = [findLatestDoseDate(edit.keptDoses), ...edit.addedDoses.map(getDoseDate)]
+    .filter((date) => date !== undefined)
+    .sort()
+    .at(-1);
+  return previousLastDate && lastDate ? { previousLastDate, lastDate } : undefined;
 }

@@ -24,7 +24,7 @@ function getMinWeeklyIntervalDays(weekOffsets: number[]): number {
 }
 
 /** Returns the smallest number of days between two dose days of `pattern`. */
-function getMinIntervalDays(pattern: FrequencyPattern): number {
+export function getMinIntervalDays(pattern: FrequencyPattern): number {
   switch (pattern.frequency) {
     case 'daily':
       return 1;

@@ -148,7 +148,7 @@ function assertPausesAllowed({ previous, edited, doses, now }: ComponentChange):
   }
 }
 
-/** A pause or shift that moves the end into a later component of the item would double it. */
+/** A pause or shift into a later component of the item, which could not move, would double it. */
 function assertNoSuccessorOverlap({ previous, edited, plan }: ComponentChange): void {
   if (isJsonEqual(previous.pauses, edited.pauses) && !isShift(previous, edited)) {
     return;
@@ -159,7 +159,7 @@ function assertNoSuccessorOverlap({ previous, edited, plan }: ComponentChange): 
   if (overlappedComponent) {
     throw new UserFacingError(
       `The edit extends component ${edited.id} into ${overlappedComponent.id}, which has the same item.`,
-      'This item starts again later. Move that start first.',
+      'This item starts again later, and the two would overlap',
     );
   }
 }

@@ -25,9 +25,11 @@ import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
 import { describeEdit } from './edit-descriptions';
+import { describeShortGap, type ShortGap } from './short-gaps';
 
 interface ComponentEditCardProps {
   edit: ComponentEdit;
+  shortGap?: ShortGap;
   startDate: LocalDate;
   now: Now;
   correctsUnit: boolean;
@@ -36,6 +38,7 @@ interface ComponentEditCardProps {
 
 export function ComponentEditCard({
   edit,
+  shortGap,
   startDate,
   now,
   correctsUnit,
@@ -87,6 +90,13 @@ export function ComponentEditCard({
             </Text>
           ))}
         </View>
+        {shortGap && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={describeShortGap(shortGap, formatter, now.date)}
+          />
+        )}
         {movedDose && (
           <Banner
             icon={TriangleAlert}

@@ -1,6 +1,7 @@
 import type { NamedComponent } from '@/domain/component';
 import { listChangedDoses, type ComponentEdit } from '@/domain/component-edit';
 import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates';
+import { getDoseDate } from '@/domain/dose';
 import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/domain/dose-changes';
 import { findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
@@ -59,6 +60,19 @@ function describeScheduleStart(edit: ComponentEdit, formatter: Formatter, now: N
   }
   const gapText = formatCount(countDaysBetween(previousDoseDate, firstDoseDate), 'day');
   return [`${startText}, ${gapText} after the one before`];
+}
+
+function describeSuccessorMove(
+  edit: ComponentEdit,
+  formatter: Formatter,
+  today: LocalDate,
+): string[] {
+  const [firstDose] = edit.addedDoses;
+  if (!edit.isMovedSuccessor || !firstDose) {
+    return [];
+  }
+  const dateText = formatter.formatInlineDate(getDoseDate(firstDose), today);
+  return [`Now starts ${dateText}, to follow this item’s earlier doses`];
 }
 
 function describeTextChange(previousText: string, text: string): string[] {
@@ -124,6 +138,7 @@ export function describeEdit(edit: ComponentEdit, context: DescriptionContext): 
   }
 
   return [
+    ...describeSuccessorMove(edit, formatter, now.date),
     ...listPauseChanges(edit, formatter, now.date),
     ...describeAmounts(edit, previousComponent, context),
     ...FIELD_FORMATTERS.flatMap((formatField) =>

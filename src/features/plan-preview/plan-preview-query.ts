@@ -6,6 +6,8 @@ import type { CyclePlan } from '@/domain/cycle';
 import type { Now } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
 
+import { listShortGaps, type ShortGap } from './short-gaps';
+
 interface PlanPreview {
   edits: ComponentEdit[];
   closingVialNames: string[];
@@ -23,4 +25,15 @@ export function getPlanPreview(database: Database, plan: CyclePlan, now: Now): P
     }
     throw error;
   }
+}
+
+/** Also reads other cycles, which a form that previews each keystroke does not need. */
+export function getPlanPreviewWithGaps(
+  database: Database,
+  plan: CyclePlan,
+  now: Now,
+): PlanPreview & { shortGaps: ShortGap[] } {
+  const preview = getPlanPreview(database, plan, now);
+  const context = { startDate: plan.startDate, edits: preview.edits, today: now.date };
+  return { ...preview, shortGaps: listShortGaps(database, context) };
 }

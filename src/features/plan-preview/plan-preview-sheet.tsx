@@ -11,7 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { ComponentEditCard } from './component-edit-card';
-import { getPlanPreview } from './plan-preview-query';
+import { getPlanPreviewWithGaps } from './plan-preview-query';
 import { planPreviewRequestAtom, type PlanPreviewRequest } from './use-plan-preview';
 import { useSaveCycle } from './use-save-cycle';
 
@@ -24,7 +24,11 @@ function PlanPreviewContent({
 }: PlanPreviewRequest): ReactElement {
   const now = useNow();
   const closeScreen = useCloseScreen();
-  const { edits, closingVialNames, refusalMessage } = useDatabaseQuery(getPlanPreview, plan, now);
+  const { edits, shortGaps, closingVialNames, refusalMessage } = useDatabaseQuery(
+    getPlanPreviewWithGaps,
+    plan,
+    now,
+  );
   const { isSaving, commitCycle } = useSaveCycle();
   const [unitCorrectionIds, setUnitCorrectionIds] = useState<string[]>([]);
 
@@ -74,6 +78,7 @@ function PlanPreviewContent({
         <ComponentEditCard
           key={edit.component.id}
           edit={edit}
+          shortGap={shortGaps.find(({ componentId }) => componentId === edit.component.id)}
           startDate={plan.startDate}
           now={now}
           correctsUnit={unitCorrectionIds.includes(edit.component.id)}
