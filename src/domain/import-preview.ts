@@ -1,4 +1,4 @@
-import { getWallClockTime, type LocalDateTime } from './dates';
+import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
 import { getDoseDate, getDoseStatus, isUpcoming, type Dose } from './dose';
 import { getItemKey, type Item, type NamedItem } from './item';
 import { computeMergeChanges, type MergeChanges } from './merge';
@@ -21,6 +21,8 @@ export interface PlanNotice {
   itemName: string;
   /** `conflict`: the local plan stays. `overlap`: a cycle from each side plans the same days. */
   kind: 'conflict' | 'overlap';
+  /** The dates, in order, on which one dose may end up recorded twice. */
+  possibleDuplicateDates: LocalDate[];
   lastTakenAt?: LocalDateTime;
   nextDose?: Dose;
 }
@@ -89,6 +91,13 @@ function listMergedDoses(itemKey: string, local: Tables, changes: MergeChanges):
   return [...keptDoses, ...changes.addedRows.doses.filter(hasItem)];
 }
 
+function listPossibleDuplicateDates(itemKey: string, changes: MergeChanges): LocalDate[] {
+  const dates = changes.conflictingItems
+    .filter((item) => getItemKey(item) === itemKey)
+    .flatMap(({ possibleDuplicateDates }) => possibleDuplicateDates);
+  return [...new Set(dates)].sort();
+}
+
 function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNotice[] {
   const overlappingItems = listOverlappingItems(context, changes);
   const overlappingKeys = new Set(overlappingItems.map(getItemKey));
@@ -102,7 +111,14 @@ function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNoti
       .filter((dose) => getDoseStatus(dose, context.now) === 'planned')
       .sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
     const kind = overlappingKeys.has(itemKey) ? 'overlap' : 'conflict';
-    return { itemKey, itemName, kind, lastTakenAt: takenTimes.sort().at(-1), nextDose };
+    return {
+      itemKey,
+      itemName,
+      kind,
+      possibleDuplicateDates: listPossibleDuplicateDates(itemKey, changes),
+      lastTakenAt: takenTimes.sort().at(-1),
+      nextDose,
+    };
   });
 }
 

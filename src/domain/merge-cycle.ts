@@ -50,34 +50,39 @@ function fitsLocalCycle(archived: SavedComponent, context: CycleContext): boolea
   );
 }
 
-/**
- * Returns the local doses that `archived` would repeat, as when one component replaced another, and
- * their moved doses.
- */
+/** Returns the local `plan` doses that `archived` would repeat, as when one replaced the other. */
 function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dose[] {
   const dates = new Set(listPlanDoses(archived).map(getDoseDate));
-  const itemComponents = context.localCycle.components.filter(
-    ({ component }) => getItemKey(component) === getItemKey(archived.component),
-  );
-  const planDoses = itemComponents
+  return context.localCycle.components
+    .filter(({ component }) => getItemKey(component) === getItemKey(archived.component))
     .flatMap((local) => listLocalOnlyDoses(local, context.archiveCycle))
     .filter((dose) => dates.has(getDoseDate(dose)));
-  const movedIds = new Set(planDoses.map(({ rescheduledToDoseId }) => rescheduledToDoseId));
-  const movedDoses = itemComponents
-    .flatMap(({ doses }) => doses)
-    .filter(({ id }) => movedIds.has(id));
-  return [...planDoses, ...movedDoses];
 }
 
-/** Returns the doses that another component plans on dates where `stopped` has none. */
+function includeMovedDoses(planDoses: Dose[], cycle: SavedCycle): Dose[] {
+  const movedIds = new Set(planDoses.map(({ rescheduledToDoseId }) => rescheduledToDoseId));
+  const cycleDoses = cycle.components.flatMap(({ doses }) => doses);
+  return [...planDoses, ...cycleDoses.filter(({ id }) => movedIds.has(id))];
+}
+
+/**
+ * Returns the doses that another component plans instead of `stopped`: on dates where `stopped` has
+ * none, or at the time of an archive dose that it lacks, since an earlier Merge can have added the
+ * other doses of that date.
+ */
 function listReplacementDoses(
   stopped: SavedComponent,
   archived: SavedComponent,
   context: CycleContext,
 ): Dose[] {
   const keptDates = new Set(listPlanDoses(stopped).map(getDoseDate));
-  const doses = archived.doses.filter((dose) => !keptDates.has(getDoseDate(dose)));
-  return listRepeatedDoses({ ...archived, doses }, context);
+  const missingTimes = new Set(
+    listNewRows(archived.doses, stopped.doses).map(({ scheduledAt }) => scheduledAt),
+  );
+  const planDoses = listRepeatedDoses(archived, context).filter(
+    (dose) => !keptDates.has(getDoseDate(dose)) || missingTimes.has(dose.scheduledAt),
+  );
+  return includeMovedDoses(planDoses, context.localCycle);
 }
 
 /**
@@ -96,17 +101,17 @@ function addComponent(archived: SavedComponent, context: CycleContext): Componen
 
   if (!isIdInUse && repeatedDoses.length === 0 && fitsLocalCycle(archived, context)) {
     const addedComponent = newDoses.length > 0 ? component : undefined;
-    return { addedComponent, addedDoses: newDoses, removedDoses: [] };
+    return { addedComponent, addedDoses: newDoses, removedDoses: [], possibleDuplicateDates: [] };
   }
 
   const id = isIdInUse ? generateId() : component.id;
   const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
-  const { addedDoses, removedDoses } = mergeDoses(repeatedDoses, newDoses);
+  const changes = mergeDoses(includeMovedDoses(repeatedDoses, localCycle), newDoses);
   return {
-    addedComponent: addedDoses.length > 0 ? stoppedComponent : undefined,
+    ...changes,
+    addedComponent: changes.addedDoses.length > 0 ? stoppedComponent : undefined,
     conflictingComponent: component,
-    addedDoses: addedDoses.map((dose) => ({ ...dose, componentId: id })),
-    removedDoses,
+    addedDoses: changes.addedDoses.map((dose) => ({ ...dose, componentId: id })),
   };
 }
 
@@ -115,11 +120,12 @@ function mergeComponent(archived: SavedComponent, context: CycleContext): Compon
   if (local === undefined || !isSameItem(local, archived)) {
     return addComponent(archived, context);
   }
-  const conflictingComponent = isSamePlan(local, archived) ? undefined : local.component;
   const localDoses = isStopped(local.component)
     ? [...local.doses, ...listReplacementDoses(local, archived, context)]
     : local.doses;
-  return { ...mergeDoses(localDoses, archived.doses), conflictingComponent };
+  const changes = mergeDoses(localDoses, archived.doses);
+  const hasConflict = !isSamePlan(local, archived) || changes.possibleDuplicateDates.length > 0;
+  return { ...changes, conflictingComponent: hasConflict ? local.component : undefined };
 }
 
 /** Returns the changes for each component of `archiveCycle`. */
@@ -133,6 +139,7 @@ export function mergeCycle(
       addedComponent: component,
       addedDoses: doses,
       removedDoses: [],
+      possibleDuplicateDates: [],
     }));
   }
 

@@ -1,3 +1,4 @@
+import { getDatePart, type LocalDate } from './dates';
 import { getDoseDate, isRecorded, type Dose } from './dose';
 import { groupByKey } from './group-by';
 import { indexById, listNewRows } from './tables';
@@ -12,6 +13,8 @@ export interface DoseChanges {
   addedDoses: Dose[];
   /** The local doses that `addedDoses` replace. None is taken or skipped. */
   removedDoses: Dose[];
+  /** The dates on which each side has a record that the other lacks, and both stay. */
+  possibleDuplicateDates: LocalDate[];
 }
 
 /** Returns the result in the time order of the originals. */
@@ -36,33 +39,75 @@ function isTakenOrSkipped({ original, moved }: LinkedDose): boolean {
   return isRecorded(moved ?? original);
 }
 
-/** Records under two components could be two injections, so neither stands for the other. */
-function areSeparateRecords(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
+/** Returns null for a dose that is not taken. */
+function getTakenDate({ original, moved }: LinkedDose): LocalDate | null {
+  const { actualAt } = moved ?? original;
+  return actualAt === null ? null : getDatePart(actualAt);
+}
+
+/** Whether one dose belongs to a component and the other to that component's replacement. */
+function isReplacementPair(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
   return (
-    isTakenOrSkipped(localDose) &&
     localDose.original.id !== archiveDose.original.id &&
     localDose.original.componentId !== archiveDose.original.componentId
   );
 }
 
-/** Maps each archive dose to its local one: by id, then the rest of each date in time order. */
+function hasSameTime(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
+  return localDose.original.scheduledAt === archiveDose.original.scheduledAt;
+}
+
+/**
+ * Whether two paired doses, both taken or skipped, record one dose.
+ * Under two components, a different planned time or date taken could mean two injections.
+ */
+function isSameRecord(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
+  if (!isReplacementPair(localDose, archiveDose)) {
+    return true;
+  }
+  return (
+    hasSameTime(localDose, archiveDose) && getTakenDate(localDose) === getTakenDate(archiveDose)
+  );
+}
+
+/**
+ * Maps archive doses to local ones: by id, then each record to a replacement's dose at its time,
+ * then the rest of each date in time order.
+ */
 function pairDoses(
   localDoses: LinkedDose[],
   archiveDoses: LinkedDose[],
-): Map<LinkedDose, LinkedDose | undefined> {
+): Map<LinkedDose, LinkedDose> {
   const localDosesById = new Map(localDoses.map((dose) => [dose.original.id, dose]));
-  const archiveIds = new Set(archiveDoses.map(({ original }) => original.id));
-  const unpairedDosesByDate = groupByKey(
-    localDoses.filter(({ original }) => !archiveIds.has(original.id)),
-    ({ original }) => getDoseDate(original),
-  );
+  const localDosesByDate = groupByKey(localDoses, ({ original }) => getDoseDate(original));
+  const unpairedDoses = new Set(localDoses);
+  const pairs = new Map<LinkedDose, LinkedDose>();
 
-  const pairs = new Map<LinkedDose, LinkedDose | undefined>();
-  for (const archiveDose of archiveDoses) {
-    const { original } = archiveDose;
-    const unpairedDoses = unpairedDosesByDate.get(getDoseDate(original));
-    pairs.set(archiveDose, localDosesById.get(original.id) ?? unpairedDoses?.shift());
+  function listCandidates({ original }: LinkedDose): LinkedDose[] {
+    const dateDoses = localDosesByDate.get(getDoseDate(original)) ?? [];
+    return dateDoses.filter((localDose) => unpairedDoses.has(localDose));
   }
+
+  function addPairs(findLocalDose: (archiveDose: LinkedDose) => LinkedDose | undefined): void {
+    for (const archiveDose of archiveDoses.filter((dose) => !pairs.has(dose))) {
+      const localDose = findLocalDose(archiveDose);
+      if (localDose) {
+        pairs.set(archiveDose, localDose);
+        unpairedDoses.delete(localDose);
+      }
+    }
+  }
+
+  addPairs(({ original }) => localDosesById.get(original.id));
+  addPairs((archiveDose) =>
+    listCandidates(archiveDose).find(
+      (localDose) =>
+        isTakenOrSkipped(archiveDose) &&
+        isReplacementPair(localDose, archiveDose) &&
+        hasSameTime(localDose, archiveDose),
+    ),
+  );
+  addPairs((archiveDose) => listCandidates(archiveDose)[0]);
   return pairs;
 }
 
@@ -77,23 +122,36 @@ function inheritNote(archiveDose: LinkedDose, localDose: LinkedDose): LinkedDose
     : archiveDose;
 }
 
+function listSharedDates(firstDoses: LinkedDose[], secondDoses: LinkedDose[]): LocalDate[] {
+  const firstDates = new Set(firstDoses.map(({ original }) => getDoseDate(original)));
+  return secondDoses
+    .map(({ original }) => getDoseDate(original))
+    .filter((date) => firstDates.has(date));
+}
+
 /** Merges the taken and skipped doses of an archive into the doses of a local plan. */
-export function mergeDoses(localDoses: Dose[], archiveDoses: Dose[]): DoseChanges {
-  const extraDoses = archiveDoses.filter(({ origin }) => origin === 'unplanned');
-  const addedDoses = listNewRows(extraDoses, localDoses);
+export function mergeDoses(localRows: Dose[], archiveRows: Dose[]): DoseChanges {
+  const extraDoses = archiveRows.filter(({ origin }) => origin === 'unplanned');
+  const addedDoses = listNewRows(extraDoses, localRows);
   const removedDoses: Dose[] = [];
 
-  const pairs = pairDoses(linkDoses(localDoses), linkDoses(archiveDoses));
-  for (const [archiveDose, localDose] of pairs) {
-    if (!isTakenOrSkipped(archiveDose)) {
-      continue;
-    }
-    if (localDose === undefined || areSeparateRecords(localDose, archiveDose)) {
-      addedDoses.push(...listLinkedRows(archiveDose));
-    } else if (!isTakenOrSkipped(localDose)) {
+  const localDoses = linkDoses(localRows);
+  const archiveDoses = linkDoses(archiveRows);
+  const pairs = pairDoses(localDoses, archiveDoses);
+  const localOnlyRecords = new Set(localDoses.filter(isTakenOrSkipped));
+  const archiveOnlyRecords: LinkedDose[] = [];
+  for (const archiveDose of archiveDoses.filter(isTakenOrSkipped)) {
+    const localDose = pairs.get(archiveDose);
+    if (localDose && !isTakenOrSkipped(localDose)) {
       addedDoses.push(...listLinkedRows(inheritNote(archiveDose, localDose)));
       removedDoses.push(...listLinkedRows(localDose));
+    } else if (localDose && isSameRecord(localDose, archiveDose)) {
+      localOnlyRecords.delete(localDose);
+    } else {
+      addedDoses.push(...listLinkedRows(archiveDose));
+      archiveOnlyRecords.push(archiveDose);
     }
   }
-  return { addedDoses, removedDoses };
+  const possibleDuplicateDates = listSharedDates([...localOnlyRecords], archiveOnlyRecords);
+  return { addedDoses, removedDoses, possibleDuplicateDates };
 }

@@ -1,5 +1,6 @@
 import { isSameRecipe, type BlendIngredient } from './blend';
 import type { CheckIn } from './check-in';
+import type { LocalDate } from './dates';
 import type { Dose } from './dose';
 import type { NamedItem } from './item';
 import { mergeCycle } from './merge-cycle';
@@ -9,13 +10,17 @@ import type { Photo } from './photo';
 import { indexById, listNewRows, type Tables } from './tables';
 import type { Vial } from './vial';
 
+interface ConflictingItem extends NamedItem {
+  possibleDuplicateDates: LocalDate[];
+}
+
 export interface MergeChanges {
   addedRows: Tables;
   /** Local doses that were not taken or skipped. A dose in `addedRows` replaces each. */
   removedDoses: Dose[];
   filledCheckIns: CheckIn[];
   /** The items that the archive plans differently. Their local plans stay. */
-  conflictingItems: NamedItem[];
+  conflictingItems: ConflictingItem[];
 }
 
 /** Saving a blend gives its ingredients new ids, so they are added only with their blend. */
@@ -76,6 +81,9 @@ export function computeMergeChanges(context: MergeContext): MergeChanges {
     },
     removedDoses: componentChanges.flatMap(({ removedDoses }) => removedDoses),
     filledCheckIns,
-    conflictingItems: componentChanges.flatMap((changes) => changes.conflictingComponent ?? []),
+    conflictingItems: componentChanges.flatMap(
+      ({ conflictingComponent, possibleDuplicateDates }) =>
+        conflictingComponent ? { ...conflictingComponent, possibleDuplicateDates } : [],
+    ),
   };
 }

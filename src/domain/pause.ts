@@ -49,7 +49,7 @@ export function findResumablePause(component: CycleComponent, now: Now): DateRan
 }
 
 /** Sorts the ranges, and joins those that overlap or touch. */
-function mergeRanges(ranges: DateRange[]): DateRange[] {
+export function mergeRanges(ranges: DateRange[]): DateRange[] {
   const sortedRanges = [...ranges].sort((first, second) =>
     first.startDate < second.startDate ? -1 : 1,
   );

@@ -6,12 +6,19 @@ import { createImportPreview } from '@/domain/import-preview';
 
 import type { ComponentOverrides } from '../../dev/sample-data/plan-builders';
 import type { TestApp } from '../create-test-app';
-import { createTestCycle } from '../create-test-cycle';
+import { createTestCycle, type TestCycle } from '../create-test-cycle';
 
 /** Returns the contents of `data.json` without writing an archive. */
 export function readData({ database, services }: TestApp) {
   const { timestamp } = services.clock.getNow();
   return createArchiveData(readTables(database), getSettings(database), timestamp);
+}
+
+/** Returns the doses on `date` in every component: `08:00 taken`. */
+export function describeAllDoses({ database }: TestCycle, date: string) {
+  return readTables(database)
+    .doses.filter(({ scheduledAt }) => scheduledAt.startsWith(date))
+    .map(({ scheduledAt, state }) => `${scheduledAt.slice(-5)} ${state}`);
 }
 
 /** Returns two phones with the same test cycle, dose ids included. `other` makes the archive. */

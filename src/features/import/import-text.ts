@@ -1,4 +1,7 @@
+import type { LocalDate } from '@/domain/dates';
+import type { Formatter } from '@/domain/formatter';
 import type { ImportSummary } from '@/domain/import-preview';
+import { mergeRanges } from '@/domain/pause';
 import { formatCount } from '@/domain/plural';
 import { sumCounts, type TableCounts } from '@/domain/table-counts';
 import { formatTableCounts } from '@/features/transfer/count-text';
@@ -20,6 +23,17 @@ export function describeMerge(summary: ImportSummary): string {
     keptCount > 0 && `Keeps ${formatCount(keptCount, 'record')} on this phone unchanged.`,
   ];
   return sentences.filter(Boolean).join(' ');
+}
+
+export function describePossibleDuplicates(
+  dates: LocalDate[],
+  formatter: Formatter,
+  today: LocalDate,
+): string {
+  const rangeTexts = mergeRanges(dates.map((date) => ({ startDate: date, endDate: date }))).map(
+    (range) => formatter.formatDateRange(range, today),
+  );
+  return `This phone and the file each logged a dose on ${rangeTexts.join(', ')}. Both stay. If they were one dose, mark one as skipped.`;
 }
 
 const NO_LOSS_TEXT = 'Every record on this phone is also in the file.';

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { countStoredTables } from '@/db/all-tables';
+import { listComponentDoses } from '@/db/dose-rows';
+import { markDosesTaken } from '@/db/dose-writes';
 
 import { createFilledApp } from '../../../test/archives/fill-every-table';
 import { exportArchive, PASSWORD } from '../../../test/archives/transfer-actions';
 import { chooseFile, waitForTask } from '../../../test/archives/transfer-screens';
-import { startApp } from '../../../test/render-app';
+import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
 import {
   doublePressButton,
   fillField,
@@ -19,11 +21,22 @@ const AFTER_TRIAL = '2027-01-23T09:41';
 
 let archive: Uint8Array;
 let protectedArchive: Uint8Array;
+let replacedArchive: Uint8Array;
+
+/** Returns an app whose one component has its doses of 01-06 and 01-07 taken at `time`. */
+async function createLoggedApp(componentId: string, time: string) {
+  const components = [{ id: componentId, durationDays: 2, timesOfDay: [time] }];
+  const app = await createOnboardedApp({ cycles: [{ startDate: '2027-01-06', components }] });
+  const doseIds = listComponentDoses(app.database, componentId).map(({ id }) => id);
+  app.commitWrite(markDosesTaken, { doseIds, takenAt: 'plannedTime' });
+  return app;
+}
 
 beforeAll(async () => {
   const app = await createFilledApp();
   archive = await exportArchive(app);
   protectedArchive = await exportArchive(app, PASSWORD);
+  replacedArchive = await exportArchive(await createLoggedApp('replaced', '08:00'));
 });
 
 describe('Import', () => {
@@ -70,6 +83,15 @@ describe('Import', () => {
 
     expect(screen.getByLabelText('12 doses')).toBeOnTheScreen();
     expect(screen.getByText('11 records')).toBeOnTheScreen();
+  });
+
+  it('names the days that Merge may leave logged twice', async () => {
+    const app = await createLoggedApp('replacement', '09:00');
+    await renderApp(app, '/import');
+
+    await chooseFile(app, replacedArchive);
+
+    expect(screen.getByText(/each logged a dose on Jan 6 – Jan 7\./)).toBeOnTheScreen();
   });
 
   it('names what Replace deletes before it starts', async () => {

@@ -8,6 +8,8 @@ import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 
+import { describePossibleDuplicates } from './import-text';
+
 const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
   conflict: 'The file has a different plan. The plan on this phone stays.',
   overlap:
@@ -17,7 +19,7 @@ const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
 export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
-  const { itemName, kind, lastTakenAt, nextDose } = notice;
+  const { itemName, kind, possibleDuplicateDates, lastTakenAt, nextDose } = notice;
   const nextDoseText =
     nextDose &&
     [
@@ -32,6 +34,12 @@ export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement
         subtitle={DESCRIPTIONS[kind]}
         leading={<Icon source={TriangleAlert} color="warning" />}
       />
+      {possibleDuplicateDates.length > 0 && (
+        <ListRow
+          title="May be logged twice"
+          subtitle={describePossibleDuplicates(possibleDuplicateDates, formatter, today)}
+        />
+      )}
       <ListRow
         title="Last dose"
         value={lastTakenAt ? formatter.formatRelativeDateTime(lastTakenAt, today) : 'None taken'}

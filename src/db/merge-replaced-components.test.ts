@@ -1,0 +1,135 @@
+import { buildComponent } from '../../dev/sample-data/plan-builders';
+import { createPhonePair, describeAllDoses, readData } from '../../test/archives/create-phone-pair';
+import type { TestCycle } from '../../test/create-test-cycle';
+import { readTables } from './all-tables';
+import { endCycle } from './cycle-writes';
+import { markDosesSkipped, markDosesTaken } from './dose-writes';
+import { mergeArchive } from './import-writes';
+
+const DATE = '2027-02-02';
+const TWICE_DAILY = ['08:00', '20:00'];
+
+function listDoseIds({ database }: TestCycle, times: string[]) {
+  return readTables(database)
+    .doses.filter(({ scheduledAt }) => times.some((time) => scheduledAt === `${DATE}T${time}`))
+    .map(({ id }) => id);
+}
+
+function takeDoses(phone: TestCycle, times: string[], takenAt = `${DATE}T21:00`) {
+  phone.clock.setDateTime(takenAt);
+  phone.commitWrite(markDosesTaken, { doseIds: listDoseIds(phone, times), takenAt: 'now' });
+}
+
+function describeDay(phone: TestCycle) {
+  return describeAllDoses(phone, DATE).sort();
+}
+
+// Replacing a component stops it if it has a recorded dose, and otherwise deletes it.
+describe.each([
+  ['stopped', '2027-02-01T21:00'],
+  ['deleted', '2027-01-31T12:00'],
+])('a component that was %s and replaced locally', (_, replacedAt) => {
+  async function createReplacedPair(timesOfDay = TWICE_DAILY) {
+    const pair = await createPhonePair({ durationDays: 2, timesOfDay: TWICE_DAILY });
+    const replacement = buildComponent({ startOffsetDays: 1, durationDays: 1, timesOfDay });
+    pair.local.takeDosesUntil(replacedAt);
+    pair.local.editPlan({ components: [replacement] });
+    return pair;
+  }
+
+  it('has one record of a dose that both phones took', async () => {
+    const { local, other, mergeOther } = await createReplacedPair();
+    takeDoses(local, ['08:00']);
+    takeDoses(other, ['08:00']);
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '20:00 pending']);
+  });
+
+  it('has one record of that dose on the other phone too', async () => {
+    const { local, other } = await createReplacedPair();
+    takeDoses(local, ['08:00']);
+    takeDoses(other, ['08:00']);
+
+    other.commitWrite(mergeArchive, readData(local));
+
+    expect(describeDay(other)).toEqual(['08:00 taken', '20:00 pending']);
+  });
+
+  it("has one record after a second Merge, although the first added the day's other dose", async () => {
+    const { local, other, mergeOther } = await createReplacedPair();
+    takeDoses(local, ['08:00']);
+    takeDoses(other, TWICE_DAILY);
+
+    mergeOther();
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '20:00 taken']);
+  });
+
+  it('leaves no dose pending at the time of one that the archive has as taken', async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['06:00', '08:00']);
+    takeDoses(local, ['06:00']);
+    takeDoses(other, ['08:00']);
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['06:00 taken', '08:00 taken']);
+  });
+
+  it('keeps both records if their planned times differ', async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['09:00']);
+    takeDoses(local, ['09:00']);
+    takeDoses(other, ['08:00']);
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '09:00 taken']);
+  });
+
+  it('keeps both records if they were taken on different dates', async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['08:00']);
+    takeDoses(local, ['08:00']);
+    takeDoses(other, ['08:00'], '2027-02-04T09:00');
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '08:00 taken']);
+  });
+
+  it("keeps the archive's taken dose beside a local skip", async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['08:00']);
+    local.commitWrite(markDosesSkipped, listDoseIds(local, ['08:00']));
+    takeDoses(other, ['08:00']);
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 skipped', '08:00 taken']);
+  });
+
+  it.each([
+    ['09:00', ['08:00'], [DATE]],
+    ['09:00', ['20:00'], [DATE]],
+    ['08:00', ['08:00'], []],
+    ['08:00', TWICE_DAILY, []],
+  ])(
+    'taken at %s here and %j there, has the preview name %j',
+    async (time, otherTimes, expectedDates) => {
+      const { local, other, previewMerge } = await createReplacedPair([time]);
+      takeDoses(local, [time]);
+      takeDoses(other, otherTimes);
+
+      expect(previewMerge().planNotices).toMatchObject([{ possibleDuplicateDates: expectedDates }]);
+    },
+  );
+
+  it('has the preview name the day although the archive has ended the cycle', async () => {
+    const { local, other, previewMerge } = await createReplacedPair(['09:00']);
+    takeDoses(local, ['09:00']);
+    takeDoses(other, ['08:00']);
+    other.commitWrite(endCycle, other.cycleId);
+
+    expect(previewMerge().planNotices).toMatchObject([{ possibleDuplicateDates: [DATE] }]);
+  });
+});
