@@ -154,8 +154,11 @@ body > div[style*='safe-area-inset-top'] {
   outline: none;
 }
 
-/* react-native-web draws an old Android switch in fixed colours; this gives it a current shape. */
-.phone-screen div:has(> input[role='switch']) {
+/*
+ * react-native-web draws an old Android switch in fixed colours; this gives it a current shape.
+ * Without the attribute selector, `:has` restyles the whole screen after each change to the DOM.
+ */
+div[style*='width: 40px']:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
 
