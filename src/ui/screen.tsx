@@ -1,13 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScrollIntoViewContext, useScrollContainer } from './scroll-into-view';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 
@@ -46,48 +41,56 @@ export function ScreenFooter({ onChangeHeight, children }: ScreenFooterProps): R
   );
 }
 
-interface ScreenProps {
+interface ScreenColumnProps {
+  hasFooter: boolean;
+  ref?: Ref<View>;
+  children: ReactNode;
+}
+
+/** The cards inside a screen's scroll view. */
+export function ScreenColumn({ hasFooter, ref, children }: ScreenColumnProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[styles.column, !hasFooter && { marginBottom: insets.bottom }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Lets a `ScreenColumn` fill a scroll view that is taller than its cards. */
+export const SCROLL_CONTENT_STYLE: ViewStyle = { flexGrow: 1 };
+
+export interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A scrolling column of cards that keeps the focused field clear of the keyboard. */
+/** A scrolling column of cards. A screen with a text input uses `FormScreen`. */
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const { scrollViewRef, contentRef, scrollIntoView } =
-    useScrollContainer<KeyboardAwareScrollViewRef>();
   const hasFooter = Boolean(footer);
 
   return (
     <ScreenFrame>
       {header}
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={footerHeight + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
-        <View
-          ref={contentRef}
-          collapsable={false}
-          style={[styles.content, !hasFooter && { marginBottom: insets.bottom }]}
-        >
-          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-        </View>
-      </KeyboardAwareScrollView>
-      {hasFooter && <ScreenFooter onChangeHeight={setFooterHeight}>{footer}</ScreenFooter>}
+      <ScrollView contentContainerStyle={SCROLL_CONTENT_STYLE}>
+        <ScreenColumn hasFooter={hasFooter}>{children}</ScreenColumn>
+      </ScrollView>
+      {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
     </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
-  content: {
+  column: {
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -9,7 +9,7 @@ interface ScrollIntoView {
   setFocusedInput: (input: HostInstance | null) => void;
 }
 
-/** Lets a field scroll itself into view inside a `Screen` or `Sheet`. */
+/** Lets a field scroll itself into view inside a `FormScreen` or `Sheet`. */
 export const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
 
 interface ScrollContainer<ScrollInstance> {

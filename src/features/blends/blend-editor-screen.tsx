@@ -21,8 +21,8 @@ import { AddRow } from '@/ui/add-row';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
 import { Footnote } from '@/ui/footnote';
+import { FormScreen } from '@/ui/form-screen';
 import { RowGroup } from '@/ui/row-group';
-import { Screen } from '@/ui/screen';
 import { StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 import { TextFieldRow } from '@/ui/text-field-row';
@@ -82,7 +82,7 @@ export function BlendEditorScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <FormScreen
       header={
         <StackHeader
           leading={pickerRequest ? 'back' : 'close'}
@@ -127,6 +127,6 @@ export function BlendEditorScreen(): ReactElement {
       {listError?.message !== undefined && <FieldError message={listError.message} />}
       <Footnote>You set the amount per dose when you add the blend to a cycle.</Footnote>
       {blend && <DeleteBlendButton blend={blend} onDeleted={closeWithoutPrompt} />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -16,9 +16,9 @@ import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { FieldRow } from '@/ui/field-row';
+import { FormScreen } from '@/ui/form-screen';
 import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
-import { Screen } from '@/ui/screen';
 import { StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 import { SwitchRow } from '@/ui/switch-row';
@@ -115,7 +115,7 @@ function ComponentEditor({
   }
 
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader title={item.customName === null ? item.itemName : 'Custom name'} />}
       footer={
         <>
@@ -187,7 +187,7 @@ function ComponentEditor({
           onPress={removeComponent}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -19,9 +19,9 @@ import { useDatabase } from '@/state/database-context';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
+import { FormScreen } from '@/ui/form-screen';
 import { MissingScreen } from '@/ui/missing-screen';
 import { NoteField } from '@/ui/note-field';
-import { Screen } from '@/ui/screen';
 import { StackHeader } from '@/ui/screen-header';
 import { useTextField } from '@/ui/use-text-field';
 
@@ -122,7 +122,7 @@ function CycleEditor({
   }
 
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader leading="close" title={isNew ? 'New cycle' : 'Edit cycle'} />}
       footer={
         <Button
@@ -141,7 +141,7 @@ function CycleEditor({
       <OverlapNotices plan={draftPlan} today={now.date} />
       {components.length > 0 && <PlanOverview plan={draftPlan} now={now} />}
       <NotesField control={control} />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -13,7 +13,7 @@ import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { Footnote } from '@/ui/footnote';
-import { Screen } from '@/ui/screen';
+import { FormScreen } from '@/ui/form-screen';
 import { StackHeader } from '@/ui/screen-header';
 import type { TransferFailure } from '@/workflows/transfer-task';
 
@@ -55,7 +55,7 @@ export function ExportScreen(): ReactElement {
     return <ExportResult file={file} onShare={() => shareAgain(file)} />;
   }
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader title="Export" />}
       footer={
         progress ? (
@@ -78,6 +78,6 @@ export function ExportScreen(): ReactElement {
         Your log isn’t in your phone’s own backups. An export is your only backup, and the way to
         move to a new phone.
       </Footnote>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ProgressFooter } from '@/features/transfer/progress-footer';
-import { Screen } from '@/ui/screen';
+import { FormScreen } from '@/ui/form-screen';
 import { StackHeader } from '@/ui/screen-header';
 
 import type { ImportFlow } from './use-import-flow';
@@ -17,11 +17,11 @@ export function ImportFrame({ flow, footer, children }: ImportFrameProps): React
   const { progress, cancelTask } = flow;
 
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader title="Import" />}
       footer={progress ? <ProgressFooter progress={progress} onCancel={cancelTask} /> : footer}
     >
       {children}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -21,8 +21,8 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
+import { FormScreen } from '@/ui/form-screen';
 import { HeroNumberField } from '@/ui/hero-number-field';
-import { Screen } from '@/ui/screen';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { useTextField } from '@/ui/use-text-field';
@@ -109,7 +109,7 @@ export function VialEditor({
   }
 
   return (
-    <Screen
+    <FormScreen
       header={<StackHeader leading="close" title={savedVial ? 'Edit vial' : 'New vial'} />}
       footer={<Button title="Save vial" onPress={() => void handleSubmit(submitVial)()} />}
     >
@@ -134,6 +134,6 @@ export function VialEditor({
       {typedInput && isOpen && (
         <NextDraws vial={createDraft(typedInput)} plannedDoses={plannedDoses} today={today} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
