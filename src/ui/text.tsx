@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { useColors } from './theme';
+import { createThemedStyles } from './theme';
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -17,15 +17,23 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], align && styles[align], style]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
