@@ -2,11 +2,12 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Provider as AtomProvider } from 'jotai';
-import { memo, useEffect, type ComponentProps, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LaunchErrorScreen } from '@/features/shell/error-screens';
+import { useRoutePreloading, type RouteContext } from '@/features/shell/use-route-preloading';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
 import { DatabaseContext } from '@/state/database-context';
@@ -22,11 +23,14 @@ SplashScreen.preventAutoHideAsync().catch((error: unknown) => {
 });
 
 // Each render of ExpoRoot rebuilds the route tree, which remounts every screen and empties its forms.
-const StableExpoRoot = memo(ExpoRoot);
+const Routes = memo(function Routes({ context }: { context: RouteContext }): ReactElement {
+  useRoutePreloading(context);
+  return <ExpoRoot context={context} />;
+});
 
 interface AppProps {
   services: Services;
-  routeContext?: ComponentProps<typeof ExpoRoot>['context'];
+  routeContext?: RouteContext;
 }
 
 function AppContent({
@@ -59,7 +63,7 @@ function AppContent({
               <GestureHandlerRootView>
                 <KeyboardProvider>
                   <StatusBar style="auto" />
-                  <StableExpoRoot context={routeContext} />
+                  <Routes context={routeContext} />
                 </KeyboardProvider>
               </GestureHandlerRootView>
             </FormatterProvider>
