@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findCheckInOnDate, saveCheckIn } from '@/db/check-ins';
+import type { CheckIn } from '@/domain/check-in';
 import type { LocalDate } from '@/domain/dates';
+import { isJsonEqual } from '@/domain/equality';
 import { RATINGS, type Rating } from '@/domain/rating';
 import { useServices } from '@/services/services-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
@@ -19,11 +21,15 @@ import { MOOD_ICONS, MOOD_TITLES } from './check-in-text';
 
 const MOOD_ICON_SIZE = 28;
 
-/** Logs the mood of `date` in one tap. The selected mood opens the whole check-in. */
-export function MoodCard({ date }: { date: LocalDate }): ReactElement {
+const MoodOptions = memo(function MoodOptions({
+  date,
+  checkIn,
+}: {
+  date: LocalDate;
+  checkIn: CheckIn | undefined;
+}): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
-  const checkIn = useDatabaseQuery(findCheckInOnDate, date);
   const writeCheckIn = useDatabaseMutation(saveCheckIn, { successMessage: 'Mood saved' });
 
   function selectMood(mood: Rating): void {
@@ -69,6 +75,12 @@ export function MoodCard({ date }: { date: LocalDate }): ReactElement {
       </View>
     </Card>
   );
+}, isJsonEqual);
+
+/** Logs the mood of `date` in one tap. The selected mood opens the whole check-in. */
+export function MoodCard({ date }: { date: LocalDate }): ReactElement {
+  const checkIn = useDatabaseQuery(findCheckInOnDate, date);
+  return <MoodOptions date={date} checkIn={checkIn} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

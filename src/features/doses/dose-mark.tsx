@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import type { DoseStatus } from '@/domain/dose';
@@ -47,7 +47,13 @@ function getShapeStyle(status: DoseStatus, size: number, color: string): ViewSty
 }
 
 /** A status as a shape and a colour: disc, ring, diamond, dash or triangle. */
-export function DoseMark({ status, size }: { status: DoseStatus; size: number }): ReactElement {
+export const DoseMark = memo(function DoseMark({
+  status,
+  size,
+}: {
+  status: DoseStatus;
+  size: number;
+}): ReactElement {
   const colors = useColors();
   return <View style={getShapeStyle(status, size, colors[STATUS_TONES[status]])} />;
-}
+});
