@@ -11,6 +11,8 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** The accessibility label. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** For a control with no content of its own to dim. */
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a label, and pressed and disabled states. */
@@ -19,6 +21,7 @@ export function Touchable({
   role = 'button',
   disabled,
   style,
+  pressedStyle = styles.pressed,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
@@ -26,7 +29,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...pressableProps}
     />
   );

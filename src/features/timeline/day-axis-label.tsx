@@ -5,12 +5,13 @@ import type { LocalDate } from '@/domain/dates';
 import { useFormatter } from '@/state/formatter-context';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
-import { radius, spacing } from '@/ui/tokens';
+import { spacing, typography } from '@/ui/tokens';
 
 import { AXIS_HEIGHT } from './timeline-layout';
 
 const DATE_LABEL_WIDTH = 72;
 const WEEKDAY_SIZE = 22;
+const WIDE_WEEKDAY_WIDTH = 40;
 
 interface DayAxisLabelProps {
   date: LocalDate;
@@ -33,52 +34,56 @@ export function DayAxisLabel({
   const weekdayText = formatter.formatDate(date, 'narrowWeekday');
 
   return (
-    <View aria-hidden style={[styles.label, { top }]}>
+    <>
       {isDated && (
-        <View style={styles.date}>
-          <Text variant="captionStrong" allowFontScaling={false}>
-            {formatter.formatDate(date, 'monthDay')}
-          </Text>
-        </View>
-      )}
-      <View style={[styles.weekday, isToday && styles.today]}>
         <Text
-          variant="caption"
-          color={isToday ? 'onAccent' : 'textSecondary'}
+          aria-hidden
+          variant="captionStrong"
           allowFontScaling={false}
+          style={[styles.date, { top }]}
         >
-          {isWide ? `${weekdayText} ${Number(date.slice(-2))}` : weekdayText}
+          {formatter.formatDate(date, 'monthDay')}
         </Text>
-      </View>
-    </View>
+      )}
+      {isDated && <View style={[styles.rule, { top }]} />}
+      <Text
+        aria-hidden
+        variant="caption"
+        color={isToday ? 'onAccent' : 'textSecondary'}
+        align="center"
+        allowFontScaling={false}
+        style={[
+          styles.weekday,
+          isWide && styles.wideWeekday,
+          isToday && styles.today,
+          { top: top + AXIS_HEIGHT - WEEKDAY_SIZE },
+        ]}
+      >
+        {isWide ? `${weekdayText} ${Number(date.slice(-2))}` : weekdayText}
+      </Text>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: {
-    position: 'absolute',
-    width: '100%',
-    height: AXIS_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
   date: {
     position: 'absolute',
-    left: 0,
+    left: spacing.xs + 1,
     width: DATE_LABEL_WIDTH,
-    height: AXIS_HEIGHT,
-    paddingLeft: spacing.xs,
     paddingTop: spacing.xxs,
-    borderLeftWidth: 1,
-    borderColor: colors.border,
+  },
+  rule: {
+    position: 'absolute',
+    left: 0,
+    width: 1,
+    height: AXIS_HEIGHT,
+    backgroundColor: colors.border,
   },
   weekday: {
-    minWidth: WEEKDAY_SIZE,
-    height: WEEKDAY_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs + 1,
-    borderRadius: radius.pill,
+    position: 'absolute',
+    width: WEEKDAY_SIZE,
+    paddingVertical: (WEEKDAY_SIZE - typography.caption.lineHeight) / 2,
   },
-  today: { backgroundColor: colors.accent },
+  wideWeekday: { width: WIDE_WEEKDAY_WIDTH },
+  today: { borderRadius: WEEKDAY_SIZE / 2, backgroundColor: colors.accent, overflow: 'hidden' },
 }));

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 
 import { listDoseTicks } from '@/db/cycle-doses';
 import { listDates } from '@/domain/calendar';
@@ -12,94 +10,14 @@ import {
   type LocalDate,
   type Weekday,
 } from '@/domain/dates';
-import { getDoseDate, getDoseStatus, type DoseStatus } from '@/domain/dose';
-import { isJsonEqual } from '@/domain/equality';
+import { getDoseDate, getDoseStatus } from '@/domain/dose';
 import { groupByKey } from '@/domain/group-by';
 import type { Now } from '@/domain/time';
-import { DoseMark } from '@/features/doses/dose-mark';
-import { formatStatusCounts } from '@/features/doses/dose-text';
-import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useSettings } from '@/state/use-settings';
-import { sizes } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
 
-import { DayAxisLabel } from './day-axis-label';
-import {
-  BAR_MARGIN,
-  getDateLeft,
-  MARK_GAP,
-  STACKED_MARK_SIZE,
-  type TimelineLayout,
-} from './timeline-layout';
-
-const SINGLE_MARK_SIZE = 12;
-
-/** The doses of one component on one day. */
-interface DayCell {
-  itemName: string;
-  top: number;
-  height: number;
-  doseIds: string[];
-  statuses: DoseStatus[];
-}
-
-interface DayColumnProps {
-  date: LocalDate;
-  left: number;
-  width: number;
-  isToday: boolean;
-  isDated: boolean;
-  axisTops: number[];
-  cells: DayCell[];
-}
-
-function DayColumnContent({
-  date,
-  left,
-  width,
-  axisTops,
-  cells,
-  ...axisProps
-}: DayColumnProps): ReactElement {
-  const dateText = useFormatter().formatDate(date, 'long');
-
-  return (
-    <View style={[styles.column, { left, width }]}>
-      {axisTops.map((top) => (
-        <DayAxisLabel
-          key={top}
-          date={date}
-          top={top}
-          isWide={width >= sizes.touchTarget}
-          {...axisProps}
-        />
-      ))}
-      {cells.map(({ itemName, top, height, doseIds, statuses }) => {
-        const isSingle = doseIds.length === 1;
-        return (
-          <Touchable
-            key={top}
-            label={`${itemName}, ${dateText}: ${formatStatusCounts(statuses)}`}
-            style={[styles.cell, { top: top - BAR_MARGIN, height: height + 2 * BAR_MARGIN }]}
-            onPress={() => router.navigate(isSingle ? `/dose/${doseIds[0]}` : `/day/${date}`)}
-          >
-            {statuses.map((status, index) => (
-              <DoseMark
-                key={index}
-                status={status}
-                size={isSingle ? SINGLE_MARK_SIZE : STACKED_MARK_SIZE}
-              />
-            ))}
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
-
-/** Compares by value, so that scrolling renders only the days that come into range. */
-const DayColumn = memo(DayColumnContent, isJsonEqual);
+import { DayButtons, DayMarks, type DayCell } from './day-column';
+import { getDateLeft, type TimelineLayout } from './timeline-layout';
 
 /** The first day is dated too, unless its label would run into the first week's. */
 function isDatedDay(date: LocalDate, firstDate: LocalDate, weekStart: Weekday): boolean {
@@ -115,10 +33,17 @@ interface DayColumnsProps {
   /** The days to draw. */
   range: DateRange;
   now: Now;
+  hasButtons: boolean;
 }
 
 /** The dates and the tappable ticks of the days in view. */
-export function DayColumns({ cycleId, layout, range, now }: DayColumnsProps): ReactElement[] {
+export function DayColumns({
+  cycleId,
+  layout,
+  range,
+  now,
+  hasButtons,
+}: DayColumnsProps): ReactElement[] {
   const { weekStart } = useSettings();
   const ticksByDate = groupByKey(useDatabaseQuery(listDoseTicks, cycleId, range), getDoseDate);
 
@@ -134,27 +59,19 @@ export function DayColumns({ cycleId, layout, range, now }: DayColumnsProps): Re
     });
   }
 
-  return listDates(range.startDate, countDaysInRange(range)).map((date) => (
-    <DayColumn
-      key={date}
-      date={date}
-      left={getDateLeft(layout, date)}
-      width={layout.dayWidth}
-      isToday={date === now.date}
-      isDated={isDatedDay(date, layout.firstDate, weekStart)}
-      axisTops={layout.axisTops}
-      cells={listCells(date)}
-    />
-  ));
+  return listDates(range.startDate, countDaysInRange(range)).map((date) => {
+    const left = getDateLeft(layout, date);
+    const column = { date, left, width: layout.dayWidth, cells: listCells(date) };
+    return (
+      <Fragment key={date}>
+        <DayMarks
+          {...column}
+          isToday={date === now.date}
+          isDated={isDatedDay(date, layout.firstDate, weekStart)}
+          axisTops={layout.axisTops}
+        />
+        {hasButtons && <DayButtons {...column} />}
+      </Fragment>
+    );
+  });
 }
-
-const styles = StyleSheet.create({
-  column: { position: 'absolute', top: 0, bottom: 0 },
-  cell: {
-    position: 'absolute',
-    width: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: MARK_GAP,
-  },
-});

@@ -8,6 +8,7 @@ import { getCycleRange, getCycleStatus, type CycleWithDates } from '@/domain/cyc
 import type { LocalDate } from '@/domain/dates';
 import { formatCycleProgress } from '@/features/cycles/cycle-text';
 import { useRouteCycle } from '@/features/cycles/use-route-cycle';
+import { AfterPaint } from '@/state/after-paint';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useNow } from '@/state/use-now';
@@ -64,15 +65,17 @@ function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
         />
       </Card>
       <TimelinePane cycle={cycle} components={components} now={now} />
-      <PlanActions cycle={cycle} components={components} now={now} />
-      {cycle.notes !== null && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <Text>{cycle.notes}</Text>
-          </Card>
-        </>
-      )}
+      <AfterPaint>
+        <PlanActions cycle={cycle} components={components} now={now} />
+        {cycle.notes !== null && (
+          <>
+            <SectionHeader title="Notes" />
+            <Card>
+              <Text>{cycle.notes}</Text>
+            </Card>
+          </>
+        )}
+      </AfterPaint>
     </Screen>
   );
 }

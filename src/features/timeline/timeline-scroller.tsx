@@ -58,8 +58,9 @@ export function TimelineScroller(props: TimelineScrollerProps): ReactElement {
   const centeredOffset = getDateLeft(layout, initialDate) + (layout.dayWidth - viewportWidth) / 2;
   const initialOffset = Math.max(0, Math.min(centeredOffset, layout.width - viewportWidth));
   const [drawnOffset, setDrawnOffset] = useState(initialOffset);
-  // The first frame draws only what is visible.
-  const margin = useHasPainted() ? 2 * SCROLL_STEP : 0;
+  // The first frame has only what is visible: no off-screen day and no touch target.
+  const hasPainted = useHasPainted();
+  const margin = hasPainted ? 2 * SCROLL_STEP : 0;
 
   function followScroll(scrollOffset: number): void {
     if (Math.abs(scrollOffset - drawnOffset) >= SCROLL_STEP) {
@@ -90,6 +91,7 @@ export function TimelineScroller(props: TimelineScrollerProps): ReactElement {
           layout={layout}
           range={getDrawnRange(layout, drawnOffset - margin, drawnOffset + viewportWidth + margin)}
           now={now}
+          hasButtons={hasPainted}
         />
       ) : (
         <TimelineOverview cycleId={cycle.id} layout={layout} now={now} onZoomIn={onZoomIn} />
