@@ -1,21 +1,46 @@
-import { desc, eq, getTableColumns, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  max,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import {
   ENDING_NOTICE_DAYS,
+  getCycleStatus,
   isEndingSoon,
   type CyclePlan,
   type CycleWithDates,
 } from '@/domain/cycle';
 import { addDays, type DateRange, type LocalDate } from '@/domain/dates';
+import { groupByKey } from '@/domain/group-by';
 
 import { componentEndDate, listCycleComponents } from './components';
 import type { Database } from './database';
 import { isScheduledIn } from './dose-rows';
-import { prepareOnce, RANGE_PLACEHOLDERS, type SelectBuilder } from './prepared-query';
+import {
+  inlineConstants,
+  prepareOnce,
+  RANGE_PLACEHOLDERS,
+  type SelectBuilder,
+} from './prepared-query';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 
-/** Selects the newest cycle first. */
+const RECENT_CYCLE_COUNT = 3;
+const NEWEST_FIRST = [desc(cycles.startDate), desc(cycles.createdAt)];
+
 function selectCycles(database: Database, condition?: SQL): SelectBuilder<CycleWithDates> {
   const lastDoseTime = database
     .select({ scheduledAt: max(doses.scheduledAt) })
@@ -33,11 +58,67 @@ function selectCycles(database: Database, condition?: SQL): SelectBuilder<CycleW
     .innerJoin(cycleComponents, eq(cycleComponents.cycleId, cycles.id))
     .where(condition)
     .groupBy(cycles.id)
-    .orderBy(desc(cycles.startDate), desc(cycles.createdAt));
+    .orderBy(...NEWEST_FIRST);
 }
 
 export function listCycles(database: Database): CycleWithDates[] {
   return selectCycles(database).all();
+}
+
+export function listArchivedCycles(database: Database): CycleWithDates[] {
+  return selectCycles(database, isNotNull(cycles.archivedAt)).all();
+}
+
+const getOverviewCyclesQuery = prepareOnce((database) => {
+  const remainingDoses = database
+    .select({ scheduledAt: doses.scheduledAt })
+    .from(cycleComponents)
+    .innerJoin(doses, eq(doses.componentId, cycleComponents.id))
+    .where(
+      and(eq(cycleComponents.cycleId, cycles.id), gte(doses.scheduledAt, sql.placeholder('today'))),
+    );
+  const recentCompletedIds = database
+    .select({ id: cycles.id })
+    .from(cycles)
+    .where(and(isNull(cycles.archivedAt), notExists(remainingDoses)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(RECENT_CYCLE_COUNT);
+  const isCurrentOrRecent = or(
+    exists(remainingDoses),
+    inArray(cycles.id, inlineConstants(recentCompletedIds)),
+  );
+  return selectCycles(database, and(isNull(cycles.archivedAt), isCurrentOrRecent));
+});
+
+const getCycleCountsQuery = prepareOnce((database) =>
+  database.select({ cycleCount: count(), archivedCount: count(cycles.archivedAt) }).from(cycles),
+);
+
+export interface CycleOverview {
+  activeCycles: CycleWithDates[];
+  /** The one that starts next comes first. */
+  plannedCycles: CycleWithDates[];
+  recentCompletedCycles: CycleWithDates[];
+  cycleCount: number;
+  completedCount: number;
+  archivedCount: number;
+}
+
+/** Counts the older and the archived cycles without reading them. */
+export function getCycleOverview(database: Database, today: LocalDate): CycleOverview {
+  const rows = getOverviewCyclesQuery(database).all({ today });
+  const cyclesByStatus = groupByKey(rows, (cycle) => getCycleStatus(cycle, today));
+  const activeCycles = cyclesByStatus.get('active') ?? [];
+  const plannedCycles = cyclesByStatus.get('planned')?.reverse() ?? [];
+  const { cycleCount = 0, archivedCount = 0 } = getCycleCountsQuery(database).get() ?? {};
+  return {
+    activeCycles,
+    plannedCycles,
+    recentCompletedCycles: cyclesByStatus.get('completed') ?? [],
+    cycleCount,
+    completedCount: cycleCount - archivedCount - activeCycles.length - plannedCycles.length,
+    archivedCount,
+  };
 }
 
 const getCycleQuery = prepareOnce((database) =>

@@ -3,7 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { listCycles } from '@/db/cycle-queries';
+import { listArchivedCycles, listCycles } from '@/db/cycle-queries';
 import { getCycleStatus } from '@/domain/cycle';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useToday } from '@/state/use-now';
@@ -21,7 +21,7 @@ export function CycleListScreen(): ReactElement {
   const status = parameters.status === 'archived' ? 'archived' : 'completed';
   const today = useToday();
   const contentStyle = useListContentStyle();
-  const cycles = useDatabaseQuery(listCycles).filter(
+  const cycles = useDatabaseQuery(status === 'archived' ? listArchivedCycles : listCycles).filter(
     (cycle) => getCycleStatus(cycle, today) === status,
   );
 

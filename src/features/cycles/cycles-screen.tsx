@@ -3,12 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { listBlends } from '@/db/blends';
-import { listCycles } from '@/db/cycle-queries';
+import { getCycleOverview, type CycleOverview } from '@/db/cycle-queries';
 import { countOpenVials, listClosedVials } from '@/db/vial-queries';
-import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
-import { groupByKey } from '@/domain/group-by';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { useNow } from '@/state/use-now';
+import { useNow, useToday } from '@/state/use-now';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
@@ -22,8 +20,6 @@ import { ActiveCycleCard } from './active-cycle-card';
 import { CycleRow } from './cycle-row';
 import { CyclesIllustration } from './cycles-illustration';
 import { LibraryTiles } from './library-tiles';
-
-const RECENT_CYCLE_COUNT = 3;
 
 function openNewCycle(): void {
   router.navigate('/editor/cycle');
@@ -53,16 +49,14 @@ function NoCycles(): ReactElement {
   );
 }
 
-function CycleSections({ cycles }: { cycles: CycleWithDates[] }): ReactElement {
+function CycleSections({ overview }: { overview: CycleOverview }): ReactElement {
   const now = useNow();
-  const cyclesByStatus = groupByKey(cycles, (cycle) => getCycleStatus(cycle, now.date));
-  const plannedCycles = [...(cyclesByStatus.get('planned') ?? [])].reverse();
-  const completedCycles = cyclesByStatus.get('completed') ?? [];
-  const archivedCount = cyclesByStatus.get('archived')?.length ?? 0;
+  const { activeCycles, plannedCycles, recentCompletedCycles, completedCount, archivedCount } =
+    overview;
 
   return (
     <>
-      {cyclesByStatus.get('active')?.map((cycle) => (
+      {activeCycles.map((cycle) => (
         <ActiveCycleCard key={cycle.id} cycle={cycle} now={now} />
       ))}
       <LibraryTiles />
@@ -72,15 +66,15 @@ function CycleSections({ cycles }: { cycles: CycleWithDates[] }): ReactElement {
           <CycleRow key={cycle.id} cycle={cycle} today={now.date} />
         ))}
       </RowGroup>
-      {completedCycles.length + archivedCount > 0 && <SectionHeader title="Past" />}
+      {completedCount + archivedCount > 0 && <SectionHeader title="Past" />}
       <RowGroup>
-        {completedCycles.slice(0, RECENT_CYCLE_COUNT).map((cycle) => (
+        {recentCompletedCycles.map((cycle) => (
           <CycleRow key={cycle.id} cycle={cycle} today={now.date} />
         ))}
-        {completedCycles.length > RECENT_CYCLE_COUNT && (
+        {completedCount > recentCompletedCycles.length && (
           <ListRow
             title="All completed"
-            value={String(completedCycles.length)}
+            value={String(completedCount)}
             onPress={() => router.navigate('/cycle-list/completed')}
           />
         )}
@@ -97,7 +91,7 @@ function CycleSections({ cycles }: { cycles: CycleWithDates[] }): ReactElement {
 }
 
 export function CyclesScreen(): ReactElement {
-  const cycles = useDatabaseQuery(listCycles);
+  const overview = useDatabaseQuery(getCycleOverview, useToday());
 
   return (
     <Screen
@@ -107,7 +101,7 @@ export function CyclesScreen(): ReactElement {
         </TabHeader>
       }
     >
-      {cycles.length === 0 ? <NoCycles /> : <CycleSections cycles={cycles} />}
+      {overview.cycleCount === 0 ? <NoCycles /> : <CycleSections overview={overview} />}
     </Screen>
   );
 }
