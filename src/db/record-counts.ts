@@ -7,7 +7,10 @@ import { cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 import { photos } from './schema/photos';
 
+export const MAX_EXACT_COUNT = 999;
+
 interface RecordCounts {
+  /** At most `MAX_EXACT_COUNT` + 1, which stands for any larger number. */
   takenDoseCount: number;
   checkInCount: number;
   photoCount: number;
@@ -25,9 +28,20 @@ export function countAllDoses(database: Database): number {
   return countRows(database, doses) - rescheduledCount;
 }
 
+// No index starts with `state`, so an exact count would read every dose.
+function countTakenDoses(database: Database, limit: number): number {
+  const takenDoses = database
+    .select({ state: doses.state })
+    .from(doses)
+    .where(eq(doses.state, 'taken'))
+    .limit(limit)
+    .as('takenDoses');
+  return database.select({ doseCount: count() }).from(takenDoses).get()?.doseCount ?? 0;
+}
+
 export function countRecords(database: Database): RecordCounts {
   return {
-    takenDoseCount: countRows(database, doses, eq(doses.state, 'taken')),
+    takenDoseCount: countTakenDoses(database, MAX_EXACT_COUNT + 1),
     checkInCount: countRows(database, checkIns),
     photoCount: countRows(database, photos),
     cycleCount: countRows(database, cycles),

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { countRecords } from '@/db/record-counts';
+import { countRecords, MAX_EXACT_COUNT } from '@/db/record-counts';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Card } from '@/ui/card';
 import { StatRow, type Stat } from '@/ui/stat-row';
 
 const MAX_STAT_COUNT = 3;
 
-function createStat(value: number, singular: string, plural: string): Stat {
-  return { value, caption: value === 1 ? singular : plural };
+function createStat(count: number, singular: string, plural: string): Stat {
+  const value = count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : count;
+  return { value, caption: count === 1 ? singular : plural };
 }
 
 export function LoggedStats(): ReactElement | null {
