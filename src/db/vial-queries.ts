@@ -140,11 +140,20 @@ export function listItemVials(database: Database, item: Item): NamedVial[] {
   return sortLatestFirst(candidates.filter((vial) => getItemKey(vial) === itemKey));
 }
 
+/** Returns the latest first. An item has more than one only in the middle of a write. */
+export function listOpenItemVials(database: Database, item: Item): VialDetail[] {
+  const itemKey = getItemKey(item);
+  return sortLatestFirst(listOpenVials(database).filter((vial) => getItemKey(vial) === itemKey));
+}
+
 /** Returns the open vial of `item`, or else its latest one. */
 export function findCurrentVial(database: Database, item: Item): VialDetail | undefined {
-  const itemVials = listItemVials(database, item);
-  const vial = itemVials.find(({ closedAt }) => closedAt === null) ?? itemVials[0];
-  return vial && attachUsage(database, vial);
+  const [openVial] = listOpenItemVials(database, item);
+  if (openVial) {
+    return openVial;
+  }
+  const [latestVial] = listItemVials(database, item);
+  return latestVial && attachUsage(database, latestVial);
 }
 
 /**

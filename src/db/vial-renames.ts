@@ -9,7 +9,7 @@ import { getItemKey, type Item, type NamedItem } from '@/domain/item';
 import type { Database, WriteContext } from './database';
 import { vials } from './schema/vials';
 import { listPlannedDoses } from './vial-doses';
-import { listItemVials } from './vial-queries';
+import { listItemVials, listOpenItemVials } from './vial-queries';
 import { closeVials } from './vial-writes';
 
 /** A component whose new custom name makes it another item. */
@@ -32,7 +32,7 @@ interface VialUpdate extends Pick<Rename, 'previousItem' | 'item'> {
 }
 
 function hasOpenVial(database: Database, item: Item): boolean {
-  return listItemVials(database, item).some(({ closedAt }) => closedAt === null);
+  return listOpenItemVials(database, item).length > 0;
 }
 
 function listRenames(edits: ComponentEdit[]): Rename[] {

@@ -13,7 +13,7 @@ import { isInJsonArray } from './prepared-query';
 import { doses } from './schema/doses';
 import { vials } from './schema/vials';
 import { assignOpenVials, listUncountedDoses } from './vial-doses';
-import { findCurrentVial, findVial, getVial, listItemVials } from './vial-queries';
+import { findCurrentVial, findVial, getVial, listOpenItemVials } from './vial-queries';
 
 /** A vial that is already closed keeps its `closedAt`. */
 export function closeVials({ database, now }: WriteContext, vialIds: string[]): void {
@@ -64,8 +64,8 @@ export function saveVial(context: WriteContext, input: VialInput): void {
 
   database.insert(vials).values(vial).onConflictDoUpdate({ target: vials.id, set: vial }).run();
   if (vial.closedAt === null) {
-    const otherIds = listItemVials(database, vial)
-      .filter(({ id, closedAt }) => id !== vial.id && closedAt === null)
+    const otherIds = listOpenItemVials(database, vial)
+      .filter(({ id }) => id !== vial.id)
       .map(({ id }) => id);
     closeVials(context, otherIds);
   }
