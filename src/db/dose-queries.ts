@@ -21,6 +21,7 @@ import { buildDoseDetail, selectDoseDetails } from './dose-details';
 import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
 import { listOtherDateDoses } from './other-date-doses';
 import { inlineConstants, isInJsonArray, prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
+import { fillMostRecentDoses } from './recent-item-doses';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 import { listOpenVials } from './vial-queries';
@@ -40,7 +41,7 @@ function buildDosesWithVials(
   const openVials = details.length === 0 ? [] : listOpenVials(database);
   const vialsByItemKey = new Map(openVials.map((vial) => [getItemKey(vial), vial]));
 
-  return details.map((dose) => {
+  return fillMostRecentDoses(database, details).map((dose) => {
     const otherDateDose = otherDateDoses.findLast(
       ({ itemKey, actualAt }) =>
         dose.state === 'pending' &&

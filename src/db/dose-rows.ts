@@ -1,8 +1,8 @@
 import { asc, between, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { CycleComponent } from '@/domain/component';
-import type { DateRange, LocalDate } from '@/domain/dates';
-import type { Dose } from '@/domain/dose';
+import { addDays, type DateRange, type LocalDate } from '@/domain/dates';
+import { getDoseDate, type Dose } from '@/domain/dose';
 import type { GeneratedDose } from '@/domain/schedule';
 
 import type { Database, WriteContext } from './database';
@@ -12,6 +12,19 @@ import { doses } from './schema/doses';
 
 /** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
 export const SEARCH_DAY_COUNT = 35;
+
+/** Returns the dates to search around `sortedDoses`, which are in time order. */
+export function getSearchRange(sortedDoses: Dose[]): DateRange | undefined {
+  const [firstDose] = sortedDoses;
+  const lastDose = sortedDoses.at(-1);
+  if (!firstDose || !lastDose) {
+    return undefined;
+  }
+  return {
+    startDate: addDays(getDoseDate(firstDose), -SEARCH_DAY_COUNT),
+    endDate: addDays(getDoseDate(lastDose), SEARCH_DAY_COUNT),
+  };
+}
 
 export function isScheduledIn(range: Record<keyof DateRange, LocalDate | Placeholder>): SQL {
   const { startDate, endDate } = range;

@@ -1,11 +1,11 @@
 import { and, asc, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { addDays, type LocalDateTime, type Timestamp } from '@/domain/dates';
-import { getDoseDate, type Dose } from '@/domain/dose';
+import type { LocalDateTime, Timestamp } from '@/domain/dates';
+import type { Dose } from '@/domain/dose';
 import { getItemKey } from '@/domain/item';
 
 import type { Database } from './database';
-import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
+import { getSearchRange, isScheduledIn } from './dose-rows';
 import { prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
@@ -48,15 +48,7 @@ const getOtherDateDosesQuery = prepareOnce((database) => {
  * than planned. The one taken last comes last.
  */
 export function listOtherDateDoses(database: Database, pendingDoses: Dose[]): OtherDateDose[] {
-  const [firstDose] = pendingDoses;
-  const lastDose = pendingDoses.at(-1);
-  if (!firstDose || !lastDose) {
-    return [];
-  }
-  const range = {
-    startDate: addDays(getDoseDate(firstDose), -SEARCH_DAY_COUNT),
-    endDate: addDays(getDoseDate(lastDose), SEARCH_DAY_COUNT),
-  };
-  const rows = getOtherDateDosesQuery(database).all(range);
+  const range = getSearchRange(pendingDoses);
+  const rows = range ? getOtherDateDosesQuery(database).all({ ...range }) : [];
   return rows.map(({ item, ...times }) => ({ ...times, itemKey: getItemKey(item) }));
 }

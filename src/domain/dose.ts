@@ -62,7 +62,7 @@ export interface DoseDetail extends Dose {
   originalDose: Pick<Dose, 'id' | 'scheduledAt'> | null;
   /** Of a pending dose: the component's last taken dose before it. */
   lastTakenDose: Pick<Dose, 'amountTaken' | 'unit'> | null;
-  /** Of a pending dose: the component's dose with the latest `actualAt`, extra doses included. */
+  /** Of a pending dose: the dose of its component, or else its item, with the latest `actualAt`. */
   mostRecentDose: Pick<Dose, 'scheduledAt' | 'actualAt'> | null;
   /** The days and times of the component's plan. */
   schedule: FrequencyPattern & Pick<Plan, 'timesOfDay'>;
