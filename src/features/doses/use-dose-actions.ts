@@ -45,7 +45,7 @@ export function useDoseActions(onSaved?: () => void): DoseActions {
     toast.showSuccess(`${formatSubject(doseIds)} marked taken`);
     onSaved?.();
     if (takenAt === 'now') {
-      doseIds.forEach(offerShift);
+      offerShift(...doseIds);
     }
   }
 

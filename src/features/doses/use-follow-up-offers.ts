@@ -39,7 +39,8 @@ export function findComponentWithAmount(
 
 /** Each function opens the preview of a plan edit, if the saved dose calls for one. */
 interface FollowUpOffers {
-  offerShift: (doseId: string) => void;
+  /** Offers the shift of each late dose in turn. */
+  offerShift: (...doseIds: string[]) => void;
   offerAmount: (doseId: string) => void;
 }
 
@@ -48,21 +49,37 @@ export function useFollowUpOffers(): FollowUpOffers {
   const { clock } = useServices();
   const openPreview = usePlanPreview();
 
-  function offerEdit(component: NamedComponent | null, confirmTitle: string): void {
-    if (component) {
-      const plan = upsertComponent(getCyclePlan(database, component.cycleId), component);
-      openPreview({ plan, title: `${confirmTitle}?`, confirmTitle, cancelTitle: 'Keep the plan' });
+  function offerEdit(
+    component: NamedComponent,
+    confirmTitle: string,
+    onAnswered?: () => void,
+  ): void {
+    openPreview({
+      plan: upsertComponent(getCyclePlan(database, component.cycleId), component),
+      title: `${confirmTitle}?`,
+      confirmTitle,
+      cancelTitle: 'Keep the plan',
+      onSaved: onAnswered,
+      onDeclined: onAnswered,
+    });
+  }
+
+  function offerShift(...doseIds: string[]): void {
+    for (const [index, doseId] of doseIds.entries()) {
+      const component = findShiftedComponent(database, getDose(database, doseId), clock.getNow());
+      if (component) {
+        offerEdit(component, 'Move later doses too', () => offerShift(...doseIds.slice(index + 1)));
+        return;
+      }
     }
   }
 
-  return {
-    offerShift(doseId): void {
-      const dose = getDose(database, doseId);
-      offerEdit(findShiftedComponent(database, dose, clock.getNow()), 'Move later doses too');
-    },
-    offerAmount(doseId): void {
-      const dose = getDose(database, doseId);
-      offerEdit(findComponentWithAmount(database, dose, clock.getNow()), 'Use for later doses too');
-    },
-  };
+  function offerAmount(doseId: string): void {
+    const component = findComponentWithAmount(database, getDose(database, doseId), clock.getNow());
+    if (component) {
+      offerEdit(component, 'Use for later doses too');
+    }
+  }
+
+  return { offerShift, offerAmount };
 }

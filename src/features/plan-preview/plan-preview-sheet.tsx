@@ -21,6 +21,7 @@ function PlanPreviewContent({
   confirmTitle = 'Save changes',
   cancelTitle = 'Keep editing',
   onSaved,
+  onDeclined,
 }: PlanPreviewRequest): ReactElement {
   const now = useNow();
   const closeScreen = useCloseScreen();
@@ -44,6 +45,11 @@ function PlanPreviewContent({
     }
   }
 
+  function declineChanges(): void {
+    closeScreen();
+    onDeclined?.();
+  }
+
   return (
     <Sheet
       title={title}
@@ -59,7 +65,7 @@ function PlanPreviewContent({
             disabled={isSaving || refusalMessage !== undefined}
             onPress={() => void saveChanges()}
           />
-          <Button title={cancelTitle} variant="plain" onPress={closeScreen} />
+          <Button title={cancelTitle} variant="plain" onPress={declineChanges} />
         </>
       }
     >

@@ -10,6 +10,8 @@ export interface PlanPreviewRequest {
   cancelTitle?: string;
   /** Runs after the plan is saved and the preview has closed. */
   onSaved?: () => void;
+  /** Runs after the cancel button has closed the preview. */
+  onDeclined?: () => void;
 }
 
 export const planPreviewRequestAtom = atom<PlanPreviewRequest | null>(null);
