@@ -44,7 +44,7 @@ export interface SaveCycleInput {
   unitCorrectionIds?: string[];
 }
 
-/** Creates the cycle with `plan.id`, or edits it. Saving the same plan again changes nothing. */
+/** Creates the cycle with `plan.id`, or edits it. */
 export function saveCycle(context: WriteContext, input: SaveCycleInput): void {
   const { database, now } = context;
   const { plan, unitCorrectionIds = [] } = input;

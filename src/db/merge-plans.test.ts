@@ -19,7 +19,7 @@ describe('a component that both phones have', () => {
     const { local, other, mergeOther } = await createPhonePair({ durationDays: 4 });
     local.editComponent({
       amountSteps: [{ startDayIndex: 3, amount: 300 }],
-      pauses: [{ startDate: '2027-02-02', endDate: '2027-02-02' }],
+      pauses: [{ startDate: '2027-02-02', endDate: '2027-02-02', keepsDoseCount: true }],
     });
     other.editComponent({ amount: 500, durationDays: 20 });
 

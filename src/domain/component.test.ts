@@ -22,7 +22,7 @@ it.each([
   { catalogId: null, customName: 'Vitamin B12' },
   { catalogId: null, blendId: 'blend-1' },
   { amountSteps: buildSteps(3, 5) },
-  { pauses: [{ startDate: '2027-02-04', endDate: '2027-02-04' }] },
+  { pauses: [{ startDate: '2027-02-04', endDate: '2027-02-04', keepsDoseCount: true }] },
 ])('accepts a component with %j', (overrides) => {
   expect(findViolatedRule(overrides)).toBeUndefined();
 });
@@ -53,7 +53,10 @@ it.each([
   [{ customName: 'Vitamin B12' }, 'object.xor'],
   [{ amountSteps: buildSteps(5, 3) }, 'array.sort'],
   [{ amountSteps: buildSteps(3, 3) }, 'array.unique'],
-  [{ pauses: [{ startDate: '2027-02-06', endDate: '2027-02-04' }] }, 'custom'],
+  [
+    { pauses: [{ startDate: '2027-02-06', endDate: '2027-02-04', keepsDoseCount: true }] },
+    'custom',
+  ],
   [{ pauses: [{ startDate: '2027-02-06' }] }, 'any.required'],
   [{ reminderOn: undefined }, 'any.required'],
 ])('refuses a component with %j by the rule %s', (overrides, expectedRule) => {

@@ -19,11 +19,18 @@ import { FREQUENCIES, type Plan } from './schedule';
 export const MAX_DURATION_DAYS = 365;
 export const MAX_TIMES_PER_DAY = 4;
 
+export interface Pause extends DateRange {
+  /** Whether the pause moved the end and the amount steps. Resuming reverses that. */
+  keepsDoseCount: boolean;
+}
+
 export interface CycleComponent extends Item, Required<Plan> {
   id: string;
   cycleId: string;
   sortIndex: number;
   unit: Unit;
+  /** In the order in which they were added. They can overlap. */
+  pauses: Pause[];
   reminderOn: boolean;
 }
 
@@ -53,11 +60,14 @@ const amountStepSchema = Joi.object({
   amount: amountSchema,
 });
 
-const pauseSchema = Joi.object({ startDate: localDateSchema, endDate: localDateSchema }).custom(
-  (pause: DateRange, helpers) =>
-    pause.startDate <= pause.endDate
-      ? pause
-      : helpers.message({ custom: 'A pause cannot end before it starts' }),
+const pauseSchema = Joi.object({
+  startDate: localDateSchema,
+  endDate: localDateSchema,
+  keepsDoseCount: Joi.boolean(),
+}).custom((pause: DateRange, helpers) =>
+  pause.startDate <= pause.endDate
+    ? pause
+    : helpers.message({ custom: 'A pause cannot end before it starts' }),
 );
 
 export const componentSchema = createRecordSchema<CycleComponent>({

@@ -87,7 +87,7 @@ describe('copyCyclePlan', () => {
   });
 
   it('clears pauses, anchorDate and stoppedAt', () => {
-    const pauses = [{ startDate: '2027-02-04', endDate: '2027-02-06' }];
+    const pauses = [{ startDate: '2027-02-04', endDate: '2027-02-06', keepsDoseCount: true }];
 
     const copy = copyComponents([{ pauses, anchorDate: '2027-02-03', stoppedAt: TIMESTAMP }]);
 

@@ -5,7 +5,7 @@ import { getDoseDate, isUpcoming, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { findFrequencyChangeBlocker, getFirstWholeDate, isSamePattern } from './frequency-change';
 import { findShiftableDose } from './next-dose-shift';
-import { findPauseBlocker, isDatePaused } from './pause';
+import { findPauseBlocker, isDatePaused, mergeRanges } from './pause';
 import type { GeneratedDose } from './schedule';
 import type { Now } from './time';
 import { UserFacingError } from './user-facing-error';
@@ -120,7 +120,7 @@ function assertAnchorDateAllowed({ previous, edited, doses, now }: ComponentChan
 
 /** Equal keys mean the same paused dates up to `lastDate`. */
 function getPauseKey(pauses: DateRange[], lastDate: LocalDate): string {
-  return pauses
+  return mergeRanges(pauses)
     .filter(({ startDate }) => startDate <= lastDate)
     .map(({ startDate, endDate }) => `${startDate}/${getEarlierDate(endDate, lastDate)}`)
     .join();

@@ -50,7 +50,9 @@ describe('shiftNextDose', () => {
 
   it('is refused on a paused date', async () => {
     const cycle = await createRunningCycle();
-    cycle.editComponent({ pauses: [{ startDate: '2027-02-16', endDate: '2027-02-18' }] });
+    cycle.editComponent({
+      pauses: [{ startDate: '2027-02-16', endDate: '2027-02-18', keepsDoseCount: true }],
+    });
 
     const draft = cycle.draftShift('2027-02-17');
 

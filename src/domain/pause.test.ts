@@ -4,17 +4,17 @@ import { UserFacingError } from './user-facing-error';
 
 const PAUSE = { startDate: '2027-02-04', endDate: '2027-02-06' };
 
-function buildOptions(cycle: TestCycle, keepsDoseCount = true) {
-  return { startDate: '2027-02-01', keepsDoseCount, now: cycle.clock.getNow() };
+function buildContext(cycle: TestCycle) {
+  return { startDate: '2027-02-01', now: cycle.clock.getNow() };
 }
 
 function savePause(cycle: TestCycle, range = PAUSE, { keepsDoseCount = true } = {}) {
-  const options = buildOptions(cycle, keepsDoseCount);
-  cycle.editComponent(pauseComponent(cycle.getComponent(), range, options));
+  const pause = { ...range, keepsDoseCount };
+  cycle.editComponent(pauseComponent(cycle.getComponent(), pause, buildContext(cycle)));
 }
 
-function saveResume(cycle: TestCycle, { keepsDoseCount = true } = {}) {
-  cycle.editComponent(resumeComponent(cycle.getComponent(), buildOptions(cycle, keepsDoseCount)));
+function saveResume(cycle: TestCycle) {
+  cycle.editComponent(resumeComponent(cycle.getComponent(), buildContext(cycle)));
 }
 
 function listDaysOfMonth(cycle: TestCycle) {
@@ -86,14 +86,17 @@ describe('pauseComponent', () => {
     expect(cycle.getComponent().amountSteps.map((step) => step.startDayIndex)).toEqual([2, 6]);
   });
 
-  it('merges adjacent ranges', async () => {
+  it('treats adjacent ranges as one pause', async () => {
     const cycle = await createTestCycle();
     savePause(cycle);
     cycle.takeDosesUntil('2027-02-06T12:00');
 
     savePause(cycle, { startDate: '2027-02-07', endDate: '2027-02-08' });
 
-    expect(cycle.getComponent().pauses).toEqual([{ ...PAUSE, endDate: '2027-02-08' }]);
+    expect(findResumablePause(cycle.getComponent(), cycle.clock.getNow())).toEqual({
+      ...PAUSE,
+      endDate: '2027-02-08',
+    });
   });
 
   it('changes nothing when the same range is paused again', async () => {
@@ -167,12 +170,12 @@ describe('resumeComponent', () => {
     expect(listDaysOfMonth(cycle)).toEqual(expected);
   });
 
-  it('keeps the end without keepsDoseCount', async () => {
+  it('restores the doses that a pause without keepsDoseCount removed', async () => {
     const cycle = await createTestCycle();
     savePause(cycle, PAUSE, { keepsDoseCount: false });
     cycle.takeDosesUntil('2027-02-05T07:00');
 
-    saveResume(cycle, { keepsDoseCount: false });
+    saveResume(cycle);
 
     expect(listDaysOfMonth(cycle)).toEqual([1, 2, 3, 5, 6, 7, 8, 9, 10]);
   });
@@ -188,11 +191,47 @@ describe('resumeComponent', () => {
     expect(cycle.listAmounts()).toEqual([1, 1, 1, 1, 1, 2, 2, 2, 2, 2]);
   });
 
+  it.each([
+    [true, true],
+    [true, false],
+    [false, true],
+    [false, false],
+  ])(
+    'restores the plan after overlapping pauses with keepsDoseCount %s and %s',
+    async (first, second) => {
+      const cycle = await createTestCycle({
+        amount: 1,
+        amountSteps: [{ startDayIndex: 4, amount: 2 }],
+      });
+      const originalComponent = cycle.getComponent();
+      savePause(
+        cycle,
+        { startDate: '2027-02-06', endDate: '2027-02-14' },
+        { keepsDoseCount: first },
+      );
+      savePause(cycle, PAUSE, { keepsDoseCount: second });
+
+      saveResume(cycle);
+
+      expect(cycle.getComponent()).toEqual(originalComponent);
+    },
+  );
+
+  it('keeps a later, separate pause', async () => {
+    const cycle = await createTestCycle();
+    savePause(cycle, { startDate: '2027-02-09', endDate: '2027-02-09' });
+    savePause(cycle);
+
+    saveResume(cycle);
+
+    expect(listDaysOfMonth(cycle)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 10, 11]);
+  });
+
   it("is refused if today's first time passes before the save", async () => {
     const cycle = await createTestCycle();
     savePause(cycle);
     cycle.takeDosesUntil('2027-02-05T07:55');
-    const resumedComponent = resumeComponent(cycle.getComponent(), buildOptions(cycle));
+    const resumedComponent = resumeComponent(cycle.getComponent(), buildContext(cycle));
     cycle.clock.advanceMinutes(10);
 
     expect(() => cycle.editComponent(resumedComponent)).toThrow('change a date that has passed');

@@ -1,8 +1,9 @@
-import { isStopped, type CycleComponent, type NamedComponent } from './component';
+import { isStopped, type CycleComponent, type NamedComponent, type Pause } from './component';
 import { addDays, getLaterDate, isDateInRange, type DateRange, type LocalDate } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { preserveDoseCount } from './dose-count';
 import { isRetained } from './dose-reconciliation';
+import { isJsonEqual } from './equality';
 import { getFirstWholeDate } from './frequency-change';
 import { getPlanRange } from './schedule';
 import type { Now } from './time';
@@ -39,13 +40,13 @@ export function findPauseBlocker(
   });
 }
 
-/** Returns the first pause that Resume can still shorten. */
+/** Returns the first range of consecutive paused days that Resume can still shorten. */
 export function findResumablePause(component: CycleComponent, now: Now): DateRange | undefined {
   if (component.pauses.length === 0) {
     return undefined;
   }
   const restartDate = getFirstWholeDate(component.timesOfDay, now);
-  return component.pauses.find((pause) => pause.endDate >= restartDate);
+  return mergeRanges(component.pauses).find(({ endDate }) => endDate >= restartDate);
 }
 
 /** Sorts the ranges, and joins those that overlap or touch. */
@@ -59,23 +60,26 @@ export function mergeRanges(ranges: DateRange[]): DateRange[] {
     if (lastRange && range.startDate <= addDays(lastRange.endDate, 1)) {
       lastRange.endDate = getLaterDate(lastRange.endDate, range.endDate);
     } else {
-      mergedRanges.push({ ...range });
+      mergedRanges.push({ startDate: range.startDate, endDate: range.endDate });
     }
   }
   return mergedRanges;
 }
 
-export interface PauseOptions {
+function hasDays({ startDate, endDate }: DateRange): boolean {
+  return startDate <= endDate;
+}
+
+interface PauseContext {
   /** The cycle's start date. */
   startDate: LocalDate;
-  keepsDoseCount: boolean;
   now: Now;
 }
 
 function setPauses(
   component: NamedComponent,
-  pauses: DateRange[],
-  { startDate, keepsDoseCount, now }: PauseOptions,
+  { pauses, keepsDoseCount }: { pauses: Pause[]; keepsDoseCount: boolean },
+  { startDate, now }: PauseContext,
 ): NamedComponent {
   const edited = { ...component, pauses };
   if (!keepsDoseCount) {
@@ -84,20 +88,49 @@ function setPauses(
   return preserveDoseCount({ startDate, previous: component, edited, fromDate: now.date });
 }
 
+/** The days after `lastDate` lose no dose, so resuming them must not add one. */
+function splitPause(pause: Pause, lastDate: LocalDate): Pause[] {
+  if (pause.keepsDoseCount || pause.endDate <= lastDate) {
+    return [pause];
+  }
+  const tailStartDate = getLaterDate(pause.startDate, addDays(lastDate, 1));
+  return [
+    { ...pause, endDate: lastDate },
+    { ...pause, startDate: tailStartDate, keepsDoseCount: true },
+  ].filter(hasDays);
+}
+
 export function pauseComponent(
   component: NamedComponent,
-  range: DateRange,
-  options: PauseOptions,
+  pause: Pause,
+  context: PauseContext,
 ): NamedComponent {
-  return setPauses(component, mergeRanges([...component.pauses, range]), options);
+  const { endDate } = getPlanRange(context.startDate, component);
+  const pauses = [...component.pauses, ...splitPause(pause, endDate)];
+  if (isJsonEqual(mergeRanges(pauses), mergeRanges(component.pauses))) {
+    return component;
+  }
+  return setPauses(component, { pauses, keepsDoseCount: pause.keepsDoseCount }, context);
 }
 
 /** Ends the current pause before the next whole day, or cancels the next pause. */
-export function resumeComponent(component: NamedComponent, options: PauseOptions): NamedComponent {
-  const resumedPause = findResumablePause(component, options.now);
-  const lastPausedDate = addDays(getFirstWholeDate(component.timesOfDay, options.now), -1);
-  const pauses = component.pauses
-    .map((pause) => (pause === resumedPause ? { ...pause, endDate: lastPausedDate } : pause))
-    .filter((pause) => pause.startDate <= pause.endDate);
-  return setPauses(component, pauses, options);
+export function resumeComponent(component: NamedComponent, context: PauseContext): NamedComponent {
+  const range = findResumablePause(component, context.now);
+  if (!range) {
+    return component;
+  }
+  const lastPausedDate = addDays(getFirstWholeDate(component.timesOfDay, context.now), -1);
+  const resumedPauses = component.pauses.filter(
+    ({ endDate }) => endDate > lastPausedDate && isDateInRange(endDate, range),
+  );
+
+  // Each pause was applied to the result of the ones before it, so the newest is reversed first.
+  let resumed = component;
+  for (const resumedPause of resumedPauses.reverse()) {
+    const pauses = resumed.pauses
+      .map((pause) => (pause === resumedPause ? { ...pause, endDate: lastPausedDate } : pause))
+      .filter(hasDays);
+    resumed = setPauses(resumed, { pauses, keepsDoseCount: resumedPause.keepsDoseCount }, context);
+  }
+  return resumed;
 }

@@ -25,8 +25,10 @@ function listRepeatedAmounts(cycle: TestCycle) {
 
 function pauseTenDays(cycle: TestCycle) {
   const range = { startDate: '2027-02-04', endDate: '2027-02-13' };
-  const options = { startDate: '2027-02-01', keepsDoseCount: true, now: cycle.clock.getNow() };
-  cycle.editComponent(pauseComponent(cycle.getComponent(), range, options));
+  const context = { startDate: '2027-02-01', now: cycle.clock.getNow() };
+  cycle.editComponent(
+    pauseComponent(cycle.getComponent(), { ...range, keepsDoseCount: true }, context),
+  );
 }
 
 function takeLateAndShift(cycle: TestCycle, scheduledAt: string, takenAt: string) {

@@ -32,15 +32,15 @@ function getLastDoseId({ database }: TestCycle, componentId: string) {
   return requireValue(listComponentDoses(database, componentId).at(-1)).id;
 }
 
-function getPauseOptions(cycle: TestCycle, keepsDoseCount = true) {
-  return { startDate: '2027-02-01', keepsDoseCount, now: cycle.clock.getNow() };
+function getPauseContext(cycle: TestCycle) {
+  return { startDate: '2027-02-01', now: cycle.clock.getNow() };
 }
 
 function pauseCycle(cycle: TestCycle, endDate: string, keepsDoseCount = true) {
-  const range = { startDate: '2027-02-20', endDate };
-  const options = getPauseOptions(cycle, keepsDoseCount);
+  const pause = { startDate: '2027-02-20', endDate, keepsDoseCount };
+  const context = getPauseContext(cycle);
   const { components } = cycle.getPlan();
-  cycle.editPlan({ components: components.map((item) => pauseComponent(item, range, options)) });
+  cycle.editPlan({ components: components.map((item) => pauseComponent(item, pause, context)) });
 }
 
 describe('a later component of the same item', () => {
@@ -104,7 +104,7 @@ describe('a later component of the same item', () => {
     const cycle = await createRunningCycle(FROM_MARCH_1);
     pauseCycle(cycle, '2027-02-23');
 
-    cycle.editComponent(resumeComponent(cycle.getComponent(), getPauseOptions(cycle)));
+    cycle.editComponent(resumeComponent(cycle.getComponent(), getPauseContext(cycle)));
 
     expect(listDates(cycle)).toEqual(['03-01', '03-08']);
   });

@@ -50,7 +50,7 @@ function addPlan({ commitWrite }: TestApp) {
     components: [
       {
         amountSteps: [{ startDayIndex: 7, amount: 300 }],
-        pauses: [{ startDate: '2027-01-10', endDate: '2027-01-11' }],
+        pauses: [{ startDate: '2027-01-10', endDate: '2027-01-11', keepsDoseCount: true }],
       },
       { blendId: 'blend-1', frequency: 'weekdays', weekdays: [1, 4] },
     ],

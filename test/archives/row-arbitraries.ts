@@ -125,7 +125,15 @@ export const rowsArbitrary = fc.record({
       startOffsetDays: fc.nat(365),
       durationDays: dayCount,
       anchorDate: createOptional(date),
-      pauses: fc.array(date.map((startDate) => ({ startDate, endDate: addDays(startDate, 2) }))),
+      pauses: fc.array(
+        fc
+          .tuple(date, fc.boolean())
+          .map(([startDate, keepsDoseCount]) => ({
+            startDate,
+            endDate: addDays(startDate, 2),
+            keepsDoseCount,
+          })),
+      ),
       reminderOn: fc.boolean(),
       stoppedAt: createOptional(timestamp),
     },

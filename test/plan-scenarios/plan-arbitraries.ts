@@ -134,7 +134,7 @@ const extraDoseArbitrary = fc.oneof(
 // The last two are rarely offered by chance, so each follows the commands that lead to its offer.
 const planAdjustmentArbitrary = fc.oneof(
   createComponentSequence(['pauseComponent', pauseFields]),
-  createComponentSequence(['resumeComponent', { keepsDoseCount: fc.boolean() }]),
+  createComponentSequence(['resumeComponent', {}]),
   createComponentSequence(
     ['editComponent', { changes: fc.constant(SHIFTABLE_SCHEDULE) }],
     ['advanceClock', { minuteCount: minuteCountArbitrary }],

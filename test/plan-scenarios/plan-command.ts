@@ -32,7 +32,7 @@ export type ComponentCommand = { componentIndex: number } & (
   | { type: 'editComponent'; changes: ComponentOverrides }
   | { type: 'removeComponent' }
   | { type: 'pauseComponent'; daysFromToday: number; dayCount: number; keepsDoseCount: boolean }
-  | { type: 'resumeComponent'; keepsDoseCount: boolean }
+  | { type: 'resumeComponent' }
   | { type: 'shiftNextDose'; daysFromToday: number }
   | { type: 'extendComponent'; dayCount: number }
   | { type: 'logExtraDose'; minutesAgo: number }

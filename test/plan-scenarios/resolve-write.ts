@@ -173,13 +173,14 @@ function resolveComponentWrite(
       const { daysFromToday, dayCount, keepsDoseCount } = command;
       const firstDate = addDays(now.date, daysFromToday);
       const range = { startDate: firstDate, endDate: addDays(firstDate, dayCount - 1) };
-      const options = { startDate, keepsDoseCount, now };
-      return createSaveCall(plan, pauseComponent(component, range, options));
+      const pause = { ...range, keepsDoseCount };
+      return createSaveCall(plan, pauseComponent(component, pause, { startDate, now }));
     }
     case 'resumeComponent': {
-      const options = { startDate, keepsDoseCount: command.keepsDoseCount, now };
       const isResumable = findResumablePause(component, now) !== undefined;
-      return isResumable ? createSaveCall(plan, resumeComponent(component, options)) : null;
+      return isResumable
+        ? createSaveCall(plan, resumeComponent(component, { startDate, now }))
+        : null;
     }
     case 'shiftNextDose': {
       const saved = loadSavedComponent(context.database, plan, component);

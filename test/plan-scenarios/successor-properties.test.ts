@@ -27,12 +27,10 @@ function makeComponentsConsecutive(command: PlanCommand): PlanCommand {
 let moves: { earlier: Transition; later: Transition }[];
 
 beforeAll(async () => {
-  const scenarios = fc
-    .sample(planScenarioArbitrary, RUN_PARAMETERS)
-    .map((scenario) => ({
-      ...scenario,
-      commands: scenario.commands.map(makeComponentsConsecutive),
-    }));
+  const scenarios = fc.sample(planScenarioArbitrary, RUN_PARAMETERS).map((scenario) => ({
+    ...scenario,
+    commands: scenario.commands.map(makeComponentsConsecutive),
+  }));
   const transitions = (await Promise.all(scenarios.map(recordTransitions))).flat();
   moves = [...groupByKey(transitions, ({ command }) => command).values()]
     .map(([earlier, later]) => ({ earlier, later }))

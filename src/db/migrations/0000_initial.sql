@@ -89,6 +89,7 @@ CREATE TABLE `doses` (
 --> statement-breakpoint
 CREATE INDEX `doses_scheduledAt` ON `doses` (`scheduledAt`,`state`);--> statement-breakpoint
 CREATE INDEX `doses_componentId` ON `doses` (`componentId`,`scheduledAt`,`state`);--> statement-breakpoint
+CREATE INDEX `doses_actualAt` ON `doses` (`componentId`,`actualAt`) WHERE "doses"."actualAt" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `doses_rescheduledToDoseId` ON `doses` (`rescheduledToDoseId`) WHERE "doses"."rescheduledToDoseId" is not null;--> statement-breakpoint
 CREATE INDEX `doses_site` ON `doses` (`site`,`actualAt`) WHERE "doses"."site" is not null;--> statement-breakpoint
 CREATE INDEX `doses_vialId` ON `doses` (`vialId`) WHERE "doses"."vialId" is not null;--> statement-breakpoint

@@ -1,7 +1,8 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { UNITS } from '@/domain/amount';
-import type { DateRange, LocalTime, Weekday } from '@/domain/dates';
+import type { Pause } from '@/domain/component';
+import type { LocalTime, Weekday } from '@/domain/dates';
 import { FREQUENCIES, type AmountStep } from '@/domain/schedule';
 
 import { blends } from './blends';
@@ -43,7 +44,7 @@ export const cycleComponents = sqliteTable(
     startOffsetDays: integer().notNull(),
     durationDays: integer().notNull(),
     anchorDate: text(),
-    pauses: text({ mode: 'json' }).$type<DateRange[]>().notNull(),
+    pauses: text({ mode: 'json' }).$type<Pause[]>().notNull(),
     reminderOn: integer({ mode: 'boolean' }).notNull(),
     stoppedAt: text(),
   },

@@ -38,6 +38,7 @@ export const doses = sqliteTable(
   (table) => [
     index('doses_scheduledAt').on(table.scheduledAt, table.state),
     index('doses_componentId').on(table.componentId, table.scheduledAt, table.state),
+    index('doses_actualAt').on(table.componentId, table.actualAt).where(isNotNull(table.actualAt)),
     uniqueIndex('doses_rescheduledToDoseId')
       .on(table.rescheduledToDoseId)
       .where(isNotNull(table.rescheduledToDoseId)),

@@ -11,7 +11,7 @@ import {
 } from '@/domain/extension';
 import { createNumberTextSchema } from '@/domain/field-schemas';
 import { OverlapNotices } from '@/features/cycle-editor/overlap-notices';
-import { ScopeChips } from '@/features/pause/pause-controls';
+import { ScopeChips } from '@/features/pause/scope-chips';
 import { useRoutePlan } from '@/features/pause/use-route-plan';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';

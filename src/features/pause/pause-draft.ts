@@ -46,7 +46,11 @@ export function createPausedPlan(input: PauseInput): { plan: CyclePlan } | { err
         error: `${component.itemName} has a past, logged or moved dose on ${dateText}. Leave that day out.`,
       };
     }
-    const pausedComponent = pauseComponent(component, range, { startDate, keepsDoseCount, now });
+    const pausedComponent = pauseComponent(
+      component,
+      { ...range, keepsDoseCount },
+      { startDate, now },
+    );
     if (pausedComponent.durationDays > MAX_DURATION_DAYS) {
       return {
         error: `${component.itemName} would last over ${MAX_DURATION_DAYS} days. Shorten the pause, or don’t keep the number of doses.`,

@@ -18,10 +18,11 @@ import { FieldRow } from '@/ui/field-row';
 import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
+import { SwitchRow } from '@/ui/switch-row';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
-import { KeepCountSwitch, ScopeChips } from './pause-controls';
 import { createPausedPlan, getInitialPauseRange } from './pause-draft';
+import { ScopeChips } from './scope-chips';
 import { useRoutePlan } from './use-route-plan';
 
 function listPausableComponents(database: Database, plan: CyclePlan, now: Now): SavedComponent[] {
@@ -86,7 +87,14 @@ function PauseForm({ plan }: { plan: CyclePlan }): ReactElement {
           />
         </FieldRow>
       </RowGroup>
-      <KeepCountSwitch value={keepsDoseCount} onChange={setKeepsDoseCount} />
+      <RowGroup>
+        <SwitchRow
+          title="Keep the number of doses"
+          subtitle={keepsDoseCount ? 'The end date moves to fit them.' : 'The end date stays.'}
+          value={keepsDoseCount}
+          onChange={setKeepsDoseCount}
+        />
+      </RowGroup>
     </Sheet>
   );
 }

@@ -8,13 +8,14 @@ import { useFormatter } from '@/state/formatter-context';
 import { useNow } from '@/state/use-now';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Footnote } from '@/ui/footnote';
 import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
-import { KeepCountSwitch, ScopeChips } from './pause-controls';
+import { ScopeChips } from './scope-chips';
 import { useRoutePlan } from './use-route-plan';
 
 function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
@@ -23,7 +24,6 @@ function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
   const closeScreen = useCloseScreen();
   const openPreview = usePlanPreview();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [keepsDoseCount, setKeepsDoseCount] = useState(true);
 
   const pauses = listActiveComponents(plan).flatMap((component) => {
     const range = findResumablePause(component, now);
@@ -40,10 +40,10 @@ function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
   );
 
   function reviewResume(): void {
-    const options = { startDate: plan.startDate, keepsDoseCount, now };
+    const context = { startDate: plan.startDate, now };
     const components = plan.components.map((component) => {
       const isSelected = selectedPauses.some((pause) => pause.component === component);
-      return isSelected ? resumeComponent(component, options) : component;
+      return isSelected ? resumeComponent(component, context) : component;
     });
     openPreview({ plan: { ...plan, components }, onSaved: closeScreen });
   }
@@ -85,7 +85,7 @@ function ResumeForm({ plan }: { plan: CyclePlan }): ReactElement {
           />
         ))}
       </RowGroup>
-      <KeepCountSwitch value={keepsDoseCount} onChange={setKeepsDoseCount} />
+      <Footnote>If the pause moved the end date, it moves back.</Footnote>
     </Sheet>
   );
 }

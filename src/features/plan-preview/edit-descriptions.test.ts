@@ -57,9 +57,13 @@ describe('describeEdit', () => {
   ])('describes a pause of %j as "%s"', async (overrides, expectedText) => {
     const cycle = await createTestCycle(overrides);
     const range = { startDate: '2027-02-04', endDate: '2027-02-06' };
-    const options = { startDate: '2027-02-01', keepsDoseCount: true, now: cycle.clock.getNow() };
+    const context = { startDate: '2027-02-01', now: cycle.clock.getNow() };
 
-    const paused = pauseComponent(cycle.getComponent(), range, options);
+    const paused = pauseComponent(
+      cycle.getComponent(),
+      { ...range, keepsDoseCount: true },
+      context,
+    );
 
     expect(describeChanges(cycle, paused)).toEqual(['Paused Feb 4 – Feb 6', expectedText]);
   });

@@ -6,6 +6,7 @@ import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/do
 import { findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
+import { mergeRanges } from '@/domain/pause';
 import {
   formatFrequency,
   formatPlanAmounts,
@@ -30,8 +31,8 @@ const FIELD_FORMATTERS: ((component: NamedComponent, formatter: Formatter) => st
 ];
 
 function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: LocalDate): string[] {
-  const previousPauses = edit.previousComponent?.pauses ?? [];
-  const { pauses } = edit.component;
+  const previousPauses = mergeRanges(edit.previousComponent?.pauses ?? []);
+  const pauses = mergeRanges(edit.component.pauses);
   const changedPause = pauses.find(
     (pause) => !previousPauses.some((old) => isJsonEqual(old, pause)),
   );

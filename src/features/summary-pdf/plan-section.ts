@@ -4,6 +4,7 @@ import { addDays, getDatePart, type LocalDate } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey } from '@/domain/item';
+import { mergeRanges } from '@/domain/pause';
 import { formatFrequency, formatTimesOfDay } from '@/domain/plan-text';
 import { getPlanRange } from '@/domain/schedule';
 import { formatRecipe } from '@/features/blends/recipe-text';
@@ -64,7 +65,7 @@ function renderDates(
   formatter: Formatter,
 ): Content {
   const { pauses, stoppedAt } = component;
-  const details = pauses.map((pause) => `Paused ${formatFullRange(pause, formatter)}`);
+  const details = mergeRanges(pauses).map((pause) => `Paused ${formatFullRange(pause, formatter)}`);
   if (stoppedAt !== null) {
     details.push(`Stopped ${formatter.formatDate(getDatePart(stoppedAt), 'monthDayYear')}`);
   }

@@ -11,6 +11,7 @@ import {
   type LocalDate,
 } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
+import { mergeRanges } from '@/domain/pause';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
 import { Text } from '@/ui/text';
@@ -56,7 +57,7 @@ function listAnnotations(
       date: addDays(range.startDate, step.startDayIndex),
       text: formatter.formatAmount(step.amount, unit),
     })),
-    ...pauses.map((pause) => ({
+    ...mergeRanges(pauses).map((pause) => ({
       date: getLaterDate(pause.startDate, range.startDate),
       text: 'Paused',
     })),
@@ -88,7 +89,7 @@ export function TimelineBar({ bar, layout, startDate }: TimelineBarProps): React
   return (
     <>
       <View style={[styles.bar, { top, height, left: barLeft, width: getWidth(range) }]}>
-        {component.pauses.map((pause) => {
+        {mergeRanges(component.pauses).map((pause) => {
           const left = getDateLeft(layout, pause.startDate) - barLeft;
           return (
             <View key={pause.startDate} style={[styles.pause, { left, width: getWidth(pause) }]} />

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { NamedComponent } from '@/domain/component';
 import { Chip, ChipGroup } from '@/ui/chip';
-import { RowGroup } from '@/ui/row-group';
-import { SwitchRow } from '@/ui/switch-row';
 
 interface ScopeChipsProps {
   components: NamedComponent[];
@@ -32,23 +30,5 @@ export function ScopeChips({
         />
       ))}
     </ChipGroup>
-  );
-}
-
-interface KeepCountSwitchProps {
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function KeepCountSwitch({ value, onChange }: KeepCountSwitchProps): ReactElement {
-  return (
-    <RowGroup>
-      <SwitchRow
-        title="Keep the number of doses"
-        subtitle={value ? 'The end date moves to fit them.' : 'The end date stays.'}
-        value={value}
-        onChange={onChange}
-      />
-    </RowGroup>
   );
 }
