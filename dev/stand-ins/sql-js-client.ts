@@ -52,7 +52,8 @@ export class SqlJsClient implements SqliteClient {
     this.database.close();
   }
 
-  private executeQuery(
+  /** Every statement runs through this method, which the screen benchmark wraps to time it. */
+  executeQuery(
     query: string,
     parameters: SqlValue[],
     readRow: (statement: Statement) => unknown,
