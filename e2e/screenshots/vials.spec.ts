@@ -94,7 +94,11 @@ test('a vial added late', async ({ page }) => {
   await captureScreen(page, 'vial-editor-preview');
   await pressButton(page, 'Save vial');
   await captureScreen(page, 'vial-count-offer');
-  await pressButton(page, /^Count/);
+  await pressButton(page, 'Don’t count');
+  await pressButton(page, 'More');
+  await captureScreen(page, 'vial-menu-uncounted');
+  await pressButton(page, /^Count earlier doses/);
+  await pressButton(page, /^Count \d+ doses/);
   await captureScreen(page, 'vial-between-marks');
 });
 
