@@ -20,7 +20,7 @@ export const MAX_DURATION_DAYS = 365;
 export const MAX_TIMES_PER_DAY = 4;
 
 export interface Pause extends DateRange {
-  /** Whether the pause moved the end and the amount steps. Resuming reverses that. */
+  /** Whether pausing and resuming these days move the end and the amount steps with their doses. */
   keepsDoseCount: boolean;
 }
 

@@ -217,6 +217,19 @@ describe('resumeComponent', () => {
     },
   );
 
+  it('restores the steps within a pause without keepsDoseCount that outlasts the end', async () => {
+    const amountSteps = [
+      { startDayIndex: 14, amount: 2 },
+      { startDayIndex: 21, amount: 3 },
+    ];
+    const cycle = await createTestCycle({ ...WEEKLY, amount: 1, amountSteps });
+    savePause(cycle, { startDate: '2027-02-05', endDate: '2027-03-10' }, { keepsDoseCount: false });
+
+    saveResume(cycle);
+
+    expect(cycle.listAmounts()).toEqual([1, 1, 2, 3]);
+  });
+
   it('keeps a later, separate pause', async () => {
     const cycle = await createTestCycle();
     savePause(cycle, { startDate: '2027-02-09', endDate: '2027-02-09' });

@@ -76,19 +76,25 @@ interface PauseContext {
   now: Now;
 }
 
+/** Stores `pauses`, in which `changedPause` was added, shortened or removed. */
 function setPauses(
   component: NamedComponent,
-  { pauses, keepsDoseCount }: { pauses: Pause[]; keepsDoseCount: boolean },
+  { pauses, changedPause }: { pauses: Pause[]; changedPause: Pause },
   { startDate, now }: PauseContext,
 ): NamedComponent {
   const edited = { ...component, pauses };
-  if (!keepsDoseCount) {
+  if (!changedPause.keepsDoseCount) {
     return edited;
   }
-  return preserveDoseCount({ startDate, previous: component, edited, fromDate: now.date });
+  // An earlier step can lie within another pause, whose doses need it once they are resumed.
+  const fromDate = getLaterDate(now.date, changedPause.startDate);
+  return preserveDoseCount({ startDate, previous: component, edited, fromDate });
 }
 
-/** The days after `lastDate` lose no dose, so resuming them must not add one. */
+/**
+ * The days after the component's `lastDate` lose no dose. They are stored with `keepsDoseCount`, so
+ * that resuming them adds none if another edit has since moved the end.
+ */
 function splitPause(pause: Pause, lastDate: LocalDate): Pause[] {
   if (pause.keepsDoseCount || pause.endDate <= lastDate) {
     return [pause];
@@ -110,7 +116,7 @@ export function pauseComponent(
   if (isJsonEqual(mergeRanges(pauses), mergeRanges(component.pauses))) {
     return component;
   }
-  return setPauses(component, { pauses, keepsDoseCount: pause.keepsDoseCount }, context);
+  return setPauses(component, { pauses, changedPause: pause }, context);
 }
 
 /** Ends the current pause before the next whole day, or cancels the next pause. */
@@ -130,7 +136,7 @@ export function resumeComponent(component: NamedComponent, context: PauseContext
     const pauses = resumed.pauses
       .map((pause) => (pause === resumedPause ? { ...pause, endDate: lastPausedDate } : pause))
       .filter(hasDays);
-    resumed = setPauses(resumed, { pauses, keepsDoseCount: resumedPause.keepsDoseCount }, context);
+    resumed = setPauses(resumed, { pauses, changedPause: resumedPause }, context);
   }
   return resumed;
 }
