@@ -1,4 +1,5 @@
 import { endCycle } from '@/db/cycle-writes';
+import { loadSavedComponent } from '@/db/plan-edits';
 
 import type { ComponentOverrides } from '../../dev/sample-data/plan-builders';
 import { createTestCycle, WEEKLY, type TestCycle } from '../../test/create-test-cycle';
@@ -11,7 +12,11 @@ const FIVE_ON_TWO_OFF: ComponentOverrides = {
 };
 
 function getStartDate(cycle: TestCycle) {
-  return getRepeatStartDate(cycle.getCycle(), [cycle.getSavedComponent()], cycle.clock.getNow());
+  const plan = cycle.getPlan();
+  const savedComponents = plan.components.map((component) =>
+    loadSavedComponent(cycle.database, plan, component),
+  );
+  return getRepeatStartDate(cycle.getCycle(), savedComponents, cycle.clock.getNow());
 }
 
 describe('getRepeatStartDate', () => {
@@ -29,6 +34,13 @@ describe('getRepeatStartDate', () => {
     const cycle = await createTestCycle({ ...WEEKLY, durationDays: 22 });
 
     expect(getStartDate(cycle)).toBe('2027-03-01');
+  });
+
+  it("is a week after the last dose of the item's later component", async () => {
+    const components = [WEEKLY, { ...WEEKLY, startOffsetDays: 28, durationDays: 8 }];
+    const cycle = await createTestCycle({}, { components });
+
+    expect(getStartDate(cycle)).toBe('2027-03-15');
   });
 
   it.each([WEEKLY, FIVE_ON_TWO_OFF])(
