@@ -17,6 +17,7 @@ import {
 } from './field-schemas';
 import { getItemKey } from './item';
 import { createRepeatedComponents } from './repeat-schedule';
+import { fitComponentsToStartDate } from './start-date-change';
 
 export const MAX_COMPONENT_COUNT = 20;
 export const ENDING_NOTICE_DAYS = 3;
@@ -141,10 +142,8 @@ export function copyCyclePlan({ plan, doses, startDate, generateId }: CycleCopyI
     component,
     doses: doses.filter(({ componentId }) => componentId === component.id),
   }));
-  const components = createRepeatedComponents(sources, startDate).map((component) => ({
-    ...component,
-    id: generateId(),
-    cycleId,
-  }));
+  const change = { previousStartDate: plan.startDate, startDate };
+  const copies = fitComponentsToStartDate(createRepeatedComponents(sources), change);
+  const components = copies.map((component) => ({ ...component, id: generateId(), cycleId }));
   return { id: cycleId, name: plan.name, notes: plan.notes, startDate, components };
 }

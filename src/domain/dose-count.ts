@@ -1,6 +1,13 @@
 import { MAX_DURATION_DAYS, type NamedComponent } from './component';
-import type { LocalDate } from './dates';
-import { getPlanDayIndex, listDoseDayIndexes, type AmountStep, type Plan } from './schedule';
+import { DAYS_PER_WEEK, type LocalDate } from './dates';
+import { isJsonEqual } from './equality';
+import {
+  getAmountForDay,
+  getPlanDayIndex,
+  listDoseDayIndexes,
+  type AmountStep,
+  type Plan,
+} from './schedule';
 
 /** Far enough to find the first dose day beyond the longest valid duration. */
 const SEARCH_DAY_COUNT = 3 * MAX_DURATION_DAYS;
@@ -73,19 +80,38 @@ export function setAmountSteps(component: NamedComponent, steps: AmountStep[]): 
   return { ...component, amount: amountsByDayIndex.get(0) ?? component.amount, amountSteps };
 }
 
+export function listDoseDayAmounts(startDate: LocalDate, plan: Plan): number[] {
+  return listDoseDayIndexes(startDate, plan).map((dayIndex) => getAmountForDay(plan, dayIndex));
+}
+
+/**
+ * Returns the duration within `minimum` and `maximum` that is nearest to that of `plan`. Set
+ * weekdays prefer whole weeks, which have the same number of doses from any start.
+ */
+function clampDuration(plan: Plan, minimum: number, maximum: number): number {
+  const wholeWeekDays = Math.ceil(minimum / DAYS_PER_WEEK) * DAYS_PER_WEEK;
+  if (plan.frequency === 'weekdays' && wholeWeekDays <= maximum) {
+    return wholeWeekDays;
+  }
+  return Math.min(Math.max(plan.durationDays, minimum), maximum);
+}
+
 /**
  * Fits the duration and the steps of `component` so that it has one dose day for each of `amounts`,
- * as far as the longest duration allows.
+ * as far as the longest duration allows. Returns it unchanged if it has them, or `amounts` is empty.
  */
 export function fitDoseDayAmounts(
   component: NamedComponent,
   startDate: LocalDate,
   amounts: number[],
 ): NamedComponent {
+  if (amounts.length === 0 || isJsonEqual(listDoseDayAmounts(startDate, component), amounts)) {
+    return component;
+  }
   const doseDays = listDoseDayIndexes(startDate, { ...component, durationDays: MAX_DURATION_DAYS });
   const lastDoseDay = doseDays.slice(0, amounts.length).at(-1) ?? 0;
   const firstSurplusDay = doseDays[amounts.length] ?? MAX_DURATION_DAYS;
-  const durationDays = Math.min(Math.max(component.durationDays, lastDoseDay + 1), firstSurplusDay);
+  const durationDays = clampDuration(component, lastDoseDay + 1, firstSurplusDay);
 
   const steps = amounts
     .map((amount, index) => ({ startDayIndex: doseDays[index] ?? MAX_DURATION_DAYS, amount }))

@@ -9,14 +9,22 @@ import {
 } from '../../test/create-test-cycle';
 import { copyCyclePlan } from './cycle';
 import { shiftLaterDoses } from './dose-follow-ups';
-import { pauseComponent } from './pause';
-import { createRepeatedComponent } from './repeat-schedule';
+import { pauseComponent, resumeComponent } from './pause';
 import { generateDoses } from './schedule';
 
 const REPEAT_START_DATE = '2027-06-02';
 
+function repeatCycle(cycle: TestCycle) {
+  return copyCyclePlan({
+    plan: cycle.getPlan(),
+    doses: readTables(cycle.database).doses,
+    startDate: REPEAT_START_DATE,
+    generateId: cycle.services.generateId,
+  });
+}
+
 function repeatComponent(cycle: TestCycle) {
-  return createRepeatedComponent(cycle.getSavedComponent(), REPEAT_START_DATE);
+  return requireValue(repeatCycle(cycle).components[0]);
 }
 
 function listRepeatedAmounts(cycle: TestCycle) {
@@ -40,13 +48,37 @@ function takeLateAndShift(cycle: TestCycle, scheduledAt: string, takenAt: string
   );
 }
 
-describe('createRepeatedComponent', () => {
+describe('the copy of a component', () => {
   it('has the dose count of a paused source', async () => {
     const cycle = await createTestCycle({ durationDays: 56, timesOfDay: ['08:00', '20:00'] });
 
     pauseTenDays(cycle);
 
     expect(listRepeatedAmounts(cycle)).toHaveLength(112);
+  });
+
+  it.each(['2027-02-01', '2027-02-03'])(
+    'has the 56 days of a weekday source from %s that was paused and resumed',
+    async (startDate) => {
+      const cycle = await createTestCycle(
+        { frequency: 'weekdays', weekdays: [1, 4], durationDays: 56 },
+        { startDate },
+      );
+      const getContext = () => ({ startDate, now: cycle.clock.getNow() });
+      const pause = { startDate: '2027-02-25', endDate: '2027-03-06', keepsDoseCount: true };
+      cycle.editComponent(pauseComponent(cycle.getComponent(), pause, getContext()));
+      cycle.takeDosesUntil('2027-03-02T14:00');
+
+      cycle.editComponent(resumeComponent(cycle.getComponent(), getContext()));
+
+      expect(repeatComponent(cycle).durationDays).toBe(56);
+    },
+  );
+
+  it('has the dose count of a source that starts on another weekday', async () => {
+    const cycle = await createTestCycle({ frequency: 'weekdays', weekdays: [4], durationDays: 10 });
+
+    expect(listRepeatedAmounts(cycle)).toHaveLength(1);
   });
 
   it('starts a step at the same dose when the copy starts on another weekday', async () => {
@@ -83,7 +115,7 @@ describe('createRepeatedComponent', () => {
 
     cycle.editComponent({ everyN: 3 });
 
-    expect(repeatComponent(cycle).amountSteps).toEqual([{ startDayIndex: 30, amount: 500 }]);
+    expect(repeatComponent(cycle).amountSteps).toEqual([{ startDayIndex: 28, amount: 500 }]);
   });
 
   it('omits the gap of a source that was extended after its end', async () => {
@@ -180,12 +212,7 @@ describe('the copy of two consecutive components of one item', () => {
     cycle.takeDosesUntil('2027-02-08T12:00');
     cycle.editComponent(cycle.draftShift(date));
 
-    const copy = copyCyclePlan({
-      plan: cycle.getPlan(),
-      doses: readTables(cycle.database).doses,
-      startDate: REPEAT_START_DATE,
-      generateId: cycle.services.generateId,
-    });
+    const copy = repeatCycle(cycle);
 
     const dates = copy.components
       .flatMap((component) => generateDoses(REPEAT_START_DATE, component))

@@ -1,9 +1,9 @@
 import { isSuccessor, MAX_DURATION_DAYS, type NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
-import { addDays, getDatePart, type LocalDate } from './dates';
+import { getDatePart } from './dates';
 import { getDoseDate } from './dose';
 import { fitDoseDayAmounts } from './dose-count';
-import { getAmountForDay, getPlanDayIndex, listDoseDayIndexes } from './schedule';
+import { getAmountForDay, getLastCycleDay, getPlanDayIndex, listDoseDayIndexes } from './schedule';
 
 /** What set a component's `anchorDate`. Earlier frequencies are not stored, so it is inferred. */
 type AnchorCause = 'none' | 'shift' | 'frequencyChange' | 'unknown';
@@ -12,6 +12,7 @@ type AnchorCause = 'none' | 'shift' | 'frequencyChange' | 'unknown';
 function listPlannedDays({ startDate, component, doses }: SavedComponent): number[] {
   const dates = new Set(doses.filter(({ origin }) => origin === 'plan').map(getDoseDate));
   const savedDays = [...dates]
+    .sort()
     .map((date) => getPlanDayIndex(startDate, component, date))
     .filter((dayIndex) => dayIndex < component.durationDays);
   const lastSavedDay = Math.max(-1, ...savedDays);
@@ -97,26 +98,18 @@ function listRepeatedAmounts(source: SavedComponent): number[] {
 }
 
 /**
- * Returns the component of `source` for a cycle that starts on `startDate`, without its pauses,
- * anchor or stop. Where those moved doses, the duration and steps are fitted so that the number of
- * dose days stays and each step starts at the same dose.
+ * Returns the component of `source` at `startOffsetDays`, without its pauses, anchor and stop. Those
+ * lengthened it and delayed its steps, so both are fitted to its doses again.
  */
-export function createRepeatedComponent(
-  source: SavedComponent,
-  startDate: LocalDate,
-): NamedComponent {
-  const { component } = source;
-  const copy = { ...component, pauses: [], anchorDate: null, stoppedAt: null };
-  const amounts = listRepeatedAmounts(source);
-  // Extending a component that had ended leaves pattern days without doses.
-  const hasGap = amounts.length < listDoseDayIndexes(source.startDate, copy).length;
-  const wasInterrupted = hasGap || component.pauses.length > 0 || component.anchorDate !== null;
-  return wasInterrupted && amounts.length > 0 ? fitDoseDayAmounts(copy, startDate, amounts) : copy;
-}
-
-/** Returns the last of the `dayIndexes` of `component`, counted from the cycle's start. */
-function getLastCycleDay(component: NamedComponent, dayIndexes: number[]): number {
-  return component.startOffsetDays + Math.max(0, ...dayIndexes);
+function createRepeatedComponent(source: SavedComponent, startOffsetDays: number): NamedComponent {
+  const copy = {
+    ...source.component,
+    startOffsetDays,
+    pauses: [],
+    anchorDate: null,
+    stoppedAt: null,
+  };
+  return fitDoseDayAmounts(copy, source.startDate, listRepeatedAmounts(source));
 }
 
 interface RepeatedComponent {
@@ -133,7 +126,6 @@ function getRepeatedOffset(source: SavedComponent, predecessors: RepeatedCompone
   const sourceLastDays = predecessors.map((earlier) =>
     getLastCycleDay(earlier.source.component, listPlannedDays(earlier.source)),
   );
-  // The source's start date is used so that another start weekday alone moves nothing.
   const copyLastDays = predecessors.map(({ copy }) =>
     getLastCycleDay(copy, listDoseDayIndexes(source.startDate, copy)),
   );
@@ -143,13 +135,10 @@ function getRepeatedOffset(source: SavedComponent, predecessors: RepeatedCompone
 }
 
 /**
- * Repeats each of `sources`. A later component of an item keeps its distance from
- * the last dose before it, which moves when pauses and shifts are removed.
+ * Repeats each of `sources`, from the same start date. A later component of an item keeps its
+ * distance from the last dose before it, which moves when pauses and shifts are removed.
  */
-export function createRepeatedComponents(
-  sources: SavedComponent[],
-  startDate: LocalDate,
-): NamedComponent[] {
+export function createRepeatedComponents(sources: SavedComponent[]): NamedComponent[] {
   const sourcesByStart = [...sources].sort(
     (first, second) => first.component.startOffsetDays - second.component.startOffsetDays,
   );
@@ -159,9 +148,7 @@ export function createRepeatedComponents(
       isSuccessor(source.component, earlier.source.component),
     );
     const startOffsetDays = getRepeatedOffset(source, predecessors);
-    const movedDayCount = startOffsetDays - source.component.startOffsetDays;
-    const copy = createRepeatedComponent(source, addDays(startDate, movedDayCount));
-    repeats.push({ source, copy: { ...copy, startOffsetDays } });
+    repeats.push({ source, copy: createRepeatedComponent(source, startOffsetDays) });
   }
   return repeats
     .map(({ copy }) => copy)

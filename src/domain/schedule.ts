@@ -145,6 +145,11 @@ export function listDoseDayIndexes(startDate: LocalDate, plan: Plan): number[] {
   return dayIndexes;
 }
 
+/** Returns the last of the `dayIndexes` of `plan`, counted from the cycle's start. */
+export function getLastCycleDay(plan: Plan, dayIndexes: number[]): number {
+  return plan.startOffsetDays + Math.max(0, ...dayIndexes);
+}
+
 export function getAmountForDay(plan: Plan, dayIndex: number): number {
   const currentStep = plan.amountSteps?.findLast((step) => step.startDayIndex <= dayIndex);
   return currentStep?.amount ?? plan.amount;

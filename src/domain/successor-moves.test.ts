@@ -81,6 +81,22 @@ describe('a later component of the same item', () => {
     expect(listDates(cycle)).toEqual(['03-04', '03-08', '03-11']);
   });
 
+  it('still follows a component that was lengthened into its days without a dose', async () => {
+    const cycle = await createTestCycle(
+      {},
+      {
+        components: [
+          { ...WEEKLY, durationDays: 25 },
+          { frequency: 'weekdays', weekdays: [4], startOffsetDays: 25, durationDays: 14 },
+        ],
+      },
+    );
+
+    cycle.editComponent({ durationDays: 27 });
+
+    expect(cycle.getPlan().components[1]?.startOffsetDays).toBe(31);
+  });
+
   it('moves the component after it too', async () => {
     const cycle = await createRunningCycle(FROM_MARCH_1, FROM_MARCH_15);
 

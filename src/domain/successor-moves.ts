@@ -10,14 +10,14 @@ import {
 import { listActiveComponents, upsertComponent, type CyclePlan } from './cycle';
 import { addDays, countDaysBetween, getLaterDate, type LocalDate } from './dates';
 import { getDoseDate, isUpcoming } from './dose';
-import { fitDoseDayAmounts } from './dose-count';
+import { fitDoseDayAmounts, listDoseDayAmounts } from './dose-count';
 import { findDoseShift } from './dose-changes';
 import { getMinIntervalDays } from './dose-interval';
 import { isJsonEqual } from './equality';
 import { getFirstWholeDate } from './frequency-change';
 import { groupByKey } from './group-by';
 import { getItemKey } from './item';
-import { getAmountForDay, getPlanRange, listDoseDayIndexes } from './schedule';
+import { getPlanRange } from './schedule';
 import type { Now } from './time';
 
 interface MoveContext {
@@ -71,12 +71,6 @@ function getMovedFirstDate(predecessors: Predecessor[], previousFirstDate: Local
   ]);
 }
 
-function listDoseDayAmounts(startDate: LocalDate, component: NamedComponent): number[] {
-  return listDoseDayIndexes(startDate, component).map((dayIndex) =>
-    getAmountForDay(component, dayIndex),
-  );
-}
-
 /** Returns `component` with the same doses from `firstDate`, or null if they exceed a limit. */
 function moveStart(
   component: NamedComponent,
@@ -89,9 +83,6 @@ function moveStart(
   }
   const amounts = listDoseDayAmounts(startDate, component);
   const moved = { ...component, startOffsetDays, anchorDate: null };
-  if (isJsonEqual(listDoseDayAmounts(startDate, moved), amounts)) {
-    return moved;
-  }
   // Weekdays and pauses do not move with the start.
   const fitted = fitDoseDayAmounts(moved, startDate, amounts);
   return isJsonEqual(listDoseDayAmounts(startDate, fitted), amounts) ? fitted : null;
@@ -111,7 +102,9 @@ function followPredecessors(input: {
     return draft;
   }
   const firstDate = getMovedFirstDate(predecessors, getDoseDate(firstDose));
-  if (firstDate === getDoseDate(firstDose)) {
+  // With set weekdays, the days before the first dose can overlap although no dose does.
+  const startsAfterEnds = predecessors.every(({ edit }) => isSuccessor(draft, edit.component));
+  if (firstDate === getDoseDate(firstDose) && startsAfterEnds) {
     return draft;
   }
   // A new start replaces every dose row.
