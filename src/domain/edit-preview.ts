@@ -1,4 +1,4 @@
-import type { ComponentEdit } from './component-edit';
+import { hasNewPattern, type ComponentEdit } from './component-edit';
 import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
 import { getDoseDate, getDoseStatus, type Dose } from './dose';
 import { findLatestDoseDate } from './frequency-change';
@@ -23,6 +23,18 @@ export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | und
   return candidates.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
 }
 
+function findNewAnchorDate({ component, previousComponent }: ComponentEdit): LocalDate | null {
+  return component.anchorDate === previousComponent?.anchorDate ? null : component.anchorDate;
+}
+
+/** For an edit that anchors the same pattern on another date, returns the next dose without it. */
+export function findUnshiftedNextDose(edit: ComponentEdit, now: Now): Dose | undefined {
+  if (findNewAnchorDate(edit) === null || hasNewPattern(edit)) {
+    return undefined;
+  }
+  return edit.previousDoses.find((dose) => getDoseStatus(dose, now) === 'planned');
+}
+
 interface ScheduleStart {
   firstDoseDate: LocalDate;
   /** Of the latest earlier dose that is taken or still planned. */
@@ -31,9 +43,9 @@ interface ScheduleStart {
 
 /** Returns where the doses continue after an edit that sets a new `anchorDate`. */
 export function findScheduleStart(edit: ComponentEdit, now: Now): ScheduleStart | undefined {
-  const { component, previousComponent, keptDoses, addedDoses } = edit;
-  const { anchorDate } = component;
-  if (anchorDate === null || anchorDate === previousComponent?.anchorDate) {
+  const { keptDoses, addedDoses } = edit;
+  const anchorDate = findNewAnchorDate(edit);
+  if (anchorDate === null) {
     return undefined;
   }
   const [firstDoseDate] = [...keptDoses.filter(({ state }) => state === 'pending'), ...addedDoses]

@@ -175,12 +175,12 @@ describe('a cycle near its last dose', () => {
   it('is announced three days before', async () => {
     await startApp({ cycles: [{ startDate: '2027-01-02' }] });
 
-    expect(screen.getByText('Winter recovery ends Mon, Jan 11')).toBeOnTheScreen();
+    expect(screen.getByText('Last dose of Winter recovery: Mon, Jan 11')).toBeOnTheScreen();
   });
 
   it('is not announced four days before', async () => {
     await startApp({ cycles: [{ startDate: '2027-01-03' }] });
 
-    expect(screen.queryByText(/Winter recovery ends/)).toBeNull();
+    expect(screen.queryByText(/^Last dose of/)).toBeNull();
   });
 });

@@ -9,6 +9,7 @@ import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import type { BannerProps } from '@/ui/banner';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 export function useEndingBanner(now: Now): BannerProps | null {
   const formatter = useFormatter();
@@ -17,9 +18,10 @@ export function useEndingBanner(now: Now): BannerProps | null {
   if (!cycle?.lastDoseDate) {
     return null;
   }
+  const dateText = formatter.formatInlineDate(cycle.lastDoseDate, now.date);
   return {
     icon: Flag,
-    message: `${cycle.name} ends ${formatter.formatInlineDate(cycle.lastDoseDate, now.date)}`,
+    message: `Last dose of ${cycle.name}: ${preventLineBreaks(dateText)}`,
     action: {
       title: 'Extend',
       onPress: () => router.navigate(`/extend/${cycle.id}`),

@@ -64,6 +64,15 @@ describe('Extend', () => {
     expect(components.map(({ durationDays }) => durationDays)).toEqual(expectedDurations);
   });
 
+  it('is reviewed with the date of its last dose', async () => {
+    await openExtendSheet(WEEKLY);
+    await fillField('Extend by', '1');
+
+    await pressButton('Review extension');
+
+    expect(screen.getByLabelText('Mar 1 last dose')).toBeOnTheScreen();
+  });
+
   it.each([
     ['', 'Enter a number'],
     ['2', 'No dose falls in these days'],

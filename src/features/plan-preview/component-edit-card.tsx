@@ -1,19 +1,25 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listChangedDoses, listRemovedDoses, type ComponentEdit } from '@/domain/component-edit';
+import {
+  findLastDoseDates,
+  listChangedDoses,
+  listRemovedDoses,
+  type ComponentEdit,
+} from '@/domain/component-edit';
 import type { LocalDate } from '@/domain/dates';
 import { findDoseShift } from '@/domain/dose-changes';
 import {
   findLastTakenTime,
   findMovedDoseOnAddedDate,
   findNextDose,
+  findUnshiftedNextDose,
   getUnitScaleChange,
   listUnitCorrectableDoses,
 } from '@/domain/edit-preview';
 import { formatCount } from '@/domain/plural';
-import { getPlanRange } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { Banner } from '@/ui/banner';
@@ -24,7 +30,7 @@ import { StatRow, type Stat } from '@/ui/stat-row';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
-import { describeEdit } from './edit-descriptions';
+import { describeEdit, describeUnshiftedDose } from './edit-descriptions';
 import { describeShortGap, type ShortGap } from './short-gaps';
 
 interface ComponentEditCardProps {
@@ -45,9 +51,10 @@ export function ComponentEditCard({
   onChangeCorrectsUnit,
 }: ComponentEditCardProps): ReactElement {
   const formatter = useFormatter();
-  const { component, previousComponent, addedDoses } = edit;
+  const { component, addedDoses } = edit;
   const amountText = formatter.formatAmount(component.amount, component.unit);
   const movedDose = findMovedDoseOnAddedDate(edit);
+  const unshiftedDose = findUnshiftedNextDose(edit, now);
   const scaleChange = getUnitScaleChange(edit);
   const correctableCount = listUnitCorrectableDoses(edit).length;
   const lastTakenTime = findLastTakenTime(edit);
@@ -60,7 +67,7 @@ export function ComponentEditCard({
     if (shift) {
       return [
         { value: shift.doseCount, caption: shift.doseCount === 1 ? 'dose moved' : 'doses moved' },
-        { value: formatter.formatDate(shift.lastDoseDate, 'monthDay'), caption: 'final dose' },
+        { value: formatter.formatDate(shift.lastDoseDate, 'monthDay'), caption: 'last dose' },
       ];
     }
 
@@ -72,9 +79,9 @@ export function ComponentEditCard({
         caption: 'changed',
       },
     ];
-    if (previousComponent && previousComponent.durationDays !== component.durationDays) {
-      const { endDate } = getPlanRange(startDate, component);
-      stats.push({ value: formatter.formatDate(endDate, 'monthDay'), caption: 'new end' });
+    const dates = findLastDoseDates(edit);
+    if (dates && dates.lastDate !== dates.previousLastDate) {
+      stats.push({ value: formatter.formatDate(dates.lastDate, 'monthDay'), caption: 'last dose' });
     }
     return stats;
   }
@@ -90,6 +97,12 @@ export function ComponentEditCard({
             </Text>
           ))}
         </View>
+        {unshiftedDose && (
+          <Banner
+            icon={CalendarClock}
+            message={describeUnshiftedDose(unshiftedDose, formatter, now.date)}
+          />
+        )}
         {shortGap && (
           <Banner
             icon={TriangleAlert}

@@ -1,5 +1,6 @@
 import { shiftLaterDoses } from '@/domain/dose-follow-ups';
-import { pauseComponent } from '@/domain/pause';
+import { pauseComponent, resumeComponent } from '@/domain/pause';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 
 import type { ComponentOverrides } from '../../../dev/sample-data/plan-builders';
 import {
@@ -29,11 +30,12 @@ function createSteppedCycle() {
 }
 
 function describeChanges(cycle: TestCycle, changes: ComponentOverrides) {
-  return describeEdit(cycle.previewEdit(changes), {
+  const descriptions = describeEdit(cycle.previewEdit(changes), {
     startDate: '2027-02-01',
     formatter: TEST_FORMATTER,
     now: cycle.clock.getNow(),
   });
+  return descriptions.map((text) => text.replaceAll(NO_BREAK_SPACE, ' '));
 }
 
 describe('describeEdit', () => {
@@ -47,7 +49,8 @@ describe('describeEdit', () => {
 
     expect(describeChanges(cycle, requireValue(shifted))).toEqual([
       '4 doses move 2 days later',
-      'First dose on the new schedule: Wed, Feb 17, 7 days after the one before',
+      'First dose on the new schedule: Wed, Feb 17',
+      'Gap from the previous dose: 7 days',
     ]);
   });
 
@@ -66,6 +69,18 @@ describe('describeEdit', () => {
     );
 
     expect(describeChanges(cycle, paused)).toEqual(['Paused Feb 4 – Feb 6', expectedText]);
+  });
+
+  it('names the first dose after a resumed pause', async () => {
+    const cycle = await createTestCycle(WEEKLY);
+    const getContext = () => ({ startDate: '2027-02-01', now: cycle.clock.getNow() });
+    const pause = { startDate: '2027-02-04', endDate: '2027-02-20', keepsDoseCount: false };
+    cycle.editComponent(pauseComponent(cycle.getComponent(), pause, getContext()));
+    cycle.takeDosesUntil('2027-02-12T14:00');
+
+    const resumed = resumeComponent(cycle.getComponent(), getContext());
+
+    expect(describeChanges(cycle, resumed)).toEqual(['Resumes Mon, Feb 15']);
   });
 
   it.each([

@@ -1,9 +1,9 @@
 import type { NamedComponent } from '@/domain/component';
 import { listChangedDoses, type ComponentEdit } from '@/domain/component-edit';
-import { addDays, countDaysBetween, type LocalDate } from '@/domain/dates';
-import { getDoseDate } from '@/domain/dose';
+import { countDaysBetween, getTimePart, type LocalDate } from '@/domain/dates';
+import { getDoseDate, type Dose } from '@/domain/dose';
 import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/domain/dose-changes';
-import { findScheduleStart } from '@/domain/edit-preview';
+import { findNextDose, findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
 import { mergeRanges } from '@/domain/pause';
@@ -15,6 +15,7 @@ import {
 } from '@/domain/plan-text';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 interface DescriptionContext {
   /** The edited cycle's start date. */
@@ -30,7 +31,15 @@ const FIELD_FORMATTERS: ((component: NamedComponent, formatter: Formatter) => st
   (component): string => (component.reminderOn ? 'reminders on' : 'reminders off'),
 ];
 
-function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: LocalDate): string[] {
+/** Names the next dose instead of the day after the pause, on which no dose has to fall. */
+function describeResume(edit: ComponentEdit, formatter: Formatter, now: Now): string {
+  const nextDose = findNextDose(edit, now);
+  return nextDose
+    ? `Resumes ${formatter.formatInlineDate(getDoseDate(nextDose), now.date)}`
+    : 'Pause ended';
+}
+
+function listPauseChanges(edit: ComponentEdit, formatter: Formatter, now: Now): string[] {
   const previousPauses = mergeRanges(edit.previousComponent?.pauses ?? []);
   const pauses = mergeRanges(edit.component.pauses);
   const changedPause = pauses.find(
@@ -44,8 +53,8 @@ function listPauseChanges(edit: ComponentEdit, formatter: Formatter, today: Loca
     (old) => old.startDate === changedPause.startDate && old.endDate > changedPause.endDate,
   );
   return isShortened
-    ? [`Resumes ${formatter.formatInlineDate(addDays(changedPause.endDate, 1), today)}`]
-    : [`Paused ${formatter.formatDateRange(changedPause, today)}`];
+    ? [describeResume(edit, formatter, now)]
+    : [`Paused ${formatter.formatDateRange(changedPause, now.date)}`];
 }
 
 /** Names the first dose instead of `anchorDate`, on which no dose has to fall. */
@@ -55,12 +64,13 @@ function describeScheduleStart(edit: ComponentEdit, formatter: Formatter, now: N
     return [];
   }
   const { firstDoseDate, previousDoseDate } = start;
-  const startText = `First dose on the new schedule: ${formatter.formatInlineDate(firstDoseDate, now.date)}`;
+  const dateText = preventLineBreaks(formatter.formatInlineDate(firstDoseDate, now.date));
+  const startText = `First dose on the new schedule: ${dateText}`;
   if (previousDoseDate === undefined) {
     return [startText];
   }
   const gapText = formatCount(countDaysBetween(previousDoseDate, firstDoseDate), 'day');
-  return [`${startText}, ${gapText} after the one before`];
+  return [startText, `Gap from the previous dose: ${gapText}`];
 }
 
 function describeSuccessorMove(
@@ -117,7 +127,10 @@ function describeAmounts(
 function describeTiming(edit: ComponentEdit, previous: NamedComponent): string[] {
   const shift = findDoseShift(edit);
   if (!shift) {
-    return describeTextChange(formatPlanSpan(previous), formatPlanSpan(edit.component));
+    return describeTextChange(
+      preventLineBreaks(formatPlanSpan(previous)),
+      preventLineBreaks(formatPlanSpan(edit.component)),
+    );
   }
   const subject = formatCount(shift.doseCount, 'dose moves', 'doses move');
   return shift.dayCount === null
@@ -140,7 +153,7 @@ export function describeEdit(edit: ComponentEdit, context: DescriptionContext): 
 
   return [
     ...describeSuccessorMove(edit, formatter, now.date),
-    ...listPauseChanges(edit, formatter, now.date),
+    ...listPauseChanges(edit, formatter, now),
     ...describeAmounts(edit, previousComponent, context),
     ...FIELD_FORMATTERS.flatMap((formatField) =>
       describeTextChange(
@@ -151,4 +164,11 @@ export function describeEdit(edit: ComponentEdit, context: DescriptionContext): 
     ...describeTiming(edit, previousComponent),
     ...describeScheduleStart(edit, formatter, now),
   ];
+}
+
+export function describeUnshiftedDose(dose: Dose, formatter: Formatter, today: LocalDate): string {
+  const dateText = preventLineBreaks(formatter.formatInlineDate(getDoseDate(dose), today));
+  const timeText = preventLineBreaks(formatter.formatTime(getTimePart(dose.scheduledAt)));
+  const amountText = preventLineBreaks(formatter.formatAmount(dose.plannedAmount, dose.unit));
+  return `If you keep the plan, the next dose is ${dateText}, ${timeText} (${amountText}).`;
 }

@@ -15,6 +15,14 @@ import { getPlanPreviewWithGaps } from './plan-preview-query';
 import { planPreviewRequestAtom, type PlanPreviewRequest } from './use-plan-preview';
 import { useSaveCycle } from './use-save-cycle';
 
+/** Counts the items, because the sheet's height can hide a whole card. */
+function formatSubtitle(itemCount: number, correctsUnit: boolean): string {
+  const historyText = correctsUnit
+    ? 'The unit of past doses changes too.'
+    : 'Logged doses stay as they are.';
+  return itemCount > 1 ? `${itemCount} items change.\n${historyText}` : historyText;
+}
+
 function PlanPreviewContent({
   plan,
   title = 'Save these changes?',
@@ -53,11 +61,7 @@ function PlanPreviewContent({
   return (
     <Sheet
       title={title}
-      subtitle={
-        unitCorrectionIds.length === 0
-          ? 'Logged doses stay as they are.'
-          : 'The unit of past doses changes too.'
-      }
+      subtitle={formatSubtitle(edits.length, unitCorrectionIds.length > 0)}
       footer={
         <>
           <Button

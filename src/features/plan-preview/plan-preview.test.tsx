@@ -21,6 +21,22 @@ describe('the preview of a shift', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says how many items change', async () => {
+    await takeLateDose([{ components: [WEEKLY, { ...WEEKLY, startOffsetDays: 28 }] }]);
+
+    expect(screen.getByText(/^2 items change\./)).toBeOnTheScreen();
+  });
+
+  it('names the next dose of the unchanged plan', async () => {
+    const amountSteps = [{ startDayIndex: 21, amount: 500 }];
+
+    await takeLateDose([{ components: [{ ...WEEKLY, amountSteps }] }]);
+
+    expect(
+      screen.getByText('If you keep the plan, the next dose is tomorrow, 8:00 AM (500 mcg).'),
+    ).toBeOnTheScreen();
+  });
+
   it('warns when the next cycle follows too soon', async () => {
     const spring = { id: 'spring', name: 'Spring', startDate: '2027-03-01' };
 

@@ -43,7 +43,7 @@ describe('before a later component of the same cycle', () => {
     cycle.commitWrite(markDosesSkipped, [secondDose.id]);
 
     expect(describeGaps(cycle, cycle.draftShift('2027-02-21'))).toEqual([
-      'The final dose is on Sun, Feb 28. This item starts again on Mon, Mar 1, only 1 day later.',
+      'The last dose is on Sun, Feb 28. This item starts again on Mon, Mar 1, only 1 day later.',
     ]);
   });
 });
@@ -53,7 +53,7 @@ describe('before a later cycle', () => {
     const cycle = await createCycleBeforeSpring();
 
     expect(describeGaps(cycle, { everyN: 6 })).toEqual([
-      'The final dose is on Fri, Feb 26. This item starts again in Spring on Mon, Mar 1, only 3 days later.',
+      'The last dose is on Fri, Feb 26. This item starts again in Spring on Mon, Mar 1, only 3 days later.',
     ]);
   });
 
@@ -61,7 +61,7 @@ describe('before a later cycle', () => {
     const cycle = await createCycleBeforeSpring();
 
     expect(describeGaps(cycle, { durationDays: 42 })).toEqual([
-      'The final dose is on Mon, Mar 8. This item starts again in Spring on Mon, Mar 1, so the two overlap.',
+      'The last dose is on Mon, Mar 8. This item starts again in Spring on Mon, Mar 1, so the two overlap.',
     ]);
   });
 

@@ -98,5 +98,5 @@ export function describeShortGap(gap: ShortGap, formatter: Formatter, today: Loc
   const dayCount = countDaysBetween(lastDoseDate, firstDoseDate);
   const gapText =
     dayCount > 0 ? `only ${formatCount(dayCount, 'day')} later` : 'so the two overlap';
-  return `The final dose is on ${lastText}. This item starts again${cycleText} on ${firstText}, ${gapText}.`;
+  return `The last dose is on ${lastText}. This item starts again${cycleText} on ${firstText}, ${gapText}.`;
 }
