@@ -83,6 +83,14 @@ describe('the schedule', () => {
     expect(screen.getByText('4 doses · Feb 3 – Feb 24 · 0.4 mcg in total')).toBeOnTheScreen();
   });
 
+  it('shows a total of 1000 mcg or more in mg', async () => {
+    await openNewComponent();
+
+    await fillField('Amount per dose', '1000');
+
+    expect(screen.getByText('28 doses · Feb 3 – Mar 2 · 28 mg in total')).toBeOnTheScreen();
+  });
+
   it('has 8 doses in 10 days at 5 on, 2 off', async () => {
     await openNewComponent();
 

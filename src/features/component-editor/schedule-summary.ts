@@ -2,6 +2,7 @@ import type { Unit } from '@/domain/amount';
 import type { LocalDate } from '@/domain/dates';
 import { removeFloatingPointError } from '@/domain/decimal';
 import { getDoseDate } from '@/domain/dose';
+import { scaleTotal } from '@/domain/dose-totals';
 import type { Formatter } from '@/domain/formatter';
 import { formatCount } from '@/domain/plural';
 import type { GeneratedDose } from '@/domain/schedule';
@@ -34,7 +35,11 @@ export function formatScheduleSummary({
   ];
   if (totalUnit !== null) {
     const total = doses.reduce((sum, dose) => sum + dose.plannedAmount, 0);
-    parts.push(`${formatter.formatAmount(removeFloatingPointError(total), totalUnit)} in total`);
+    const { amount, unit } = scaleTotal({
+      amount: removeFloatingPointError(total),
+      unit: totalUnit,
+    });
+    parts.push(`${formatter.formatAmount(amount, unit)} in total`);
   }
   return parts.join(' · ');
 }

@@ -13,6 +13,7 @@ import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useNow } from '@/state/use-now';
 import { ListRow } from '@/ui/list-row';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 /** Returns the date that `draft` would count from once saved, or null if it is not weekly. */
 function findWeeklyAnchorDate(
@@ -48,7 +49,7 @@ export function ComponentRow({ startDate, component, onPress }: ComponentRowProp
   const summary = [
     formatPlanAmounts(component, formatter),
     anchorDate ? `${cadence} on ${formatter.formatDate(anchorDate, 'shortWeekday')}` : cadence,
-    formatPlanSpan(component),
+    preventLineBreaks(formatPlanSpan(component)),
   ].join(' · ');
   return <ListRow title={component.itemName} subtitle={summary} onPress={onPress} />;
 }

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { Control } from 'react-hook-form';
 
 import { MAX_DURATION_DAYS } from '@/domain/component';
-import type { CyclePlan } from '@/domain/cycle';
+import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import { idSchema, localDateSchema, nameSchema, noteTextSchema } from '@/domain/field-schemas';
 import type { ComponentDraft } from '@/features/component-editor/use-component-editor';
@@ -35,6 +35,17 @@ interface NewComponentInput {
   firstDate: LocalDate;
 }
 
+/** Returns the days until the cycle's end, or a default if no component runs that late. */
+function getInitialDuration(plan: CyclePlan, startOffsetDays: number): number {
+  const endOffsets = listActiveComponents(plan).map(
+    (component) => component.startOffsetDays + component.durationDays,
+  );
+  const remainingDayCount = Math.max(0, ...endOffsets) - startOffsetDays;
+  return remainingDayCount > 0
+    ? Math.min(remainingDayCount, MAX_DURATION_DAYS)
+    : INITIAL_DURATION_DAYS;
+}
+
 export function createComponentDraft({
   id,
   plan,
@@ -42,6 +53,7 @@ export function createComponentDraft({
   firstDate,
 }: NewComponentInput): ComponentDraft {
   const offsetDays = countDaysBetween(plan.startDate, firstDate);
+  const startOffsetDays = Math.min(Math.max(0, offsetDays), MAX_DURATION_DAYS);
   const lastComponent = plan.components.at(-1);
 
   return {
@@ -59,8 +71,8 @@ export function createComponentDraft({
     activeDayCount: null,
     inactiveDayCount: null,
     timesOfDay: [INITIAL_TIME],
-    startOffsetDays: Math.min(Math.max(0, offsetDays), MAX_DURATION_DAYS),
-    durationDays: INITIAL_DURATION_DAYS,
+    startOffsetDays,
+    durationDays: getInitialDuration(plan, startOffsetDays),
     anchorDate: null,
     pauses: [],
     reminderOn: true,
