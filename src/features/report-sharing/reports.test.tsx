@@ -94,7 +94,7 @@ describe('cycle summary', () => {
     cycle.commitWrite(saveSideEffect, { ...entry, id: 'c', name: 'Nausea' });
     await renderApp(cycle, SUMMARY_PATH);
 
-    await pressButton('Headache, Up to strong, 2 times');
+    await pressButton('Headache, Up to strong · 2 h in total, 2 times');
 
     expect(screen.getAllByRole('button', { name: /1 h, Feb 1$/ })).toHaveLength(2);
   });

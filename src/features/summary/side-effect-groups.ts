@@ -1,4 +1,5 @@
 import type { CycleSideEffects } from '@/db/cycle-summary';
+import { formatDuration } from '@/domain/duration';
 import { groupByKey } from '@/domain/group-by';
 import type { SideEffect } from '@/domain/side-effect';
 import { COMPARISON_DAY_COUNT } from '@/domain/summary-periods';
@@ -30,4 +31,20 @@ export function groupSideEffects(sideEffects: SideEffect[]): SideEffectGroup[] {
         second.strongestEntry.severity - first.strongestEntry.severity ||
         second.entries.length - first.entries.length,
     );
+}
+
+/** Returns "14 days", "3 h in total" or "ongoing", and null if no entry has a duration. */
+export function formatGroupDuration(entries: SideEffect[]): string | null {
+  if (entries.some(({ ongoing }) => ongoing)) {
+    return 'ongoing';
+  }
+  const minuteCount = entries.reduce((sum, entry) => sum + (entry.durationMinutes ?? 0), 0);
+  if (minuteCount === 0) {
+    return null;
+  }
+  const durationText = formatDuration(minuteCount);
+  if (entries.some(({ durationMinutes }) => durationMinutes === null)) {
+    return `at least ${durationText}`;
+  }
+  return entries.length === 1 ? durationText : `${durationText} in total`;
 }

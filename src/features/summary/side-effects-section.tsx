@@ -5,11 +5,13 @@ import type { CycleSummary } from '@/db/cycle-summary';
 import { SeverityBars } from '@/features/side-effects/severity-bars';
 import { SEVERITY_TITLES } from '@/features/side-effects/side-effect-text';
 import { ListRow } from '@/ui/list-row';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
 
 import { EmptyCard } from './empty-card';
 import {
+  formatGroupDuration,
   groupSideEffects,
   SIDE_EFFECT_TITLES,
   type SideEffectGroup,
@@ -21,6 +23,14 @@ function formatSeverity({ strongestEntry, entries }: SideEffectGroup): string {
   const title = SEVERITY_TITLES[strongestEntry.severity];
   const isUniform = entries.every(({ severity }) => severity === strongestEntry.severity);
   return isUniform ? title : `Up to ${title.toLowerCase()}`;
+}
+
+/** Returns "Mild · 14 days". */
+function formatSubtitle(group: SideEffectGroup): string {
+  const durationText = formatGroupDuration(group.entries);
+  return durationText === null
+    ? formatSeverity(group)
+    : `${formatSeverity(group)} · ${preventLineBreaks(durationText)}`;
 }
 
 interface SideEffectsSectionProps {
@@ -46,7 +56,7 @@ export function SideEffectsSection({ summary, period }: SideEffectsSectionProps)
             key={group.strongestEntry.id}
             leading={<SeverityBars severity={group.strongestEntry.severity} />}
             title={group.strongestEntry.name}
-            subtitle={formatSeverity(group)}
+            subtitle={formatSubtitle(group)}
             value={group.entries.length === 1 ? 'Once' : `${group.entries.length} times`}
             onPress={() => openEntries(group)}
           />
