@@ -31,7 +31,7 @@ const DENIED_MESSAGES: Record<ImageSource, string> = {
 
 const FAILURE_MESSAGES: Record<Exclude<PhotoFailure, 'denied'>, string> = {
   unreadable: 'That image can’t be read. Choose another one.',
-  diskFull: 'This phone is out of space. Free some up, then try again.',
+  diskFull: 'Not enough space for the photo. Free up some storage and try again.',
   failed: 'The photo couldn’t be added. Try again, or choose another one.',
 };
 

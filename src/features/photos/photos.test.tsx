@@ -82,7 +82,7 @@ describe('adding', () => {
 
     await pressButton('Choose from library');
 
-    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not enough space/)).toBeOnTheScreen();
   });
 
   it('leaves no file if the trial has ended meanwhile', async () => {
