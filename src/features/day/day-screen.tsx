@@ -9,6 +9,7 @@ import { listExtraDoseTargets } from '@/features/dose-edit/extra-dose-targets';
 import { DoseCard } from '@/features/doses/dose-card';
 import { DoseRow } from '@/features/doses/dose-row';
 import { QuickAddTiles } from '@/features/log-entries/quick-add-tiles';
+import { AfterPaint } from '@/state/after-paint';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useNow } from '@/state/use-now';
@@ -68,7 +69,9 @@ export function DayScreen(): ReactElement {
       {date <= now.date && (
         <>
           <SectionHeader title="Add to this day" />
-          <QuickAddTiles date={date} onSelect={(href) => router.navigate(href)} />
+          <AfterPaint>
+            <QuickAddTiles date={date} onSelect={(href) => router.navigate(href)} />
+          </AfterPaint>
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { PurchaseCard } from '@/features/purchase/purchase-card';
 import { RemindersSection } from '@/features/reminders/reminders-section';
+import { AfterPaint } from '@/state/after-paint';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen';
@@ -21,15 +22,17 @@ export function SettingsScreen(): ReactElement {
       <PreferencesSection />
       <RemindersSection />
       <DataSection />
-      <SectionHeader title="About" />
-      <RowGroup>
-        <ListRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />
-        <ListRow
-          icon={FileText}
-          title="Disclaimer"
-          onPress={() => router.navigate('/disclaimer')}
-        />
-      </RowGroup>
+      <AfterPaint>
+        <SectionHeader title="About" />
+        <RowGroup>
+          <ListRow icon={ShieldCheck} title="Privacy" onPress={() => router.navigate('/privacy')} />
+          <ListRow
+            icon={FileText}
+            title="Disclaimer"
+            onPress={() => router.navigate('/disclaimer')}
+          />
+        </RowGroup>
+      </AfterPaint>
     </Screen>
   );
 }

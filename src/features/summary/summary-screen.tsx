@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { getCycleSummary } from '@/db/cycle-summary';
 import { getCycleRange, type CycleWithDates } from '@/domain/cycle';
 import { useRouteCycle } from '@/features/cycles/use-route-cycle';
+import { AfterPaint } from '@/state/after-paint';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useNow } from '@/state/use-now';
@@ -45,11 +46,13 @@ function Summary({ cycle }: { cycle: CycleWithDates }): ReactElement {
       <DosesCard summary={summary} today={now.date} />
       <ExtraDosesSection components={summary.components} today={now.date} />
       <AveragesSection summary={summary} />
-      {summary.periodRanges.during && <SideEffectsSection summary={summary} period="during" />}
-      {summary.sideEffects.after.length > 0 && (
-        <SideEffectsSection summary={summary} period="after" />
-      )}
-      {summary.photos.length > 0 && <PhotosSection summary={summary} />}
+      <AfterPaint>
+        {summary.periodRanges.during && <SideEffectsSection summary={summary} period="during" />}
+        {summary.sideEffects.after.length > 0 && (
+          <SideEffectsSection summary={summary} period="after" />
+        )}
+        {summary.photos.length > 0 && <PhotosSection summary={summary} />}
+      </AfterPaint>
     </Screen>
   );
 }
