@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { CheckIn } from '@/domain/check-in';
+import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
 import { EntryRow } from '@/features/log-entries/entry-row';
 import { useFormatter } from '@/state/formatter-context';
@@ -25,7 +26,7 @@ function formatSummary(checkIn: CheckIn, formatter: Formatter): string {
   return [moodText, formatSleep(checkIn, formatter)].filter(Boolean).join(' · ');
 }
 
-export function CheckInRow({ checkIn, title }: { checkIn: CheckIn; title: string }): ReactElement {
+function CheckInRowContent({ checkIn, title }: { checkIn: CheckIn; title: string }): ReactElement {
   const formatter = useFormatter();
 
   return (
@@ -38,3 +39,5 @@ export function CheckInRow({ checkIn, title }: { checkIn: CheckIn; title: string
     />
   );
 }
+
+export const CheckInRow = memo(CheckInRowContent, isJsonEqual);

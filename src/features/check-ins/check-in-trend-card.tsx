@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findFirstCheckInDate, listCheckInValues } from '@/db/check-ins';
@@ -80,7 +80,7 @@ function CheckInChart(props: CheckInChartProps): ReactElement {
   );
 }
 
-export function CheckInTrendCard(): ReactElement {
+export const CheckInTrendCard = memo(function CheckInTrendCard(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
   const [period, setPeriod] = useAtom(checkInPeriodAtom);
@@ -113,7 +113,7 @@ export function CheckInTrendCard(): ReactElement {
       <PeriodControl value={period} onChange={setPeriod} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.md },

@@ -11,6 +11,8 @@ import { usePagedQuery } from '@/state/use-paged-query';
 import { CheckInRow } from './check-in-row';
 import { CheckInTrendCard } from './check-in-trend-card';
 
+const INITIAL_CELL_COUNT = 5;
+
 export function CheckInsTab(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
@@ -30,6 +32,7 @@ export function CheckInsTab(): ReactElement {
     <MonthList
       entries={checkIns}
       header={<CheckInTrendCard />}
+      initialCellCount={INITIAL_CELL_COUNT}
       getEntryDate={({ date }) => date}
       renderRow={(checkIn) => (
         <CheckInRow checkIn={checkIn} title={formatDateInMonth(checkIn.date, today, formatter)} />

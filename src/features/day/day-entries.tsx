@@ -14,7 +14,6 @@ import type { Photo } from '@/domain/photo';
 import type { Now } from '@/domain/time';
 import { CheckInRow } from '@/features/check-ins/check-in-row';
 import { JournalRow } from '@/features/journal/journal-row';
-import { ENTRY_KINDS } from '@/features/log-entries/entry-kinds';
 import { EntryRow } from '@/features/log-entries/entry-row';
 import { formatMetricValue } from '@/features/metrics/metric-text';
 import { UNIT_KIND_ICONS } from '@/features/metrics/unit-kind-style';
@@ -23,7 +22,6 @@ import { PhotoImage } from '@/features/photos/photo-image';
 import { SideEffectRow } from '@/features/side-effects/side-effect-row';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
@@ -84,20 +82,10 @@ export function DayEntries({ date, now }: { date: LocalDate; now: Now }): ReactE
         .map((entry) => <MetricRow key={entry.id} type={type} entry={entry} />),
     ),
     ...sideEffects.map(({ sideEffect }) => (
-      <SideEffectRow
-        key={sideEffect.id}
-        sideEffect={sideEffect}
-        today={now.date}
-        icon={ENTRY_KINDS.sideEffect.icon}
-      />
+      <SideEffectRow key={sideEffect.id} sideEffect={sideEffect} today={now.date} hasIcon />
     )),
     ...journalEntries.map((entry) => (
-      <JournalRow
-        key={entry.id}
-        entry={entry}
-        title="Journal"
-        leading={<IconTile icon={ENTRY_KINDS.journal.icon} />}
-      />
+      <JournalRow key={entry.id} entry={entry} title="Journal" hasIcon />
     )),
     ...photos.map((photo) => <PhotoRow key={photo.id} photo={photo} />),
   ];

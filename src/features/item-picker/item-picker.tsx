@@ -1,11 +1,12 @@
 import Blend from 'lucide-react-native/icons/blend';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { listBlends } from '@/db/blends';
 import { listRecentComponents } from '@/db/components';
 import { listIngredientNames } from '@/domain/blend';
+import type { CatalogPeptide } from '@/domain/catalog';
 import { matchesSearch, pickNamedItem, searchCatalog } from '@/domain/item';
 import { useOpenWithRequest } from '@/state/screen-request';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -21,6 +22,8 @@ import { spacing } from '@/ui/tokens';
 
 import { newBlendRequestAtom, type ItemPickerRequest } from './use-item-picker';
 
+/** The rows that fit under a few blends and recent items on a tall phone. */
+const INITIAL_ROW_COUNT = 6;
 const LIST_WINDOW_SCREEN_COUNT = 5;
 const NO_ITEM = { catalogId: null, blendId: null, customName: null };
 
@@ -84,6 +87,22 @@ function RecentSection({ searchText, onSelect }: SectionProps): ReactElement | n
   );
 }
 
+interface PeptideRowProps extends Pick<ItemPickerRequest, 'onSelect'> {
+  peptide: CatalogPeptide;
+}
+
+const PeptideRow = memo(function PeptideRow({ peptide, onSelect }: PeptideRowProps): ReactElement {
+  const { id, name, defaultUnit } = peptide;
+
+  return (
+    <ListRow
+      title={name}
+      value={defaultUnit}
+      onPress={() => onSelect({ item: { ...NO_ITEM, catalogId: id, itemName: name }, defaultUnit })}
+    />
+  );
+});
+
 interface ItemPickerProps extends ItemPickerRequest {
   leading: 'back' | 'close';
 }
@@ -108,6 +127,7 @@ export function ItemPicker({
       </View>
       <FlatList
         data={peptides}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={LIST_WINDOW_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -138,15 +158,9 @@ export function ItemPicker({
         ListEmptyComponent={
           <Footnote>Nothing in the list matches. You can use it as a custom name.</Footnote>
         }
-        renderItem={({ item: { id, name, defaultUnit }, index }) => (
+        renderItem={({ item, index }) => (
           <RowGroupItem index={index} rowCount={peptides.length}>
-            <ListRow
-              title={name}
-              value={defaultUnit}
-              onPress={() =>
-                onSelect({ item: { ...NO_ITEM, catalogId: id, itemName: name }, defaultUnit })
-              }
-            />
+            <PeptideRow peptide={item} onSelect={onSelect} />
           </RowGroupItem>
         )}
       />

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 
+import { isJsonEqual } from '@/domain/equality';
 import type { JournalEntry } from '@/domain/journal';
+import { ENTRY_KINDS } from '@/features/log-entries/entry-kinds';
 import { EntryRow } from '@/features/log-entries/entry-row';
+import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 
 import { buildExcerpt } from './journal-excerpt';
@@ -11,15 +14,21 @@ interface JournalRowProps {
   entry: JournalEntry;
   title: string;
   searchText?: string;
-  leading?: ReactNode;
+  hasIcon?: boolean;
 }
 
-export function JournalRow({ entry, searchText = '', ...rowProps }: JournalRowProps): ReactElement {
+function JournalRowContent({
+  entry,
+  title,
+  searchText = '',
+  hasIcon,
+}: JournalRowProps): ReactElement {
   const parts = buildExcerpt(entry.text, searchText);
 
   return (
     <EntryRow
-      {...rowProps}
+      leading={hasIcon && <IconTile icon={ENTRY_KINDS.journal.icon} />}
+      title={title}
       note={parts.map(({ text }) => text).join('')}
       styledNote={parts.map(({ text, isMatch }, index) =>
         isMatch ? (
@@ -34,3 +43,5 @@ export function JournalRow({ entry, searchText = '', ...rowProps }: JournalRowPr
     />
   );
 }
+
+export const JournalRow = memo(JournalRowContent, isJsonEqual);

@@ -15,6 +15,8 @@ import { spacing } from '@/ui/tokens';
 
 import { JournalRow } from './journal-row';
 
+const INITIAL_CELL_COUNT = 9;
+
 export function JournalTab(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
@@ -47,6 +49,7 @@ export function JournalTab(): ReactElement {
           )}
         </View>
       }
+      initialCellCount={INITIAL_CELL_COUNT}
       getEntryDate={({ date }) => date}
       renderRow={(entry) => (
         <JournalRow

@@ -13,7 +13,10 @@ interface MonthListProps<Entry> {
   /** The latest first. */
   entries: Entry[];
   header?: ReactElement;
+  /** The cells that fit under `header` on a tall phone. A month adds two: a header and a footer. */
+  initialCellCount: number;
   getEntryDate: (entry: Entry) => LocalDate;
+  /** Each write and each page returns new objects, so memoize the row by value. */
   renderRow: (entry: Entry) => ReactElement;
   onEndReached: () => void;
 }
@@ -22,6 +25,7 @@ interface MonthListProps<Entry> {
 export function MonthList<Entry extends { id: string }>({
   entries,
   header,
+  initialCellCount,
   getEntryDate,
   renderRow,
   onEndReached,
@@ -32,6 +36,7 @@ export function MonthList<Entry extends { id: string }>({
   return (
     <SectionList
       sections={groupIntoMonthSections(entries, getEntryDate, formatter)}
+      initialNumToRender={initialCellCount}
       contentContainerStyle={contentStyle}
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"

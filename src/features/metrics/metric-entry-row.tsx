@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
+import { isJsonEqual } from '@/domain/equality';
 import type { MetricEntry } from '@/domain/metric';
 import {
   appendUnitSymbol,
@@ -25,7 +26,7 @@ interface MetricEntryRowProps {
   today: LocalDate;
 }
 
-export function MetricEntryRow(props: MetricEntryRowProps): ReactElement {
+function MetricEntryRowContent(props: MetricEntryRowProps): ReactElement {
   const { entry, previousEntry, unit, decimalCount, today } = props;
   const formatter = useFormatter();
   const dateText = formatter.formatRelativeDate(entry.date, today);
@@ -61,3 +62,5 @@ export function MetricEntryRow(props: MetricEntryRowProps): ReactElement {
     />
   );
 }
+
+export const MetricEntryRow = memo(MetricEntryRowContent, isJsonEqual);

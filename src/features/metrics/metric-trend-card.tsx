@@ -1,8 +1,9 @@
 import { useAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findFirstMetricDate, listDailyMetricValues } from '@/db/metric-entries';
+import { isJsonEqual } from '@/domain/equality';
 import type { MetricEntry, MetricType } from '@/domain/metric';
 import { convertFromSI, getMetricChange, type MetricUnit } from '@/domain/metric-units';
 import { getTrendRange } from '@/domain/trend';
@@ -24,7 +25,7 @@ interface MetricTrendCardProps {
   latestEntry: MetricEntry;
 }
 
-export function MetricTrendCard({ type, unit, latestEntry }: MetricTrendCardProps): ReactElement {
+function MetricTrendCardContent({ type, unit, latestEntry }: MetricTrendCardProps): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
   const [period, setPeriod] = useAtom(metricPeriodAtom);
@@ -66,3 +67,5 @@ export function MetricTrendCard({ type, unit, latestEntry }: MetricTrendCardProp
     </Card>
   );
 }
+
+export const MetricTrendCard = memo(MetricTrendCardContent, isJsonEqual);

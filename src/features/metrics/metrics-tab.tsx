@@ -25,6 +25,9 @@ import { MetricTypeChips } from './metric-type-chips';
 import { resolveMetricType, selectedMetricTypeIdAtom } from './selected-metric-type';
 import { useMetricUnit } from './use-metric-unit';
 
+/** The rows that fit under the chart on a tall phone. */
+const INITIAL_ROW_COUNT = 4;
+
 export function MetricsTab(): ReactElement {
   const today = useToday();
   const contentStyle = useListContentStyle();
@@ -41,6 +44,7 @@ export function MetricsTab(): ReactElement {
   return (
     <FlatList
       data={entries}
+      initialNumToRender={INITIAL_ROW_COUNT}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <>

@@ -1,5 +1,5 @@
 import { atom } from 'jotai';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { listPhotos } from '@/db/photos';
 import type { Photo } from '@/domain/photo';
@@ -29,6 +29,14 @@ export function PhotoChooserScreen(): ReactElement {
   const { rows: photos, loadMoreRows } = usePagedQuery(listPhotos);
   const closeScreen = useCloseScreen();
 
+  const selectPhoto = useCallback(
+    (photo: Photo) => {
+      request?.onSelect(photo);
+      closeScreen();
+    },
+    [closeScreen, request],
+  );
+
   if (request === null) {
     return <MissingScreen />;
   }
@@ -38,10 +46,7 @@ export function PhotoChooserScreen(): ReactElement {
       <PhotoGrid
         photos={photos}
         disabledPhotoId={request.disabledPhotoId}
-        onSelect={(photo) => {
-          request.onSelect(photo);
-          closeScreen();
-        }}
+        onSelect={selectPhoto}
         onEndReached={loadMoreRows}
       />
     </ScreenFrame>

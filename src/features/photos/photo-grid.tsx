@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
 import type { Photo } from '@/domain/photo';
@@ -14,6 +14,8 @@ import { Touchable } from '@/ui/touchable';
 import { PhotoImage } from './photo-image';
 
 const COLUMN_COUNT = 3;
+/** The rows, month headers and month footers that fit on a tall phone. */
+const INITIAL_CELL_COUNT = 7;
 /** In screen heights. Each mounted thumbnail holds a decoded image. */
 const RENDER_WINDOW_SIZE = 5;
 
@@ -22,6 +24,39 @@ function splitIntoRows(photos: Photo[]): Photo[][] {
     photos.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
   );
 }
+
+interface ThumbnailProps extends Photo {
+  disabled: boolean;
+  onSelect: (photo: Photo) => void;
+}
+
+/** Takes the photo's fields as props, because each write and each page returns new objects. */
+const Thumbnail = memo(function Thumbnail({
+  disabled,
+  onSelect,
+  ...photo
+}: ThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const formatter = useFormatter();
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        label={`Photo, ${formatter.formatDate(photo.date, 'monthDayYear')}`}
+        disabled={disabled}
+        style={styles.thumbnail}
+        onPress={() => onSelect(photo)}
+      >
+        <PhotoImage photo={photo} fit="cover" />
+        <View style={styles.dateBadge}>
+          <Text variant="tiny" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {formatter.formatDate(photo.date, 'monthDay')}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+});
 
 interface PhotoGridProps {
   /** The newest first. */
@@ -48,27 +83,19 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
       keyExtractor={(row) => row.map(({ id }) => id).join()}
       contentContainerStyle={contentStyle}
       stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => <ListSectionHeader title={section.title} />}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.map((photo) => (
-            <View key={photo.id} style={styles.cell}>
-              <Touchable
-                label={`Photo, ${formatter.formatDate(photo.date, 'monthDayYear')}`}
-                disabled={photo.id === disabledPhotoId}
-                style={styles.thumbnail}
-                onPress={() => onSelect(photo)}
-              >
-                <PhotoImage photo={photo} fit="cover" />
-                <View style={styles.dateBadge}>
-                  <Text variant="tiny" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                    {formatter.formatDate(photo.date, 'monthDay')}
-                  </Text>
-                </View>
-              </Touchable>
-            </View>
+            <Thumbnail
+              key={photo.id}
+              {...photo}
+              disabled={photo.id === disabledPhotoId}
+              onSelect={onSelect}
+            />
           ))}
         </View>
       )}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listPhotos } from '@/db/photos';
+import type { Photo } from '@/domain/photo';
 import { EmptyTab } from '@/features/log-entries/empty-tab';
 import { usePagedQuery } from '@/state/use-paged-query';
 import { ListRow } from '@/ui/list-row';
@@ -11,6 +12,10 @@ import { RowGroup } from '@/ui/row-group';
 import { spacing } from '@/ui/tokens';
 
 import { PhotoGrid } from './photo-grid';
+
+function openPhoto({ id }: Photo): void {
+  router.navigate(`/photo/${id}`);
+}
 
 export function PhotosTab(): ReactElement {
   const { rows: photos, loadMoreRows } = usePagedQuery(listPhotos);
@@ -42,7 +47,7 @@ export function PhotosTab(): ReactElement {
           </RowGroup>
         </View>
       }
-      onSelect={({ id }) => router.navigate(`/photo/${id}`)}
+      onSelect={openPhoto}
       onEndReached={loadMoreRows}
     />
   );

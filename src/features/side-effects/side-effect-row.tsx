@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
+import { isJsonEqual } from '@/domain/equality';
 import type { SideEffect } from '@/domain/side-effect';
+import { ENTRY_KINDS } from '@/features/log-entries/entry-kinds';
 import { useFormatter } from '@/state/formatter-context';
-import type { IconSource } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 
 import { SeverityBars } from './severity-bars';
@@ -14,22 +15,22 @@ interface SideEffectRowProps {
   sideEffect: SideEffect;
   today: LocalDate;
   value?: string;
-  /** Replaces the severity bars. */
-  icon?: IconSource;
+  /** The icon replaces the severity bars. */
+  hasIcon?: boolean;
 }
 
-export function SideEffectRow({
+function SideEffectRowContent({
   sideEffect,
   today,
   value,
-  icon,
+  hasIcon,
 }: SideEffectRowProps): ReactElement {
   const formatter = useFormatter();
 
   return (
     <ListRow
-      icon={icon}
-      leading={!icon && <SeverityBars severity={sideEffect.severity} />}
+      icon={hasIcon ? ENTRY_KINDS.sideEffect.icon : undefined}
+      leading={!hasIcon && <SeverityBars severity={sideEffect.severity} />}
       title={sideEffect.name}
       subtitle={formatSideEffectSummary(sideEffect, formatter, today)}
       value={value}
@@ -37,3 +38,5 @@ export function SideEffectRow({
     />
   );
 }
+
+export const SideEffectRow = memo(SideEffectRowContent, isJsonEqual);

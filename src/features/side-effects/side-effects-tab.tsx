@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listEndedSideEffects, listOngoingSideEffects } from '@/db/side-effects';
@@ -16,12 +16,16 @@ import { spacing } from '@/ui/tokens';
 import { OngoingCard } from './ongoing-card';
 import { SideEffectRow } from './side-effect-row';
 
+const INITIAL_CELL_COUNT = 10;
+const NO_IDS: string[] = [];
+
 export function SideEffectsTab(): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
+  const navigation = useNavigation();
   // A side effect that is ended here keeps its card, with Undo, until the user leaves the screen.
-  const [justEndedIds, setJustEndedIds] = useState<string[]>([]);
-  useFocusEffect(useCallback(() => () => setJustEndedIds([]), []));
+  const [justEndedIds, setJustEndedIds] = useState(NO_IDS);
+  useEffect(() => navigation.addListener('blur', () => setJustEndedIds(NO_IDS)), [navigation]);
 
   const cardEffects = useDatabaseQuery(listOngoingSideEffects, justEndedIds);
   const { rows, loadMoreRows } = usePagedQuery(listEndedSideEffects);
@@ -58,6 +62,7 @@ export function SideEffectsTab(): ReactElement {
     <MonthList
       entries={endedEffects}
       header={cardEffects.length > 0 ? ongoingSection : undefined}
+      initialCellCount={INITIAL_CELL_COUNT}
       getEntryDate={({ startedAt }) => getDatePart(startedAt)}
       renderRow={(sideEffect) => (
         <SideEffectRow
