@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import { findBlend, saveBlend } from '@/db/blends';
@@ -31,12 +31,27 @@ import { useTextField } from '@/ui/use-text-field';
 import {
   blendFormSchema,
   getBlendFormValues,
+  type BlendFormControl,
   type BlendFormOutput,
   type BlendFormValues,
 } from './blend-form';
 import { DeleteBlendButton } from './delete-blend-button';
 import { IngredientFields } from './ingredient-fields';
 import { RecipeNotice } from './recipe-notice';
+
+const NameField = memo(function NameField({
+  control,
+}: {
+  control: BlendFormControl;
+}): ReactElement {
+  const field = useTextField(control, 'name');
+
+  return (
+    <RowGroup>
+      <TextFieldRow label="Name" placeholder="Name your blend" autoCorrect={false} {...field} />
+    </RowGroup>
+  );
+});
 
 export function BlendEditorScreen(): ReactElement {
   const { generateId } = useServices();
@@ -55,7 +70,6 @@ export function BlendEditorScreen(): ReactElement {
     getBlendFormValues(blend, useFormatter()),
   );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
-  const nameField = useTextField(control, 'name');
   const { fields: ingredients, append, remove } = useFieldArray({ control, name: 'ingredients' });
   const listError = formState.errors.ingredients?.root ?? formState.errors.ingredients;
 
@@ -91,14 +105,7 @@ export function BlendEditorScreen(): ReactElement {
       }
       footer={<Button title="Save blend" onPress={() => void handleSubmit(submitBlend)()} />}
     >
-      <RowGroup>
-        <TextFieldRow
-          label="Name"
-          placeholder="Name your blend"
-          autoCorrect={false}
-          {...nameField}
-        />
-      </RowGroup>
+      <NameField control={control} />
       <RecipeNotice blendId={blendId} />
       <SectionHeader title="What one vial holds" />
       <RowGroup>
@@ -108,7 +115,7 @@ export function BlendEditorScreen(): ReactElement {
             control={control}
             ingredient={ingredient}
             index={index}
-            onRemove={() => remove(index)}
+            onRemove={remove}
           />
         ))}
         {ingredients.length < MAX_INGREDIENT_COUNT && (

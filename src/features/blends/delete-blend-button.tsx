@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { deleteBlend, isBlendInUse } from '@/db/blends';
 import type { Blend } from '@/domain/blend';
@@ -7,7 +7,7 @@ import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Button } from '@/ui/button';
 
-export function DeleteBlendButton({
+export const DeleteBlendButton = memo(function DeleteBlendButton({
   blend,
   onDeleted,
 }: {
@@ -35,4 +35,4 @@ export function DeleteBlendButton({
   }
 
   return <Button title="Delete blend" variant="plainDanger" onPress={confirmDeletion} />;
-}
+});

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,10 @@ interface IngredientFieldsProps {
   control: BlendFormControl;
   ingredient: IngredientValues;
   index: number;
-  onRemove: () => void;
+  onRemove: (index: number) => void;
 }
 
-export function IngredientFields({
+export const IngredientFields = memo(function IngredientFields({
   control,
   ingredient,
   index,
@@ -61,13 +61,18 @@ export function IngredientFields({
           </Text>
         )}
         <NumberInput label={`Amount of ${name}`} suffix={unit} {...amountField} />
-        <IconButton icon={X} label={`Remove ${name}`} variant="plainMuted" onPress={onRemove} />
+        <IconButton
+          icon={X}
+          label={`Remove ${name}`}
+          variant="plainMuted"
+          onPress={() => onRemove(index)}
+        />
       </View>
       <FieldError message={nameError ?? amountError} style={styles.error} />
       <UnitControl label={`Unit of ${name}`} value={unit} onChange={setUnit} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ingredient: { padding: spacing.lg, paddingTop: spacing.sm },

@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { isRecipeFixed } from '@/db/blends';
 import { listOpenVials } from '@/db/vial-queries';
@@ -7,7 +7,11 @@ import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 
 /** Says what a change of the ingredients does to the blend's cycles and vial. */
-export function RecipeNotice({ blendId }: { blendId: string }): ReactElement | null {
+export const RecipeNotice = memo(function RecipeNotice({
+  blendId,
+}: {
+  blendId: string;
+}): ReactElement | null {
   const hasFixedRecipe = useDatabaseQuery(isRecipeFixed, blendId);
   const hasOpenVial = useDatabaseQuery(listOpenVials).some((vial) => vial.blendId === blendId);
   const effects = [
@@ -21,4 +25,4 @@ export function RecipeNotice({ blendId }: { blendId: string }): ReactElement | n
   return (
     <Banner icon={Info} message={`If you change the ingredients, ${effects.join(' and ')}.`} />
   );
-}
+});

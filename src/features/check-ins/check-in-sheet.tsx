@@ -1,12 +1,9 @@
-import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { deleteCheckIn, findCheckIn, findCheckInOnDate, saveCheckIn } from '@/db/check-ins';
-import { sleepHoursSchema, type CheckIn } from '@/domain/check-in';
 import type { LocalDate } from '@/domain/dates';
-import { createNumberTextSchema, noteTextSchema } from '@/domain/field-schemas';
-import { ratingSchema } from '@/domain/rating';
+import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { RatingField } from '@/features/log-entries/rating-field';
 import { useEntryDeletion } from '@/features/log-entries/use-entry-deletion';
@@ -19,27 +16,17 @@ import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
 import { NO_BREAK_SPACE } from '@/ui/no-break-space';
-import { NoteField } from '@/ui/note-field';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
-import { useTextField } from '@/ui/use-text-field';
 
+import {
+  checkInFormSchema,
+  isFormEmpty,
+  type CheckInFormOutput,
+  type CheckInFormValues,
+} from './check-in-form';
 import { MOOD_ICONS, MOOD_TITLES, SLEEP_QUALITY_TITLES } from './check-in-text';
 import { SleepHoursField } from './sleep-hours-field';
-
-type FormOutput = Omit<CheckIn, 'id' | 'date'>;
-
-interface FormValues extends Pick<CheckIn, 'mood' | 'sleepQuality'> {
-  sleepHours: string;
-  note: string;
-}
-
-const formSchema = Joi.object({
-  mood: ratingSchema.allow(null),
-  sleepHours: createNumberTextSchema(sleepHoursSchema).empty('').default(null),
-  sleepQuality: ratingSchema.allow(null),
-  note: noteTextSchema,
-});
 
 function CheckInForm({ date }: { date: LocalDate }): ReactElement {
   const formatter = useFormatter();
@@ -52,24 +39,24 @@ function CheckInForm({ date }: { date: LocalDate }): ReactElement {
   });
 
   const savedHours = checkIn?.sleepHours ?? null;
-  const { control, formState, handleSubmit } = useSchemaForm<FormValues, FormOutput>(formSchema, {
-    mood: checkIn?.mood ?? null,
-    sleepHours: savedHours === null ? '' : formatter.formatNumber(savedHours),
-    sleepQuality: checkIn?.sleepQuality ?? null,
-    note: checkIn?.note ?? '',
-  });
+  const { control, formState, handleSubmit } = useSchemaForm<CheckInFormValues, CheckInFormOutput>(
+    checkInFormSchema,
+    {
+      mood: checkIn?.mood ?? null,
+      sleepHours: savedHours === null ? '' : formatter.formatNumber(savedHours),
+      sleepQuality: checkIn?.sleepQuality ?? null,
+      note: checkIn?.note ?? '',
+    },
+  );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
   const { value: mood, onChange: setMood } = useController({ control, name: 'mood' }).field;
   const { value: quality, onChange: setQuality } = useController({
     control,
     name: 'sleepQuality',
   }).field;
-  const hoursField = useTextField(control, 'sleepHours');
-  const noteField = useTextField(control, 'note');
-  const isEmpty =
-    mood === null && quality === null && hoursField.value === '' && noteField.value.trim() === '';
+  const isEmpty = useWatch({ control, compute: isFormEmpty });
 
-  function submitCheckIn(values: FormOutput): void {
+  function submitCheckIn(values: CheckInFormOutput): void {
     if (!isEmpty && writeCheckIn({ date, ...values }).isSuccess) {
       closeWithoutPrompt();
     }
@@ -92,7 +79,7 @@ function CheckInForm({ date }: { date: LocalDate }): ReactElement {
         />
       </RowGroup>
       <RowGroup>
-        <SleepHoursField {...hoursField} />
+        <SleepHoursField control={control} />
         <RatingField
           label="Sleep quality"
           titles={SLEEP_QUALITY_TITLES}
@@ -100,7 +87,7 @@ function CheckInForm({ date }: { date: LocalDate }): ReactElement {
           onChange={setQuality}
         />
       </RowGroup>
-      <NoteField label="Note" {...noteField} />
+      <FormNoteField control={control} name="note" label="Note" />
       {checkIn && (
         <Button
           title="Delete check-in"

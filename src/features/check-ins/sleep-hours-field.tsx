@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { stepSleepHours } from '@/domain/check-in';
@@ -11,13 +11,20 @@ import { IconButton } from '@/ui/icon-button';
 import { NumberInput } from '@/ui/number-input';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
-import type { TextFieldBinding } from '@/ui/use-text-field';
+import { useTextField } from '@/ui/use-text-field';
+
+import type { CheckInFormControl } from './check-in-form';
 
 /** Fits "10.5 h", so that the buttons do not move under the finger as the number changes. */
 const MIN_INPUT_WIDTH = 76;
 
-export function SleepHoursField({ error, ...field }: TextFieldBinding): ReactElement {
+export const SleepHoursField = memo(function SleepHoursField({
+  control,
+}: {
+  control: CheckInFormControl;
+}): ReactElement {
   const formatter = useFormatter();
+  const { error, ...field } = useTextField(control, 'sleepHours');
 
   function stepHours(direction: 1 | -1): void {
     const parsed = parseDecimal(field.value, formatter.locale.decimalSeparator);
@@ -50,7 +57,7 @@ export function SleepHoursField({ error, ...field }: TextFieldBinding): ReactEle
       <FieldError message={error} style={styles.error} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

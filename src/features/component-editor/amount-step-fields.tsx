@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,10 +48,15 @@ function StepCaption({ dateText, isCurrent }: StepStatus): ReactElement | null {
 interface StepRowProps extends StepStatus {
   control: ComponentFormControl;
   index: number;
-  onRemove: () => void;
+  onRemove: (index: number) => void;
 }
 
-function StepRow({ control, index, onRemove, ...status }: StepRowProps): ReactElement {
+const StepRow = memo(function StepRow({
+  control,
+  index,
+  onRemove,
+  ...status
+}: StepRowProps): ReactElement {
   const unit = useWatch({ control, name: 'unit' });
   const { error: dayError, ...dayField } = useTextField(control, `amountSteps.${index}.startDay`);
   const { error: amountError, ...amountField } = useTextField(
@@ -73,13 +78,18 @@ function StepRow({ control, index, onRemove, ...status }: StepRowProps): ReactEl
           />
           <NumberInput label={`Amount of ${stepName}`} suffix={unit} {...amountField} />
         </View>
-        <IconButton icon={X} label={`Remove ${stepName}`} variant="plainMuted" onPress={onRemove} />
+        <IconButton
+          icon={X}
+          label={`Remove ${stepName}`}
+          variant="plainMuted"
+          onPress={() => onRemove(index)}
+        />
       </View>
       <StepCaption {...status} />
       <FieldError message={dayError ?? amountError} />
     </View>
   );
-}
+});
 
 function StartingAmountInput({ control }: { control: ComponentFormControl }): ReactElement {
   const unit = useWatch({ control, name: 'unit' });
@@ -154,7 +164,7 @@ export function AmountStepFields({
             key={step.id}
             control={control}
             index={index}
-            onRemove={() => remove(index)}
+            onRemove={remove}
             {...getStepStatus(startDays[index + 1])}
           />
         ))}

@@ -21,7 +21,6 @@ import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
 import { StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
-import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useFocusCheck } from '@/ui/use-focus-check';
 
@@ -37,7 +36,7 @@ import { CountRow } from './count-row';
 import { CurrentAmountCard } from './current-amount-card';
 import { FrequencyFields } from './frequency-fields';
 import { AmountField, ChangeItemRow, CustomNameField } from './item-fields';
-import { TimeFields } from './time-fields';
+import { ReminderRow, TimeFields } from './time-fields';
 import { componentEditorRequestAtom, type ComponentEditorRequest } from './use-component-editor';
 import { useSchedulePreview } from './use-schedule-preview';
 
@@ -59,10 +58,7 @@ function ComponentEditor({
     ComponentFormValues,
     ComponentFormOutput
   >(componentFormSchema, getComponentFormValues(draft, formatter));
-  const [item, reminderOn, steps] = useWatch({
-    control,
-    name: ['item', 'reminderOn', 'amountSteps'],
-  });
+  const [item, steps] = useWatch({ control, name: ['item', 'amountSteps'] });
   const { preview, summary, isAnchorDirty, chooseAnchorDate } = useSchedulePreview({
     control,
     setValue,
@@ -172,11 +168,7 @@ function ComponentEditor({
             hint={range ? formatter.formatRelativeDate(range.startDate, now.date) : undefined}
           />
         )}
-        <SwitchRow
-          title="Remind me"
-          value={reminderOn}
-          onChange={(value) => setValue('reminderOn', value, { shouldDirty: true })}
-        />
+        <ReminderRow control={control} />
         {!hasRecordedDoses && <ChangeItemRow control={control} setValue={setValue} />}
       </RowGroup>
       {!startsWithSteps && stepFields}

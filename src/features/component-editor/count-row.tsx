@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { FieldPath } from 'react-hook-form';
 
 import { FieldRow } from '@/ui/field-row';
@@ -18,7 +18,7 @@ interface CountRowProps {
 }
 
 /** A form row that takes a whole number. */
-export function CountRow({
+export const CountRow = memo(function CountRow({
   control,
   name,
   title,
@@ -34,4 +34,4 @@ export function CountRow({
       <NumberInput label={title} inputMode="numeric" prefix={prefix} suffix={suffix} {...field} />
     </FieldRow>
   );
-}
+});

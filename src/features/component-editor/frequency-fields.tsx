@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,6 +50,29 @@ function formatResultingWeekdays(
   return formatWeekdays(weekdays, formatter);
 }
 
+interface ChoiceChipsProps {
+  selectedChoice: FrequencyChoice;
+  onSelect: (choice: FrequencyChoice) => void;
+}
+
+const ChoiceChips = memo(function ChoiceChips({
+  selectedChoice,
+  onSelect,
+}: ChoiceChipsProps): ReactElement {
+  return (
+    <ChipGroup>
+      {CHOICES.map(({ choice, title }) => (
+        <Chip
+          key={choice}
+          title={title}
+          isSelected={choice === selectedChoice}
+          onPress={() => onSelect(choice)}
+        />
+      ))}
+    </ChipGroup>
+  );
+});
+
 interface FrequencyFieldsProps {
   control: ComponentFormControl;
   preview: SchedulePreview | null;
@@ -72,16 +95,7 @@ export function FrequencyFields({
   return (
     <RowGroup>
       <View style={styles.choices}>
-        <ChipGroup>
-          {CHOICES.map(({ choice, title }) => (
-            <Chip
-              key={choice}
-              title={title}
-              isSelected={choice === selectedChoice}
-              onPress={() => setChoice(choice)}
-            />
-          ))}
-        </ChipGroup>
+        <ChoiceChips selectedChoice={selectedChoice} onSelect={setChoice} />
         <FieldError
           ref={errorRef}
           message={preview?.blocker && formatBlocker(preview.blocker, formatter, now.date)}

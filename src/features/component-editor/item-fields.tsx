@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch, type UseFormSetValue } from 'react-hook-form';
 
 import { UnitControl } from '@/features/item-picker/unit-control';
@@ -13,7 +13,11 @@ import { useTextField } from '@/ui/use-text-field';
 
 import type { ComponentFormControl, ComponentFormValues } from './component-form';
 
-export function CustomNameField({ control }: { control: ComponentFormControl }): ReactElement {
+export const CustomNameField = memo(function CustomNameField({
+  control,
+}: {
+  control: ComponentFormControl;
+}): ReactElement {
   const nameField = useTextField(control, 'item.customName');
 
   return (
@@ -27,9 +31,13 @@ export function CustomNameField({ control }: { control: ComponentFormControl }):
       />
     </RowGroup>
   );
-}
+});
 
-export function AmountField({ control }: { control: ComponentFormControl }): ReactElement {
+export const AmountField = memo(function AmountField({
+  control,
+}: {
+  control: ComponentFormControl;
+}): ReactElement {
   const amountField = useTextField(control, 'amount');
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
   const [steps, customName] = useWatch({ control, name: ['amountSteps', 'item.customName'] });
@@ -50,14 +58,17 @@ export function AmountField({ control }: { control: ComponentFormControl }): Rea
       )}
     </HeroNumberField>
   );
-}
+});
 
 interface ChangeItemRowProps {
   control: ComponentFormControl;
   setValue: UseFormSetValue<ComponentFormValues>;
 }
 
-export function ChangeItemRow({ control, setValue }: ChangeItemRowProps): ReactElement {
+export const ChangeItemRow = memo(function ChangeItemRow({
+  control,
+  setValue,
+}: ChangeItemRowProps): ReactElement {
   const openItemPicker = useItemPicker();
   const [amount, steps] = useWatch({ control, name: ['amount', 'amountSteps'] });
 
@@ -78,4 +89,4 @@ export function ChangeItemRow({ control, setValue }: ChangeItemRowProps): ReactE
       }
     />
   );
-}
+});

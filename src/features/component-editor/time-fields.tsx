@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { MAX_TIMES_PER_DAY } from '@/domain/component';
@@ -9,13 +9,18 @@ import { TimeField } from '@/features/forms/date-time-fields';
 import { Divider } from '@/ui/divider';
 import { FieldRow } from '@/ui/field-row';
 import { IconButton } from '@/ui/icon-button';
+import { SwitchRow } from '@/ui/switch-row';
 
 import type { ComponentFormControl } from './component-form';
 
 /** An added time starts as the first of these that is not in use. */
 const INITIAL_TIMES: LocalTime[] = ['20:00', '12:00', '16:00', '08:00'];
 
-export function TimeFields({ control }: { control: ComponentFormControl }): ReactElement[] {
+export const TimeFields = memo(function TimeFields({
+  control,
+}: {
+  control: ComponentFormControl;
+}): ReactElement[] {
   const { field, formState } = useController({ control, name: 'timesOfDay' });
   const { value: times, onChange: setTimes, ref: errorRef } = field;
 
@@ -66,4 +71,13 @@ export function TimeFields({ control }: { control: ComponentFormControl }): Reac
       </Fragment>
     );
   });
-}
+});
+
+export const ReminderRow = memo(function ReminderRow({
+  control,
+}: {
+  control: ComponentFormControl;
+}): ReactElement {
+  const { value, onChange } = useController({ control, name: 'reminderOn' }).field;
+  return <SwitchRow title="Remind me" value={value} onChange={onChange} />;
+});

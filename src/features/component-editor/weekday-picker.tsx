@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -60,7 +60,11 @@ function WeekdayRow({ role, weekdays, onPress }: WeekdayRowProps): ReactElement 
   );
 }
 
-export function WeekdayPicker({ control }: { control: ComponentFormControl }): ReactElement {
+export const WeekdayPicker = memo(function WeekdayPicker({
+  control,
+}: {
+  control: ComponentFormControl;
+}): ReactElement {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const { value: weekdays, onChange: setWeekdays, ref: errorRef } = field;
@@ -76,7 +80,7 @@ export function WeekdayPicker({ control }: { control: ComponentFormControl }): R
       <FieldError ref={errorRef} message={fieldState.error?.message} style={styles.error} />
     </View>
   );
-}
+});
 
 interface StartWeekdayPickerProps {
   control: ComponentFormControl;
@@ -90,7 +94,7 @@ interface StartWeekdayPickerProps {
  * Moves the component's first day to a weekday in the same week of its cycle, or in the next week
  * if that would move it into the past, where its first dose would read as missed.
  */
-export function StartWeekdayPicker({
+export const StartWeekdayPicker = memo(function StartWeekdayPicker({
   control,
   firstDate,
   startOffsetDays,
@@ -114,7 +118,7 @@ export function StartWeekdayPicker({
       <WeekdayRow role="radio" weekdays={[getWeekday(firstDate)]} onPress={selectWeekday} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   picker: { padding: spacing.md },

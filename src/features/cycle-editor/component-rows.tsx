@@ -1,8 +1,15 @@
-import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
-import { isStopped, type NamedComponent } from '@/domain/component';
-import { MAX_COMPONENT_COUNT } from '@/domain/cycle';
+import { isStopped } from '@/domain/component';
+import { MAX_COMPONENT_COUNT, upsertComponent, type CyclePlan } from '@/domain/cycle';
+import type { LocalDate } from '@/domain/dates';
+import {
+  useComponentEditor,
+  type ComponentDraft,
+} from '@/features/component-editor/use-component-editor';
+import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-item-picker';
+import { useServices } from '@/services/services-context';
 import { AddRow } from '@/ui/add-row';
 import { FieldError } from '@/ui/field-error';
 import { Footnote } from '@/ui/footnote';
@@ -10,20 +17,42 @@ import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
 
 import { ComponentRow } from './component-row';
-import type { CycleFormControl } from './cycle-form';
+import { createComponentDraft, PICKER_OPTIONS, type CycleFormControl } from './cycle-form';
 
 interface ComponentRowsProps {
   control: CycleFormControl;
-  onAdd: () => void;
-  onEdit: (component: NamedComponent) => void;
+  /** Has the form's current start date and components. */
+  plan: CyclePlan;
+  /** The day on which an added component starts. */
+  firstDate: LocalDate;
 }
 
-export function ComponentRows({ control, onAdd, onEdit }: ComponentRowsProps): ReactElement {
+export const ComponentRows = memo(function ComponentRows({
+  control,
+  plan,
+  firstDate,
+}: ComponentRowsProps): ReactElement {
+  const { startDate, components } = plan;
+  const { generateId } = useServices();
+  const openItemPicker = useItemPicker();
+  const openComponentEditor = useComponentEditor();
   const { field, fieldState } = useController({ control, name: 'components' });
-  const startDate = useWatch({ control, name: 'startDate' });
-  const components = field.value;
+  const { onChange: setComponents } = field;
   const isFull =
     components.filter((component) => !isStopped(component)).length >= MAX_COMPONENT_COUNT;
+
+  function editComponent(draft: ComponentDraft): void {
+    openComponentEditor({
+      draft,
+      startDate,
+      onSubmit: (component) => setComponents(upsertComponent(plan, component).components),
+      onRemove: (componentId) => setComponents(components.filter(({ id }) => id !== componentId)),
+    });
+  }
+
+  function addComponent(selection: ItemSelection): void {
+    editComponent(createComponentDraft({ id: generateId(), plan, selection, firstDate }));
+  }
 
   return (
     <>
@@ -34,13 +63,18 @@ export function ComponentRows({ control, onAdd, onEdit }: ComponentRowsProps): R
             key={component.id}
             startDate={startDate}
             component={component}
-            onPress={() => onEdit(component)}
+            onPress={() => editComponent(component)}
           />
         ))}
-        {!isFull && <AddRow title="Add peptide or blend" onPress={onAdd} />}
+        {!isFull && (
+          <AddRow
+            title="Add peptide or blend"
+            onPress={() => openItemPicker({ ...PICKER_OPTIONS, onSelect: addComponent })}
+          />
+        )}
       </RowGroup>
       {fieldState.error && <FieldError message={fieldState.error.message} />}
       {isFull && <Footnote>A cycle holds up to {MAX_COMPONENT_COUNT} items.</Footnote>}
     </>
   );
-}
+});

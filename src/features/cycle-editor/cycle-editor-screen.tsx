@@ -1,47 +1,30 @@
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent, type CyclePlan } from '@/domain/cycle';
-import {
-  useComponentEditor,
-  type ComponentDraft,
-} from '@/features/component-editor/use-component-editor';
+import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
-import { useItemPicker, type ItemSelection } from '@/features/item-picker/use-item-picker';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { usePlanPreview } from '@/features/plan-preview/use-plan-preview';
 import { useSaveCycle } from '@/features/plan-preview/use-save-cycle';
-import { useServices } from '@/services/services-context';
 import { useDatabase } from '@/state/database-context';
 import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { MissingScreen } from '@/ui/missing-screen';
-import { NoteField } from '@/ui/note-field';
 import { StackHeader } from '@/ui/screen-header';
-import { useTextField } from '@/ui/use-text-field';
 
 import { ComponentRows } from './component-rows';
 import { CycleFields } from './cycle-fields';
-import {
-  createComponentDraft,
-  cycleFormSchema,
-  PICKER_OPTIONS,
-  type CycleFormControl,
-  type CycleFormValues,
-} from './cycle-form';
+import { cycleFormSchema, type CycleFormValues } from './cycle-form';
 import { FirstItemPicker } from './first-item-picker';
 import { OverlapNotices } from './overlap-notices';
 import { PlanOverview } from './plan-overview';
 import { useInitialPlan } from './use-initial-plan';
-
-function NotesField({ control }: { control: CycleFormControl }): ReactElement {
-  return <NoteField label="Notes" placeholder="Notes" {...useTextField(control, 'notes')} />;
-}
 
 function CycleEditor({
   initialPlan,
@@ -53,13 +36,10 @@ function CycleEditor({
   const now = useNow();
   const navigation = useNavigation();
   const database = useDatabase();
-  const { generateId } = useServices();
-  const openItemPicker = useItemPicker();
-  const openComponentEditor = useComponentEditor();
   const openPreview = usePlanPreview();
   const { isSaving, commitCycle } = useSaveCycle();
 
-  const { control, formState, handleSubmit, setValue } = useSchemaForm<CycleFormValues, CyclePlan>(
+  const { control, formState, handleSubmit } = useSchemaForm<CycleFormValues, CyclePlan>(
     cycleFormSchema,
     {
       ...initialPlan,
@@ -68,31 +48,12 @@ function CycleEditor({
   );
   const { closeWithoutPrompt, disableGuard } = useDiscardGuard(isNew || formState.isDirty);
   const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
-  const draftPlan = { ...initialPlan, startDate, components };
-
-  function setComponents(newComponents: NamedComponent[]): void {
-    setValue('components', newComponents, {
-      shouldDirty: true,
-      shouldValidate: formState.isSubmitted,
-    });
-  }
-
-  function editComponent(draft: ComponentDraft): void {
-    openComponentEditor({
-      draft,
-      startDate,
-      onSubmit: (component) => setComponents(upsertComponent(draftPlan, component).components),
-      onRemove: (componentId) => setComponents(components.filter(({ id }) => id !== componentId)),
-    });
-  }
-
-  function addComponent(selection: ItemSelection): void {
-    // An item added to a running cycle starts today, so that it has no doses on earlier days.
-    const firstDate = isNew ? startDate : now.date;
-    editComponent(
-      createComponentDraft({ id: generateId(), plan: draftPlan, selection, firstDate }),
-    );
-  }
+  const draftPlan = useMemo(
+    () => ({ ...initialPlan, startDate, components }),
+    [components, initialPlan, startDate],
+  );
+  // An item added to a running cycle starts today, so that it has no doses on earlier days.
+  const firstDate = isNew ? startDate : now.date;
 
   /** Compares with the database, since a tapped reminder can lead to a plan edit over this screen. */
   function requiresPreview(plan: CyclePlan): boolean {
@@ -133,14 +94,10 @@ function CycleEditor({
       }
     >
       <CycleFields control={control} cycleId={initialPlan.id} today={now.date} />
-      <ComponentRows
-        control={control}
-        onAdd={() => openItemPicker({ ...PICKER_OPTIONS, onSelect: addComponent })}
-        onEdit={editComponent}
-      />
+      <ComponentRows control={control} plan={draftPlan} firstDate={firstDate} />
       <OverlapNotices plan={draftPlan} today={now.date} />
       {components.length > 0 && <PlanOverview plan={draftPlan} now={now} />}
-      <NotesField control={control} />
+      <FormNoteField control={control} name="notes" label="Notes" placeholder="Notes" />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { countRecordedDoses } from '@/db/cycle-doses';
@@ -22,7 +22,11 @@ interface CycleFieldsProps {
   today: LocalDate;
 }
 
-export function CycleFields({ control, cycleId, today }: CycleFieldsProps): ReactElement {
+export const CycleFields = memo(function CycleFields({
+  control,
+  cycleId,
+  today,
+}: CycleFieldsProps): ReactElement {
   const formatter = useFormatter();
   const nameField = useTextField(control, 'name');
   const { value: startDate, onChange: setStartDate } = useController({
@@ -54,4 +58,4 @@ export function CycleFields({ control, cycleId, today }: CycleFieldsProps): Reac
       )}
     </RowGroup>
   );
-}
+});

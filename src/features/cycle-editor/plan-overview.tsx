@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Database } from '@/db/database';
@@ -41,7 +41,13 @@ function listResultingDoses(database: Database, plan: CyclePlan, now: Now): Comp
 }
 
 /** The live preview of the plan in the editor. */
-export function PlanOverview({ plan, now }: { plan: CyclePlan; now: Now }): ReactElement {
+export const PlanOverview = memo(function PlanOverview({
+  plan,
+  now,
+}: {
+  plan: CyclePlan;
+  now: Now;
+}): ReactElement {
   const { startDate, components } = plan;
   const formatter = useFormatter();
   const results = useDatabaseQuery(listResultingDoses, plan, now);
@@ -76,7 +82,7 @@ export function PlanOverview({ plan, now }: { plan: CyclePlan; now: Now }): Reac
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

@@ -8,6 +8,7 @@ import { parseDecimal } from '@/domain/decimal';
 import type { DoseState, DoseWithVial } from '@/domain/dose';
 import { canUndoDose, hasFixedState, resetDose } from '@/domain/dose-actions';
 import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
+import { FormNoteField } from '@/features/forms/form-note-field';
 import { useServices } from '@/services/services-context';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
@@ -17,12 +18,10 @@ import { useNow } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { Footnote } from '@/ui/footnote';
-import { NoteField } from '@/ui/note-field';
 import { RowGroup } from '@/ui/row-group';
 import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
 import { Sheet } from '@/ui/sheet';
 import { SwitchRow } from '@/ui/switch-row';
-import { useTextField } from '@/ui/use-text-field';
 
 import {
   doseFormSchema,
@@ -45,6 +44,8 @@ const ALL_OPTIONS: SegmentOption<DoseState>[] = [
   ...RECORDED_OPTIONS,
   { value: 'pending', title: 'Not logged' },
 ];
+
+const StateControl = memo(SegmentedControl<DoseState>);
 
 /** Corrects a recorded dose, or records a pending one with values other than the plan's. */
 export const DoseEditForm = memo(function DoseEditForm({
@@ -75,7 +76,6 @@ export const DoseEditForm = memo(function DoseEditForm({
   );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
   const { value: state, onChange: setState } = useController({ control, name: 'state' }).field;
-  const noteField = useTextField(control, 'note');
 
   const typedAmount = parseDecimal(
     useWatch({ control, name: 'amount' }),
@@ -126,7 +126,7 @@ export const DoseEditForm = memo(function DoseEditForm({
       footer={<Button title={submitTitle} onPress={() => void handleSubmit(saveDose)()} />}
     >
       {!hasFixedState(dose) && (
-        <SegmentedControl
+        <StateControl
           label="State"
           options={canBePending ? ALL_OPTIONS : RECORDED_OPTIONS}
           value={state}
@@ -151,7 +151,7 @@ export const DoseEditForm = memo(function DoseEditForm({
       {state === 'taken' && (
         <InjectionFields item={plan.component} savedDose={dose} now={now} control={control} />
       )}
-      <NoteField label="Note" {...noteField} />
+      <FormNoteField control={control} name="note" label="Note" />
       <DoseOptions
         dose={dose}
         now={now}

@@ -3,7 +3,7 @@ import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deleteExtraDose } from '@/db/dose-edits';
@@ -36,7 +36,7 @@ interface DoseOptionsProps {
 }
 
 /** The actions in Dose Edit that apply at once, apart from the form's Save. */
-export function DoseOptions({
+export const DoseOptions = memo(function DoseOptions({
   dose,
   now,
   hasUnsavedChanges,
@@ -101,7 +101,7 @@ export function DoseOptions({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 
 import type { ComponentInCycle } from '@/db/components';
 import { logExtraDose } from '@/db/dose-edits';
+import type { Unit } from '@/domain/amount';
 import { combineDateAndTime, getTimePart, type LocalDate } from '@/domain/dates';
 import { DateTimeRows } from '@/features/forms/date-time-rows';
+import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
@@ -16,7 +18,6 @@ import { Button } from '@/ui/button';
 import { HeroNumberField } from '@/ui/hero-number-field';
 import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
-import { NoteField } from '@/ui/note-field';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { useTextField } from '@/ui/use-text-field';
@@ -29,6 +30,16 @@ import {
 } from './dose-form';
 import { listExtraDoseTargets } from './extra-dose-targets';
 import { InjectionFields } from './injection-fields';
+
+interface AmountFieldProps {
+  control: Control<DoseFormValues, unknown, DoseFormOutput>;
+  unit: Unit;
+}
+
+function AmountField({ control, unit }: AmountFieldProps): ReactElement {
+  const field = useTextField(control, 'amount');
+  return <HeroNumberField label="Amount taken" suffix={unit} autoFocus {...field} />;
+}
 
 function ExtraDoseForm({
   target,
@@ -54,8 +65,6 @@ function ExtraDoseForm({
     },
   );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
-  const amountField = useTextField(control, 'amount');
-  const noteField = useTextField(control, 'note');
   const { value: takenAt, onChange: setTakenAt } = useController({
     control,
     name: 'takenAt',
@@ -73,7 +82,7 @@ function ExtraDoseForm({
       subtitle={`${itemName} · ${target.cycleName}`}
       footer={<Button title="Log dose" onPress={() => void handleSubmit(saveDose)()} />}
     >
-      <HeroNumberField label="Amount taken" suffix={unit} autoFocus {...amountField} />
+      <AmountField control={control} unit={unit} />
       <DateTimeRows
         value={takenAt}
         maximumDate={now.date}
@@ -81,7 +90,7 @@ function ExtraDoseForm({
         onChange={setTakenAt}
       />
       <InjectionFields item={target.component} now={now} control={control} />
-      <NoteField label="Note" {...noteField} />
+      <FormNoteField control={control} name="note" label="Note" />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { listAssignableVials } from '@/db/vial-queries';
@@ -28,7 +28,7 @@ interface InjectionFieldsProps {
 }
 
 /** The optional site of a taken dose, and its vial if its item had one by then. */
-export function InjectionFields({
+export const InjectionFields = memo(function InjectionFields({
   item,
   savedDose,
   now,
@@ -82,4 +82,4 @@ export function InjectionFields({
       )}
     </RowGroup>
   );
-}
+});

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import type { Unit } from '@/domain/amount';
 import { combineDateAndTime, getDatePart, getLaterDate, getTimePart } from '@/domain/dates';
 import { getDoseDate, type DoseDetail } from '@/domain/dose';
 import type { Now } from '@/domain/time';
@@ -46,6 +47,22 @@ function ComparisonRow({ title, plannedText, error, children }: ComparisonRowPro
   );
 }
 
+interface AmountRowProps {
+  control: Control<DoseFormValues, unknown, DoseFormOutput>;
+  unit: Unit;
+  plannedText: string | null;
+}
+
+function AmountRow({ control, unit, plannedText }: AmountRowProps): ReactElement {
+  const { error, ...field } = useTextField(control, 'amount');
+
+  return (
+    <ComparisonRow title="Amount" plannedText={plannedText} error={error}>
+      <NumberInput label="Amount taken" suffix={unit} {...field} />
+    </ComparisonRow>
+  );
+}
+
 interface PlanComparisonProps {
   dose: DoseDetail;
   now: Now;
@@ -53,9 +70,12 @@ interface PlanComparisonProps {
 }
 
 /** The fields of a taken dose, each beside its planned value. */
-export function PlanComparison({ dose, now, control }: PlanComparisonProps): ReactElement {
+export const PlanComparison = memo(function PlanComparison({
+  dose,
+  now,
+  control,
+}: PlanComparisonProps): ReactElement {
   const formatter = useFormatter();
-  const { error: amountError, ...amountField } = useTextField(control, 'amount');
   const { value: takenAt, onChange: setTakenAt } = useController({
     control,
     name: 'takenAt',
@@ -78,13 +98,11 @@ export function PlanComparison({ dose, now, control }: PlanComparisonProps): Rea
             </Text>
           </View>
         )}
-        <ComparisonRow
-          title="Amount"
+        <AmountRow
+          control={control}
+          unit={dose.unit}
           plannedText={hasPlan ? formatter.formatAmount(dose.plannedAmount, dose.unit) : null}
-          error={amountError}
-        >
-          <NumberInput label="Amount taken" suffix={dose.unit} {...amountField} />
-        </ComparisonRow>
+        />
       </View>
       <ComparisonRow
         title="Date"
@@ -110,7 +128,7 @@ export function PlanComparison({ dose, now, control }: PlanComparisonProps): Rea
       </ComparisonRow>
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columnTitles: {

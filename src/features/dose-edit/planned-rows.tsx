@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { getTimePart, type LocalDate } from '@/domain/dates';
 import { getDoseDate, type DoseDetail } from '@/domain/dose';
@@ -7,7 +7,13 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 
 /** The plan of a dose that has no actual values. */
-export function PlannedRows({ dose, today }: { dose: DoseDetail; today: LocalDate }): ReactElement {
+export const PlannedRows = memo(function PlannedRows({
+  dose,
+  today,
+}: {
+  dose: DoseDetail;
+  today: LocalDate;
+}): ReactElement {
   const formatter = useFormatter();
   const { originalDose, movedDose } = dose;
 
@@ -33,4 +39,4 @@ export function PlannedRows({ dose, today }: { dose: DoseDetail; today: LocalDat
       )}
     </RowGroup>
   );
-}
+});

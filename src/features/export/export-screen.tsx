@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { countStoredTables } from '@/db/all-tables';
@@ -32,17 +32,32 @@ function describeFailure(failure: TransferFailure): string {
   }
 }
 
-export function ExportScreen(): ReactElement {
+const ContentsCard = memo(function ContentsCard({
+  control,
+}: {
+  control: Control<ProtectionValues, unknown, ProtectionValues>;
+}): ReactElement {
   const today = useToday();
   const counts = useDatabaseQuery(countStoredTables);
+  // On a small phone, the password fields need the room that the counts take.
+  const showsCounts = !useWatch({ control, name: 'isProtected' });
+
+  return (
+    <FileCard
+      name={getArchiveFileName(today)}
+      description="Everything, in one file"
+      counts={showsCounts ? counts : undefined}
+    />
+  );
+});
+
+export function ExportScreen(): ReactElement {
   const { progress, file, failure, startExport, shareAgain, cancelExport } = useExportFlow();
   const form = useSchemaForm<ProtectionValues, ProtectionValues>(protectionSchema, {
     isProtected: false,
     password: '',
     repeatedPassword: '',
   });
-  // On a small phone, the password fields need the room that the counts take.
-  const showsCounts = !useWatch({ control: form.control, name: 'isProtected' });
 
   function submitForm(): void {
     void form.handleSubmit(({ isProtected, password }) => {
@@ -68,11 +83,7 @@ export function ExportScreen(): ReactElement {
         )
       }
     >
-      <FileCard
-        name={getArchiveFileName(today)}
-        description="Everything, in one file"
-        counts={showsCounts ? counts : undefined}
-      />
+      <ContentsCard control={form.control} />
       {progress === null && <ProtectionFields form={form} onSubmit={submitForm} />}
       <Footnote>
         Your log isn’t in your phone’s own backups. An export is your only backup, and the way to

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { dayCountSchema } from '@/domain/component';
 import type { CyclePlan } from '@/domain/cycle';
@@ -31,6 +31,8 @@ import { useTextField } from '@/ui/use-text-field';
 
 import { ExtensionRow } from './extension-row';
 
+type ExtensionUnit = 'week' | 'day';
+
 const UNIT_OPTIONS = [
   { value: 'week', title: 'Weeks' },
   { value: 'day', title: 'Days' },
@@ -46,20 +48,23 @@ function parseCount(text: string, decimalSeparator: string): number | null {
   return result.error ? null : result.value.count;
 }
 
+const ScopeControl = memo(ScopeChips);
+const UnitControl = memo(SegmentedControl<ExtensionUnit>);
+
 function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
   const now = useNow();
   const { decimalSeparator } = useFormatter().locale;
   const closeScreen = useCloseScreen();
   const openPreview = usePlanPreview();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [unit, setUnit] = useState<'week' | 'day'>('week');
+  const [unit, setUnit] = useState<ExtensionUnit>('week');
   const { control, handleSubmit, setError, clearErrors } = useSchemaForm<
     { count: string },
     { count: number }
   >(extensionFormSchema, { count: '' });
   const countField = useTextField(control, 'count');
 
-  const extendableComponents = listExtendableComponents(plan);
+  const extendableComponents = useMemo(() => listExtendableComponents(plan), [plan]);
   const listedComponents = extendableComponents.filter(
     ({ id }) => selectedId === null || id === selectedId,
   );
@@ -74,6 +79,22 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
   );
   const extendedPlan = { ...plan, components };
   const { edits, refusalMessage } = useDatabaseQuery(getPlanPreview, extendedPlan, now);
+
+  const selectScope = useCallback(
+    (componentId: string | null) => {
+      setSelectedId(componentId);
+      clearErrors();
+    },
+    [clearErrors],
+  );
+
+  const selectUnit = useCallback(
+    (newUnit: ExtensionUnit) => {
+      setUnit(newUnit);
+      clearErrors();
+    },
+    [clearErrors],
+  );
 
   function reviewExtension(): void {
     if (edits.some(({ addedDoses }) => addedDoses.length > 0)) {
@@ -91,13 +112,10 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
         <Button title="Review extension" onPress={() => void handleSubmit(reviewExtension)()} />
       }
     >
-      <ScopeChips
+      <ScopeControl
         components={extendableComponents}
         selectedId={selectedId}
-        onSelect={(componentId) => {
-          setSelectedId(componentId);
-          clearErrors();
-        }}
+        onSelect={selectScope}
       />
       <HeroNumberField
         label="Extend by"
@@ -107,15 +125,7 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
         {...countField}
         error={refusalMessage ?? countField.error}
       >
-        <SegmentedControl
-          label="Unit"
-          options={UNIT_OPTIONS}
-          value={unit}
-          onChange={(newUnit) => {
-            setUnit(newUnit);
-            clearErrors();
-          }}
-        />
+        <UnitControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={selectUnit} />
       </HeroNumberField>
       <RowGroup>
         {listedComponents.map((component) => (

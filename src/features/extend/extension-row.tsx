@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { listComponentDoses } from '@/db/dose-rows';
 import type { NamedComponent } from '@/domain/component';
@@ -13,11 +13,15 @@ import { ListRow } from '@/ui/list-row';
 
 interface ExtensionRowProps {
   component: NamedComponent;
-  addedDoses: GeneratedDose[];
+  /** Absent if `component` is not extended. */
+  addedDoses?: GeneratedDose[];
 }
 
 /** Shows the last dose that `component` has once `addedDoses` are saved. */
-export function ExtensionRow({ component, addedDoses }: ExtensionRowProps): ReactElement {
+export const ExtensionRow = memo(function ExtensionRow({
+  component,
+  addedDoses = [],
+}: ExtensionRowProps): ReactElement {
   const today = useToday();
   const formatter = useFormatter();
   const savedDoses = useDatabaseQuery(listComponentDoses, component.id);
@@ -36,4 +40,4 @@ export function ExtensionRow({ component, addedDoses }: ExtensionRowProps): Reac
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import {
   combineDateAndTime,
@@ -20,7 +20,7 @@ interface DateTimeRowsProps {
   onChange: (value: LocalDateTime) => void;
 }
 
-export function DateTimeRows({
+export const DateTimeRows = memo(function DateTimeRows({
   value,
   error,
   onChange,
@@ -48,4 +48,4 @@ export function DateTimeRows({
       </FieldRow>
     </RowGroup>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useCloseScreen } from '@/ui/use-close-screen';
 
@@ -35,14 +35,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     });
   });
 
-  function disableGuard(): void {
+  const disableGuard = useCallback(() => {
     isDisabledRef.current = true;
-  }
+  }, []);
 
-  function closeWithoutPrompt(): void {
+  const closeWithoutPrompt = useCallback(() => {
     disableGuard();
     closeScreen();
-  }
+  }, [closeScreen, disableGuard]);
 
   return { closeWithoutPrompt, disableGuard };
 }

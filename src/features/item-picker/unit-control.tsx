@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { UNITS, type Unit } from '@/domain/amount';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -16,6 +16,6 @@ interface UnitControlProps {
   onChange: (unit: Unit) => void;
 }
 
-export function UnitControl(props: UnitControlProps): ReactElement {
+export const UnitControl = memo(function UnitControl(props: UnitControlProps): ReactElement {
   return <SegmentedControl options={UNIT_OPTIONS} {...props} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { RATINGS, type Rating } from '@/domain/rating';
@@ -26,7 +26,7 @@ interface RatingFieldProps {
 }
 
 /** A row of a `RowGroup` with five options. */
-export function RatingField(props: RatingFieldProps): ReactElement {
+export const RatingField = memo(function RatingField(props: RatingFieldProps): ReactElement {
   const { label, titles, icons, value, error, errorRef, onChange } = props;
   const styles = useStyles();
   const { haptics } = useServices();
@@ -75,7 +75,7 @@ export function RatingField(props: RatingFieldProps): ReactElement {
       <FieldError ref={errorRef} message={error} style={styles.error} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   field: { padding: spacing.lg },

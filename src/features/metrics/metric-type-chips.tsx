@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { MetricType } from '@/domain/metric';
@@ -18,18 +18,25 @@ interface MetricTypeChipsProps {
 }
 
 /** One scrolling line of chips that extends over the screen's margins. */
-export function MetricTypeChips(props: MetricTypeChipsProps): ReactElement {
+export const MetricTypeChips = memo(function MetricTypeChips(
+  props: MetricTypeChipsProps,
+): ReactElement {
   const { types, selectedType, trailing, onSelect } = props;
   const scrollViewRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = chipOffsets[selectedType.id] ?? 0;
+  const chipOffsetsRef = useRef<Record<string, number>>({});
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_OFFSET) });
-  }, [selectedOffset]);
+  const scrollToSelectedChip = useCallback(() => {
+    const offset = chipOffsetsRef.current[selectedType.id] ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_OFFSET) });
+  }, [selectedType.id]);
+
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
   function recordChipOffset(typeId: string, { nativeEvent }: LayoutChangeEvent): void {
-    setChipOffsets((offsets) => ({ ...offsets, [typeId]: nativeEvent.layout.x }));
+    chipOffsetsRef.current[typeId] = nativeEvent.layout.x;
+    if (typeId === selectedType.id) {
+      scrollToSelectedChip();
+    }
   }
 
   return (
@@ -59,7 +66,7 @@ export function MetricTypeChips(props: MetricTypeChipsProps): ReactElement {
       {trailing}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },

@@ -6,6 +6,7 @@ import { markDosesTaken } from '@/db/dose-writes';
 import { listMetricEntries, saveMetricEntry } from '@/db/metric-entries';
 import { saveMetricType } from '@/db/metric-types';
 import { addDays } from '@/domain/dates';
+import { Formatter } from '@/domain/formatter';
 
 import { buildMetricEntry } from '../../../test/build-log-entries';
 import type { TestApp } from '../../../test/create-test-app';
@@ -234,4 +235,20 @@ describe('a custom metric', () => {
 
     expect(screen.getByText(/deletes “Pulse” and its 2 entries/)).toBeOnTheScreen();
   });
+});
+
+it('does not render the unchanged rows of the list after a write', async () => {
+  await startWithEntries([
+    { id: 'older', date: '2027-01-02' },
+    { id: 'newer', date: '2027-01-05' },
+  ]);
+  await pressButton('Add: Metric');
+  await fillField('Weight value', '180');
+  // A row formats its date on each render.
+  const formatRelativeDate = jest.spyOn(Formatter.prototype, 'formatRelativeDate');
+
+  await pressButton('Save');
+
+  const formattedDates = formatRelativeDate.mock.calls.map(([date]) => date);
+  expect(new Set(formattedDates)).toEqual(new Set(['2027-01-08']));
 });

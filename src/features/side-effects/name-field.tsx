@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { listRecentSideEffectNames } from '@/db/side-effects';
@@ -7,22 +7,49 @@ import { Chip } from '@/ui/chip';
 import { RowGroup } from '@/ui/row-group';
 import { TextFieldRow } from '@/ui/text-field-row';
 import { spacing } from '@/ui/tokens';
-import type { TextFieldBinding } from '@/ui/use-text-field';
+import { useTextField } from '@/ui/use-text-field';
+
+import type { SideEffectFormControl } from './side-effect-form';
 
 const MAX_CHIP_COUNT = 12;
 const MAX_CHIP_WIDTH = 220;
 
-/** A new side effect is offered the names used before. Without any, the keyboard opens. */
-export function NameField({
-  isNew,
-  ...field
-}: TextFieldBinding & { isNew: boolean }): ReactElement {
-  const recentNames = useDatabaseQuery(listRecentSideEffectNames).slice(0, MAX_CHIP_COUNT);
+interface NameChipsProps {
+  names: string[];
+  onSelect: (name: string) => void;
+}
 
+const NameChips = memo(function NameChips({ names, onSelect }: NameChipsProps): ReactElement {
   function selectName(name: string): void {
-    field.onChangeText(name);
+    onSelect(name);
     Keyboard.dismiss();
   }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.chips}
+    >
+      {names.slice(0, MAX_CHIP_COUNT).map((name) => (
+        <View key={name} style={styles.chip}>
+          <Chip title={name} onPress={() => selectName(name)} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+});
+
+interface NameFieldProps {
+  control: SideEffectFormControl;
+  isNew: boolean;
+}
+
+/** A new side effect is offered the names used before. Without any, the keyboard opens. */
+export const NameField = memo(function NameField({ control, isNew }: NameFieldProps): ReactElement {
+  const field = useTextField(control, 'name');
+  const recentNames = useDatabaseQuery(listRecentSideEffectNames);
 
   return (
     <RowGroup>
@@ -33,22 +60,11 @@ export function NameField({
         {...field}
       />
       {isNew && recentNames.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.chips}
-        >
-          {recentNames.map((name) => (
-            <View key={name} style={styles.chip}>
-              <Chip title={name} onPress={() => selectName(name)} />
-            </View>
-          ))}
-        </ScrollView>
+        <NameChips names={recentNames} onSelect={field.onChangeText} />
       )}
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { deleteSideEffect, findSideEffect, saveSideEffect } from '@/db/side-effects';
 import type { SideEffect } from '@/domain/side-effect';
+import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { RatingField } from '@/features/log-entries/rating-field';
 import { useEntryDeletion } from '@/features/log-entries/use-entry-deletion';
@@ -12,10 +13,8 @@ import { useDatabaseMutation } from '@/state/use-database-mutation';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
-import { NoteField } from '@/ui/note-field';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
-import { useTextField } from '@/ui/use-text-field';
 
 import { NameField } from './name-field';
 import {
@@ -24,11 +23,34 @@ import {
   getSavedFormValues,
   getTimingError,
   sideEffectFormSchema,
+  type SideEffectFormControl,
   type SideEffectFormOutput,
   type SideEffectFormValues,
 } from './side-effect-form';
 import { SEVERITY_TITLES } from './side-effect-text';
 import { TimingFields } from './timing-fields';
+
+const SeverityField = memo(function SeverityField({
+  control,
+}: {
+  control: SideEffectFormControl;
+}): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'severity' });
+  const { value: severity, onChange: setSeverity, ref: errorRef } = field;
+
+  return (
+    <RowGroup>
+      <RatingField
+        label="Severity"
+        titles={SEVERITY_TITLES}
+        value={severity}
+        error={fieldState.error?.message}
+        errorRef={errorRef}
+        onChange={setSeverity}
+      />
+    </RowGroup>
+  );
+});
 
 function SideEffectForm({ entryId, entry, defaultDate }: RouteEntry<SideEffect>): ReactElement {
   const { clock } = useServices();
@@ -48,10 +70,6 @@ function SideEffectForm({ entryId, entry, defaultDate }: RouteEntry<SideEffect>)
       : getNewFormValues(defaultDate, clock.getNow()),
   );
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
-  const nameField = useTextField(control, 'name');
-  const { field, fieldState } = useController({ control, name: 'severity' });
-  const { value: severity, onChange: setSeverity, ref: severityErrorRef } = field;
-  const notesField = useTextField(control, 'notes');
 
   function submitSideEffect(values: SideEffectFormOutput): void {
     const now = clock.getNow();
@@ -69,19 +87,10 @@ function SideEffectForm({ entryId, entry, defaultDate }: RouteEntry<SideEffect>)
       title={entry ? 'Edit side effect' : 'New side effect'}
       footer={<Button title="Save" onPress={() => void handleSubmit(submitSideEffect)()} />}
     >
-      <NameField isNew={!entry} {...nameField} />
-      <RowGroup>
-        <RatingField
-          label="Severity"
-          titles={SEVERITY_TITLES}
-          value={severity}
-          error={fieldState.error?.message}
-          errorRef={severityErrorRef}
-          onChange={setSeverity}
-        />
-      </RowGroup>
+      <NameField control={control} isNew={!entry} />
+      <SeverityField control={control} />
       <TimingFields control={control} />
-      <NoteField label="Notes" {...notesField} />
+      <FormNoteField control={control} name="notes" label="Notes" />
       {entry && (
         <Button
           title="Delete side effect"

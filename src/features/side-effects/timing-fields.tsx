@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { combineDateAndTime, getDatePart, getTimePart } from '@/domain/dates';
@@ -28,7 +28,11 @@ function DurationRow({ control }: { control: SideEffectFormControl }): ReactElem
   );
 }
 
-export function TimingFields({ control }: { control: SideEffectFormControl }): ReactElement {
+export const TimingFields = memo(function TimingFields({
+  control,
+}: {
+  control: SideEffectFormControl;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name: 'startedAt' });
   const { value: startedAt, onChange: setStartedAt, ref: errorRef } = field;
   const { value: isOngoing, onChange: setIsOngoing } = useController({
@@ -55,4 +59,4 @@ export function TimingFields({ control }: { control: SideEffectFormControl }): R
       {!isOngoing && <DurationRow control={control} />}
     </RowGroup>
   );
-}
+});

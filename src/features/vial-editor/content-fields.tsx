@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { BlendWithIngredients } from '@/domain/blend';
@@ -22,7 +22,11 @@ import type { VialFormControl } from './vial-form';
 
 const UNIT_OPTIONS = CONTENT_UNITS.map((unit) => ({ value: unit, title: unit }));
 
-export function NameField({ control }: { control: VialFormControl }): ReactElement {
+export const NameField = memo(function NameField({
+  control,
+}: {
+  control: VialFormControl;
+}): ReactElement {
   return (
     <RowGroup>
       <TextFieldRow
@@ -33,9 +37,13 @@ export function NameField({ control }: { control: VialFormControl }): ReactEleme
       />
     </RowGroup>
   );
-}
+});
 
-export function ContentField({ control }: { control: VialFormControl }): ReactElement {
+export const ContentField = memo(function ContentField({
+  control,
+}: {
+  control: VialFormControl;
+}): ReactElement {
   const amountField = useTextField(control, 'amount');
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
 
@@ -44,10 +52,14 @@ export function ContentField({ control }: { control: VialFormControl }): ReactEl
       <SegmentedControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
     </HeroNumberField>
   );
-}
+});
 
 /** The content of a blend's vial, which is its recipe. */
-export function RecipeRows({ blend }: { blend: BlendWithIngredients }): ReactElement {
+export const RecipeRows = memo(function RecipeRows({
+  blend,
+}: {
+  blend: BlendWithIngredients;
+}): ReactElement {
   const formatter = useFormatter();
   const content = sumContent(blend.ingredients);
 
@@ -81,4 +93,4 @@ export function RecipeRows({ blend }: { blend: BlendWithIngredients }): ReactEle
       )}
     </>
   );
-}
+});

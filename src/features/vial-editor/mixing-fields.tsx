@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,38 @@ import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Card } from '@/ui/card';
 import { FieldRow } from '@/ui/field-row';
+import { HeroNumberField } from '@/ui/hero-number-field';
 import { IconButton } from '@/ui/icon-button';
 import { RowGroup } from '@/ui/row-group';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { useTextField } from '@/ui/use-text-field';
 import { ValueButton } from '@/ui/value-button';
 
 import type { VialFormControl } from './vial-form';
 
-export function SyringeField({ control }: { control: VialFormControl }): ReactElement {
+export const VolumeField = memo(function VolumeField({
+  control,
+}: {
+  control: VialFormControl;
+}): ReactElement {
+  const field = useTextField(control, 'volumeMl');
+
+  return (
+    <HeroNumberField label="Liquid" suffix="mL" {...field}>
+      <Text variant="secondary" color="textSecondary">
+        The water you added, or the whole volume of a vial that came mixed.
+      </Text>
+    </HeroNumberField>
+  );
+});
+
+export const SyringeField = memo(function SyringeField({
+  control,
+}: {
+  control: VialFormControl;
+}): ReactElement {
   const formatter = useFormatter();
   const { value, onChange } = useController({ control, name: 'syringeCapacity' }).field;
   const options = SYRINGE_CAPACITIES.map((capacity) => ({
@@ -38,7 +60,7 @@ export function SyringeField({ control }: { control: VialFormControl }): ReactEl
       <SegmentedControl label="Syringe size" options={options} value={value} onChange={onChange} />
     </Card>
   );
-}
+});
 
 interface DateFieldsProps {
   control: VialFormControl;
@@ -46,7 +68,11 @@ interface DateFieldsProps {
   today: LocalDate;
 }
 
-export function DateFields({ control, vialId, today }: DateFieldsProps): ReactElement {
+export const DateFields = memo(function DateFields({
+  control,
+  vialId,
+  today,
+}: DateFieldsProps): ReactElement {
   const { value: mixedDate, onChange: setMixedDate } = useController({
     control,
     name: 'mixedDate',
@@ -107,7 +133,7 @@ export function DateFields({ control, vialId, today }: DateFieldsProps): ReactEl
       </FieldRow>
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Takes over the gap after the title, so that the row fits a narrow phone.

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { findBlend } from '@/db/blends';
@@ -8,8 +8,10 @@ import { listPlannedDoses } from '@/db/vial-doses';
 import { findCurrentVial } from '@/db/vial-queries';
 import { saveVial, type VialInput } from '@/db/vial-writes';
 import type { BlendWithIngredients } from '@/domain/blend';
+import type { LocalDate } from '@/domain/dates';
 import type { Item } from '@/domain/item';
 import { listVialIngredients, type VialDetail } from '@/domain/vial';
+import type { PlannedDose } from '@/domain/vial-supply';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import type { DrawSource } from '@/features/vials/draw-card';
 import { NextDraws } from '@/features/vials/next-draws';
@@ -22,21 +24,44 @@ import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
-import { HeroNumberField } from '@/ui/hero-number-field';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
-import { Text } from '@/ui/text';
-import { useTextField } from '@/ui/use-text-field';
 
 import { ContentField, NameField, RecipeRows } from './content-fields';
-import { DateFields, SyringeField } from './mixing-fields';
+import { DateFields, SyringeField, VolumeField } from './mixing-fields';
 import { preventNumberBreaks } from './prevent-number-breaks';
 import { useVialReview } from './use-vial-review';
-import { getMixtureValues, parseVialForm, vialFormSchema, type VialFormValues } from './vial-form';
+import {
+  getMixtureValues,
+  parseVialForm,
+  vialFormSchema,
+  type VialFormControl,
+  type VialFormValues,
+} from './vial-form';
 import { buildVialReview, selectPreviousVial } from './vial-review';
 
 function findItemBlend(database: Database, { blendId }: Item): BlendWithIngredients | undefined {
   return blendId === null ? undefined : findBlend(database, blendId);
 }
+
+interface DrawPreviewProps {
+  control: VialFormControl;
+  plannedDoses: PlannedDose[];
+  today: LocalDate;
+  createDraft: (input: VialInput) => DrawSource;
+}
+
+/** Subscribes to every field, and renders nothing while one of them is invalid. */
+const DrawPreview = memo(function DrawPreview({
+  control,
+  plannedDoses,
+  today,
+  createDraft,
+}: DrawPreviewProps): ReactElement | null {
+  const formatter = useFormatter();
+  const input = parseVialForm(useWatch({ control }), formatter);
+
+  return input && <NextDraws vial={createDraft(input)} plannedDoses={plannedDoses} today={today} />;
+});
 
 interface VialEditorProps {
   itemName: string;
@@ -67,8 +92,6 @@ export function VialEditor({
     VialInput
   >(vialFormSchema, initialValues);
   const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
-  const volumeField = useTextField(control, 'volumeMl');
-  const typedInput = parseVialForm(useWatch({ control }), formatter);
 
   const { catalogId, blendId } = initialValues;
   const item = { catalogId, blendId, customName: useWatch({ control, name: 'customName' }) };
@@ -77,10 +100,13 @@ export function VialEditor({
   const plannedDoses = useDatabaseQuery(listPlannedDoses, item, today);
   const isOpen = savedVial === undefined || savedVial.closedAt === null;
 
-  function createDraft(input: VialInput): VialInput & DrawSource {
-    const ingredients = listVialIngredients(input, blend?.ingredients);
-    return { ...input, ingredients, takenQuantities: savedVial?.takenQuantities ?? [] };
-  }
+  const createDraft = useCallback(
+    (input: VialInput): VialInput & DrawSource => {
+      const ingredients = listVialIngredients(input, blend?.ingredients);
+      return { ...input, ingredients, takenQuantities: savedVial?.takenQuantities ?? [] };
+    },
+    [blend, savedVial],
+  );
 
   function copyMixture(vial: VialDetail): void {
     reset({ ...getValues(), ...getMixtureValues(vial, formatter) }, { keepDefaultValues: true });
@@ -124,15 +150,16 @@ export function VialEditor({
         />
       )}
       {blend ? <RecipeRows blend={blend} /> : <ContentField control={control} />}
-      <HeroNumberField label="Liquid" suffix="mL" {...volumeField}>
-        <Text variant="secondary" color="textSecondary">
-          The water you added, or the whole volume of a vial that came mixed.
-        </Text>
-      </HeroNumberField>
+      <VolumeField control={control} />
       <SyringeField control={control} />
       <DateFields control={control} vialId={initialValues.id} today={today} />
-      {typedInput && isOpen && (
-        <NextDraws vial={createDraft(typedInput)} plannedDoses={plannedDoses} today={today} />
+      {isOpen && (
+        <DrawPreview
+          control={control}
+          plannedDoses={plannedDoses}
+          today={today}
+          createDraft={createDraft}
+        />
       )}
     </FormScreen>
   );
