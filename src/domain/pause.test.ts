@@ -230,6 +230,20 @@ describe('resumeComponent', () => {
     expect(cycle.listAmounts()).toEqual([1, 1, 2, 3]);
   });
 
+  it('restores the plan when a pause is cancelled before a newer one without keepsDoseCount', async () => {
+    const cycle = await createTestCycle({
+      amount: 1,
+      amountSteps: [{ startDayIndex: 6, amount: 2 }],
+    });
+    savePause(cycle);
+    savePause(cycle, { startDate: '2027-02-08', endDate: '2027-02-11' }, { keepsDoseCount: false });
+
+    saveResume(cycle);
+    saveResume(cycle);
+
+    expect(cycle.listAmounts()).toEqual([1, 1, 1, 1, 1, 1, 2, 2, 2, 2]);
+  });
+
   it('keeps a later, separate pause', async () => {
     const cycle = await createTestCycle();
     savePause(cycle, { startDate: '2027-02-09', endDate: '2027-02-09' });

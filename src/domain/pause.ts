@@ -126,17 +126,20 @@ export function resumeComponent(component: NamedComponent, context: PauseContext
     return component;
   }
   const lastPausedDate = addDays(getFirstWholeDate(component.timesOfDay, context.now), -1);
-  const resumedPauses = component.pauses.filter(
-    ({ endDate }) => endDate > lastPausedDate && isDateInRange(endDate, range),
-  );
+  const unfinishedPauses = component.pauses.filter(({ endDate }) => endDate > lastPausedDate);
+  const laterPauses = unfinishedPauses.filter(({ startDate }) => startDate > range.endDate);
 
-  // Each pause was applied to the result of the ones before it, so the newest is reversed first.
+  // Each pause was applied to the result of the ones before it. All are therefore reversed, the
+  // newest first, and those after `range` are applied again.
   let resumed = component;
-  for (const resumedPause of resumedPauses.reverse()) {
+  for (const changedPause of unfinishedPauses.reverse()) {
     const pauses = resumed.pauses
-      .map((pause) => (pause === resumedPause ? { ...pause, endDate: lastPausedDate } : pause))
+      .map((pause) => (pause === changedPause ? { ...pause, endDate: lastPausedDate } : pause))
       .filter(hasDays);
-    resumed = setPauses(resumed, { pauses, changedPause: resumedPause }, context);
+    resumed = setPauses(resumed, { pauses, changedPause }, context);
+  }
+  for (const pause of laterPauses) {
+    resumed = pauseComponent(resumed, pause, context);
   }
   return resumed;
 }
