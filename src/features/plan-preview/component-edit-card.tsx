@@ -134,14 +134,17 @@ export function ComponentEditCard({
           onChange={onChangeCorrectsUnit}
         />
       )}
+      {/* A moved successor has no taken dose, although its item can have one. */}
+      {!edit.isMovedSuccessor && (
+        <ListRow
+          title="Last taken"
+          subtitle={
+            lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None yet'
+          }
+        />
+      )}
       <ListRow
-        title="Last taken"
-        subtitle={
-          lastTakenTime ? formatter.formatRelativeDateTime(lastTakenTime, now.date) : 'None yet'
-        }
-      />
-      <ListRow
-        title="Next dose"
+        title={edit.isMovedSuccessor ? 'First dose' : 'Next dose'}
         subtitle={
           nextDose ? formatter.formatRelativeDateTime(nextDose.scheduledAt, now.date) : 'None'
         }

@@ -1,6 +1,7 @@
 import { saveCycle } from '@/db/cycle-writes';
 import { listComponentDoses } from '@/db/dose-rows';
 import { markDosesSkipped } from '@/db/dose-writes';
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 
 import { buildCyclePlan, type ComponentOverrides } from '../../../dev/sample-data/plan-builders';
 import { createTestCycle, WEEKLY, type TestCycle } from '../../../test/create-test-cycle';
@@ -27,7 +28,9 @@ async function createCycleBeforeSpring(springComponent: ComponentOverrides = WEE
 function describeGaps(cycle: TestCycle, changes: ComponentOverrides) {
   const now = cycle.clock.getNow();
   const { shortGaps } = getPlanPreviewWithGaps(cycle.database, cycle.buildEditedPlan(changes), now);
-  return shortGaps.map((gap) => describeShortGap(gap, TEST_FORMATTER, now.date));
+  return shortGaps.map((gap) =>
+    describeShortGap(gap, TEST_FORMATTER, now.date).replaceAll(NO_BREAK_SPACE, ' '),
+  );
 }
 
 describe('before a later component of the same cycle', () => {

@@ -9,6 +9,7 @@ import type { Formatter } from '@/domain/formatter';
 import { getItemKey } from '@/domain/item';
 import { formatCount } from '@/domain/plural';
 import { getPlanRange, type GeneratedDose } from '@/domain/schedule';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 /** An edited component's last dose, and the first dose of its item that follows too soon. */
 export interface ShortGap {
@@ -92,8 +93,8 @@ export function listShortGaps(database: Database, context: GapContext): ShortGap
 
 export function describeShortGap(gap: ShortGap, formatter: Formatter, today: LocalDate): string {
   const { lastDoseDate, firstDoseDate, otherCycleName } = gap;
-  const lastText = formatter.formatUnambiguousDate(lastDoseDate, today);
-  const firstText = formatter.formatUnambiguousDate(firstDoseDate, today);
+  const lastText = preventLineBreaks(formatter.formatUnambiguousDate(lastDoseDate, today));
+  const firstText = preventLineBreaks(formatter.formatUnambiguousDate(firstDoseDate, today));
   const cycleText = otherCycleName === null ? '' : ` in ${otherCycleName}`;
   const dayCount = countDaysBetween(lastDoseDate, firstDoseDate);
   const gapText =
