@@ -4,7 +4,7 @@ import { fitDoseDayAmounts, listDoseDayAmounts } from './dose-count';
 import { getMinIntervalDays } from './dose-interval';
 import { getLastCycleDay, listDoseDayIndexes, type Plan } from './schedule';
 
-interface StartDateChange {
+export interface StartDateChange {
   previousStartDate: LocalDate;
   startDate: LocalDate;
 }

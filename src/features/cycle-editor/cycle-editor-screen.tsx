@@ -1,10 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent, type CyclePlan } from '@/domain/cycle';
+import { fitComponentsToStartDate, type StartDateChange } from '@/domain/start-date-change';
 import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
@@ -26,26 +27,27 @@ import { OverlapNotices } from './overlap-notices';
 import { PlanOverview } from './plan-overview';
 import { useInitialPlan } from './use-initial-plan';
 
-function CycleEditor({
-  initialPlan,
-  isNew,
-}: {
+interface CycleEditorProps {
   initialPlan: CyclePlan;
   isNew: boolean;
-}): ReactElement {
+  /** A repeat keeps its number of doses when its start date changes. */
+  isRepeat: boolean;
+}
+
+function CycleEditor({ initialPlan, isNew, isRepeat }: CycleEditorProps): ReactElement {
   const now = useNow();
   const navigation = useNavigation();
   const database = useDatabase();
   const openPreview = usePlanPreview();
   const { isSaving, commitCycle } = useSaveCycle();
 
-  const { control, formState, handleSubmit } = useSchemaForm<CycleFormValues, CyclePlan>(
-    cycleFormSchema,
-    {
-      ...initialPlan,
-      notes: initialPlan.notes ?? '',
-    },
-  );
+  const { control, formState, getValues, handleSubmit, setValue } = useSchemaForm<
+    CycleFormValues,
+    CyclePlan
+  >(cycleFormSchema, {
+    ...initialPlan,
+    notes: initialPlan.notes ?? '',
+  });
   const { closeWithoutPrompt, disableGuard } = useDiscardGuard(isNew || formState.isDirty);
   const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
   const draftPlan = useMemo(
@@ -54,6 +56,12 @@ function CycleEditor({
   );
   // An item added to a running cycle starts today, so that it has no doses on earlier days.
   const firstDate = isNew ? startDate : now.date;
+
+  const fitComponents = useCallback(
+    (change: StartDateChange) =>
+      setValue('components', fitComponentsToStartDate(getValues('components'), change)),
+    [getValues, setValue],
+  );
 
   /** Compares with the database, since a tapped reminder can lead to a plan edit over this screen. */
   function requiresPreview(plan: CyclePlan): boolean {
@@ -93,9 +101,14 @@ function CycleEditor({
         />
       }
     >
-      <CycleFields control={control} cycleId={initialPlan.id} today={now.date} />
+      <CycleFields
+        control={control}
+        cycleId={initialPlan.id}
+        today={now.date}
+        onStartDateChange={isRepeat ? fitComponents : undefined}
+      />
       <ComponentRows control={control} plan={draftPlan} firstDate={firstDate} />
-      <OverlapNotices plan={draftPlan} today={now.date} />
+      <OverlapNotices plan={draftPlan} now={now} />
       {components.length > 0 && <PlanOverview plan={draftPlan} now={now} />}
       <FormNoteField control={control} name="notes" label="Notes" placeholder="Notes" />
     </FormScreen>
@@ -103,7 +116,7 @@ function CycleEditor({
 }
 
 export function CycleEditorScreen(): ReactElement {
-  const { plan, isNew } = useInitialPlan();
+  const { plan, isNew, isRepeat } = useInitialPlan();
   const [firstComponent, setFirstComponent] = useState<NamedComponent>();
 
   if (!plan) {
@@ -113,5 +126,5 @@ export function CycleEditorScreen(): ReactElement {
   if (initialPlan.components.length === 0) {
     return <FirstItemPicker plan={plan} onSubmit={setFirstComponent} />;
   }
-  return <CycleEditor initialPlan={initialPlan} isNew={isNew} />;
+  return <CycleEditor initialPlan={initialPlan} isNew={isNew} isRepeat={isRepeat} />;
 }

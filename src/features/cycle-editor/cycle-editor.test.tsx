@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listCycles } from '@/db/cycle-queries';
 
+import { WEEKLY } from '../../../test/create-test-cycle';
 import { startApp } from '../../../test/render-app';
 import { doublePressButton, fillField, pressButton } from '../../../test/screen-actions';
 import { startRunningCycle } from '../../../test/start-running-cycle';
@@ -97,6 +98,17 @@ describe('a repeated cycle', () => {
     ]);
   });
 
+  it("keeps its source's number of doses when its start date changes", async () => {
+    await startApp({
+      cycles: [{ components: [{ frequency: 'weekdays', weekdays: [1, 4], durationDays: 8 }] }],
+      path: '/editor/cycle?sourceCycleId=cycle-1',
+    });
+
+    await fillField('Start date', '2027-02-12');
+
+    expect(screen.getByText('3 doses')).toBeOnTheScreen();
+  });
+
   it.each([
     ['January cycle', 'February cycle'],
     ['Shoulder', 'Shoulder'],
@@ -106,5 +118,27 @@ describe('a repeated cycle', () => {
     await pressButton('Repeat cycle');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
+  });
+});
+
+describe('an item that is lengthened into its later component', () => {
+  async function lengthenFirstComponent(now: string) {
+    const components = [WEEKLY, { ...WEEKLY, startOffsetDays: 28 }];
+    await startRunningCycle({ now, components, path: '/editor/cycle?cycleId=cycle-1' });
+    await pressButton(/^BPC-157.*28\sdays/);
+    await fillField('Lasts', '42');
+    await pressButton('Done');
+  }
+
+  it('has no overlap notice if saving moves that component', async () => {
+    await lengthenFirstComponent('2027-02-05T12:00');
+
+    expect(screen.queryByText(/over the same dates$/)).not.toBeOnTheScreen();
+  });
+
+  it('has an overlap notice if that component has begun', async () => {
+    await lengthenFirstComponent('2027-03-01T12:00');
+
+    expect(screen.getByText(/over the same dates$/)).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { countRecordedDoses } from '@/db/cycle-doses';
 import { getDayNumber } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
+import type { StartDateChange } from '@/domain/start-date-change';
 import { DateField } from '@/features/forms/date-time-fields';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -20,12 +21,14 @@ interface CycleFieldsProps {
   control: CycleFormControl;
   cycleId: string;
   today: LocalDate;
+  onStartDateChange?: (change: StartDateChange) => void;
 }
 
 export const CycleFields = memo(function CycleFields({
   control,
   cycleId,
   today,
+  onStartDateChange,
 }: CycleFieldsProps): ReactElement {
   const formatter = useFormatter();
   const nameField = useTextField(control, 'name');
@@ -39,6 +42,7 @@ export const CycleFields = memo(function CycleFields({
     const name = getNameForStartDate({ name: nameField.value, startDate }, newDate, formatter);
     nameField.onChangeText(name);
     setStartDate(newDate);
+    onStartDateChange?.({ previousStartDate: startDate, startDate: newDate });
   }
 
   return (

@@ -2,10 +2,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { listUnfinishedComponents, type ComponentInCycle } from '@/db/components';
+import type { Database } from '@/db/database';
+import type { NamedComponent } from '@/domain/component';
 import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
 import { getLaterDate, type LocalDate } from '@/domain/dates';
 import { getItemKey } from '@/domain/item';
 import { getPlanRange } from '@/domain/schedule';
+import type { Now } from '@/domain/time';
+import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 
@@ -26,15 +30,23 @@ function isOverlapping(
   return overlapStart <= firstRange.endDate && overlapStart <= secondRange.endDate;
 }
 
+/** Returns the active components as `plan` would be saved, which can move an item's later one. */
+function listResultingComponents(database: Database, plan: CyclePlan, now: Now): NamedComponent[] {
+  const components = listActiveComponents(plan);
+  const hasRepeatedItem = new Set(components.map(getItemKey)).size < components.length;
+  if (!hasRepeatedItem) {
+    return components;
+  }
+  const { edits } = getPlanPreview(database, plan, now);
+  return components.map(
+    (component) => edits.find((edit) => edit.component.id === component.id)?.component ?? component,
+  );
+}
+
 /** Points out an item that is planned twice over the same days, in this cycle or another. */
-export function OverlapNotices({
-  plan,
-  today,
-}: {
-  plan: CyclePlan;
-  today: LocalDate;
-}): ReactElement[] {
-  const ownEntries = listActiveComponents(plan).map((component) => ({
+export function OverlapNotices({ plan, now }: { plan: CyclePlan; now: Now }): ReactElement[] {
+  const today = now.date;
+  const ownEntries = useDatabaseQuery(listResultingComponents, plan, now).map((component) => ({
     startDate: plan.startDate,
     cycleName: 'this cycle',
     component,

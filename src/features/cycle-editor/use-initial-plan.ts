@@ -15,7 +15,11 @@ import { getDefaultCycleName, getNameForStartDate } from './cycle-name';
  * Returns the plan that the editor opens with: the cycle `cycleId`, a copy of `sourceCycleId`, or
  * an empty one. It is undefined if the named cycle does not exist.
  */
-export function useInitialPlan(): { plan: CyclePlan | undefined; isNew: boolean } {
+export function useInitialPlan(): {
+  plan: CyclePlan | undefined;
+  isNew: boolean;
+  isRepeat: boolean;
+} {
   const { cycleId, sourceCycleId } = useLocalSearchParams<{
     cycleId?: string;
     sourceCycleId?: string;
@@ -50,5 +54,5 @@ export function useInitialPlan(): { plan: CyclePlan | undefined; isNew: boolean 
   }
 
   const [plan] = useState(loadPlan);
-  return { plan, isNew: cycleId === undefined };
+  return { plan, isNew: cycleId === undefined, isRepeat: sourceCycleId !== undefined };
 }

@@ -139,7 +139,7 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
       {targetComponents.length < listedComponents.length && (
         <Footnote>An item that ends earlier stays as it is. Choose it above to extend it.</Footnote>
       )}
-      <OverlapNotices plan={extendedPlan} today={now.date} />
+      <OverlapNotices plan={extendedPlan} now={now} />
     </Sheet>
   );
 }
