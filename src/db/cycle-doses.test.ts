@@ -1,4 +1,4 @@
-import { createTestCycle, type TestCycle } from '../../test/create-test-cycle';
+import { createTestCycle, WEEKLY, type TestCycle } from '../../test/create-test-cycle';
 import {
   countCycleDoses,
   countRecordedDoses,
@@ -63,9 +63,9 @@ describe('a cycle with a dose in every state, at 08:30 on its sixth day', () => 
     const query = { cycleId, startDate: '2027-02-01', daysPerBucket: 5, now: clock.getNow() };
 
     expect(listDoseBuckets(database, query)).toMatchObject([
-      { bucketIndex: 0, taken: 2, skipped: 1, rescheduled: 1, missed: 1, planned: 0 },
-      { bucketIndex: 1, planned: 5 },
-      { bucketIndex: 2, planned: 1 },
+      { centerDayIndex: 2, taken: 2, skipped: 1, rescheduled: 1, missed: 1, planned: 0 },
+      { centerDayIndex: 7, planned: 5 },
+      { centerDayIndex: 10, planned: 1 },
     ]);
   });
 
@@ -84,6 +84,15 @@ it.each([
   const counts = countCycleDoses(cycle.database, cycle.cycleId, cycle.clock.getNow());
 
   expect(counts.missed).toBe(expected);
+});
+
+it('centers the two-day buckets of a weekly plan on its dose days', async () => {
+  const { database, cycleId, clock } = await createTestCycle(WEEKLY);
+  const query = { cycleId, startDate: '2027-02-01', daysPerBucket: 2, now: clock.getNow() };
+
+  const buckets = listDoseBuckets(database, query);
+
+  expect(buckets.map((bucket) => bucket.centerDayIndex)).toEqual([0, 7, 14, 21]);
 });
 
 describe('listBackdatedDoseIds', () => {

@@ -146,7 +146,8 @@ export function listDoseTicks(database: Database, cycleId: string, range: DateRa
 
 export interface DoseBucket extends DoseCounts {
   componentId: string;
-  bucketIndex: number;
+  /** Midway between the days of its first and last dose, counted from `startDate`. */
+  centerDayIndex: number;
 }
 
 interface BucketQuery {
@@ -162,9 +163,12 @@ const getDoseBucketsQuery = prepareOnce((database) => {
   const daysPerBucket = sql.placeholder('daysPerBucket');
   const bucketIndex = sql<number>`cast(
     (julianday(${doses.scheduledAt}) - julianday(${startDate})) / ${daysPerBucket} as integer)`;
+  const firstDay = sql`julianday(min(${doses.scheduledAt}), 'start of day')`;
+  const lastDay = sql`julianday(max(${doses.scheduledAt}), 'start of day')`;
+  const centerDayIndex = sql<number>`(${firstDay} + ${lastDay}) / 2 - julianday(${startDate})`;
 
   return database
-    .select({ componentId: doses.componentId, bucketIndex, ...selectStatusCounts() })
+    .select({ componentId: doses.componentId, centerDayIndex, ...selectStatusCounts() })
     .from(doses)
     .where(and(belongsToCycle(database, CYCLE_ID_PLACEHOLDER), gt(doses.scheduledAt, startDate)))
     .groupBy(doses.componentId, bucketIndex);

@@ -10,7 +10,7 @@ import { getDoseDate } from '@/domain/dose';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
 import { MiniTimeline } from '@/features/cycles/mini-timeline';
-import { getDaysPerBucket, type StripTick } from '@/features/cycles/strip-ticks';
+import { getDaysPerBucket, listPlannedTicks, type StripTick } from '@/features/cycles/strip-ticks';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -56,11 +56,10 @@ export const PlanOverview = memo(function PlanOverview({
   const daysPerBucket = getDaysPerBucket(dayCount);
 
   function listTicks(dates: LocalDate[]): StripTick[] {
-    const bucketIndexes = dates
+    const dayIndexes = dates
       .map((date) => countDaysBetween(startDate, date))
-      .filter((dayIndex) => dayIndex < dayCount)
-      .map((dayIndex) => Math.floor(dayIndex / daysPerBucket));
-    return [...new Set(bucketIndexes)].map((bucketIndex) => ({ bucketIndex, status: 'planned' }));
+      .filter((dayIndex) => dayIndex < dayCount);
+    return listPlannedTicks(dayIndexes, daysPerBucket);
   }
 
   return (

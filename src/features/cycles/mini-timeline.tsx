@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/ui/theme';
 import { radius, spacing } from '@/ui/tokens';
 import { useLayoutWidth } from '@/ui/use-layout-width';
 
-import { getDaysPerBucket, type StripTick } from './strip-ticks';
+import type { StripTick } from './strip-ticks';
 import { TickStrip } from './tick-strip';
 
 const BAR_HEIGHT = 14;
@@ -23,7 +23,6 @@ export function MiniTimeline({ dayCount, bars, elapsedDayCount }: MiniTimelinePr
   const styles = useStyles();
   const { width, onLayout } = useLayoutWidth(2 * spacing.lg);
   const dayWidth = width / dayCount;
-  const bucketWidth = getDaysPerBucket(dayCount) * dayWidth;
 
   return (
     <View style={styles.timeline} onLayout={onLayout}>
@@ -33,7 +32,7 @@ export function MiniTimeline({ dayCount, bars, elapsedDayCount }: MiniTimelinePr
         return (
           <View key={id}>
             <View style={[styles.bar, { left, right }]} />
-            <TickStrip ticks={ticks} bucketWidth={bucketWidth} width={width} height={BAR_HEIGHT} />
+            <TickStrip ticks={ticks} dayCount={dayCount} width={width} height={BAR_HEIGHT} />
           </View>
         );
       })}

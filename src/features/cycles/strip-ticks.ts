@@ -1,5 +1,6 @@
 import type { DoseBucket } from '@/db/cycle-doses';
 import type { DoseStatus } from '@/domain/dose';
+import { groupByKey } from '@/domain/group-by';
 
 /** More ticks than this would merge into a solid line on a phone. */
 const MAX_TICK_COUNT = 92;
@@ -7,7 +8,8 @@ const MAX_TICK_COUNT = 92;
 const STATUS_PRIORITY: DoseStatus[] = ['missed', 'planned', 'taken', 'skipped', 'rescheduled'];
 
 export interface StripTick {
-  bucketIndex: number;
+  /** The middle of its doses. The middle of its bucket would space regular doses unevenly. */
+  centerDayIndex: number;
   status: DoseStatus;
 }
 
@@ -19,7 +21,16 @@ export function listStripTicks(buckets: DoseBucket[], componentId: string): Stri
   return buckets
     .filter((bucket) => bucket.componentId === componentId)
     .map((bucket) => ({
-      bucketIndex: bucket.bucketIndex,
+      centerDayIndex: bucket.centerDayIndex,
       status: STATUS_PRIORITY.find((status) => bucket[status] > 0) ?? 'planned',
     }));
+}
+
+/** Returns the ticks of a draft, whose doses are not in the database. */
+export function listPlannedTicks(dayIndexes: number[], daysPerBucket: number): StripTick[] {
+  const buckets = groupByKey(dayIndexes, (dayIndex) => Math.floor(dayIndex / daysPerBucket));
+  return [...buckets.values()].map((bucket) => ({
+    centerDayIndex: (Math.min(...bucket) + Math.max(...bucket)) / 2,
+    status: 'planned',
+  }));
 }

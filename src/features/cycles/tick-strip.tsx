@@ -7,7 +7,7 @@ import { groupByKey } from '@/domain/group-by';
 import { STATUS_TONES } from '@/features/doses/dose-status-style';
 import { useColors } from '@/ui/theme';
 
-import type { StripTick } from './strip-ticks';
+import { getDaysPerBucket, type StripTick } from './strip-ticks';
 
 const TICK_HEIGHT = 8;
 const TICK_WIDTH_RATIO = 0.76;
@@ -37,20 +37,24 @@ function getShapePath(status: DoseStatus, width: number, height: number): string
 
 interface TickStripProps {
   ticks: StripTick[];
-  bucketWidth: number;
+  /** The number of days that `width` spans. */
+  dayCount: number;
   width: number;
   height: number;
 }
 
 /** Draws a component's whole cycle with one path for each status, instead of a view for each dose. */
-export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps): ReactElement {
+export function TickStrip({ ticks, dayCount, width, height }: TickStripProps): ReactElement {
   const colors = useColors();
+  const dayWidth = width / dayCount;
+  const bucketWidth = getDaysPerBucket(dayCount) * dayWidth;
   const tickWidth = Math.min(TICK_HEIGHT, bucketWidth * TICK_WIDTH_RATIO);
   const isRound = tickWidth >= MIN_ROUND_TICK_WIDTH;
   const tickHeight = isRound ? tickWidth : TICK_HEIGHT;
 
-  function getCenterX(bucketIndex: number): number {
-    return Math.min((bucketIndex + 0.5) * bucketWidth, width - tickWidth / 2);
+  function getCenterX({ centerDayIndex }: StripTick): number {
+    const centerX = (centerDayIndex + 0.5) * dayWidth;
+    return Math.min(Math.max(centerX, tickWidth / 2), width - tickWidth / 2);
   }
 
   return (
@@ -61,9 +65,7 @@ export function TickStrip({ ticks, bucketWidth, width, height }: TickStripProps)
           const isRing = status === 'planned' && isRound;
           const strokeWidth = isRing ? RING_WIDTH : 0;
           const shape = getShapePath(status, tickWidth - strokeWidth, tickHeight - strokeWidth);
-          const shapes = statusTicks.map(
-            (tick) => `M${getCenterX(tick.bucketIndex)} ${height / 2} ${shape}`,
-          );
+          const shapes = statusTicks.map((tick) => `M${getCenterX(tick)} ${height / 2} ${shape}`);
           return (
             <Path
               key={status}

@@ -81,7 +81,7 @@ export function TimelineOverview({
         <View key={component.id} style={[styles.strip, { top }]}>
           <TickStrip
             ticks={listStripTicks(buckets, component.id)}
-            bucketWidth={daysPerBucket * dayWidth}
+            dayCount={dayCount}
             width={dayCount * dayWidth}
             height={height}
           />
