@@ -1,5 +1,6 @@
 import { getCycleRange, getDayNumber, type CycleStatus, type CycleWithDates } from '@/domain/cycle';
 import { countDaysInRange, isDateInRange, type LocalDate } from '@/domain/dates';
+import type { Formatter } from '@/domain/formatter';
 import type { Tone } from '@/ui/tone';
 
 export const STATUS_BADGES: Record<CycleStatus | 'paused', { title: string; tone: Tone }> = {
@@ -16,4 +17,23 @@ export function formatCycleProgress(cycle: CycleWithDates, date: LocalDate): str
   return isDateInRange(date, range)
     ? `day ${getDayNumber(cycle.startDate, date)} of ${countDaysInRange(range)}`
     : null;
+}
+
+/**
+ * Like `formatCycleProgress`, but returns "last dose was Aug 6" in the days that remain after the
+ * last dose, when the cycle is already completed.
+ */
+export function formatCurrentProgress(
+  cycle: CycleWithDates,
+  formatter: Formatter,
+  today: LocalDate,
+): string | null {
+  const { lastDoseDate } = cycle;
+  const progressText = formatCycleProgress(cycle, today);
+  if (progressText === null || lastDoseDate === null) {
+    return null;
+  }
+  return today > lastDoseDate
+    ? `last dose was ${formatter.formatDate(lastDoseDate, 'monthDay')}`
+    : progressText;
 }

@@ -47,7 +47,7 @@ function renderHeader(report: Report, formatter: Formatter): Markup {
   return buildMarkup`<header>
     <div class="overline">Cycle summary</div>
     <h1>${cycle.name}</h1>
-    <p>${formatFullRange(getCycleRange(cycle), formatter)} · ${formatCycleLength(cycle, today)}</p>
+    <p>${formatFullRange(getCycleRange(cycle), formatter)} · ${formatCycleLength(cycle, formatter, today)}</p>
     <div class="overview">
       <strong>${formatDoseHeadline(counts)}${percentage === null ? null : ` (${percentage}%)`}</strong>
       <p>${formatOtherCounts(counts)}</p>

@@ -25,7 +25,8 @@ import { formatCycleLength } from './summary-text';
 
 function Summary({ cycle }: { cycle: CycleWithDates }): ReactElement {
   const now = useNow();
-  const rangeText = useFormatter().formatDateRange(getCycleRange(cycle), now.date);
+  const formatter = useFormatter();
+  const rangeText = formatter.formatDateRange(getCycleRange(cycle), now.date);
   const summary = useDatabaseQuery(getCycleSummary, cycle, now);
   const pdfButton = (
     <Button
@@ -41,7 +42,7 @@ function Summary({ cycle }: { cycle: CycleWithDates }): ReactElement {
     <Screen header={<StackHeader title="Summary" />} footer={pdfButton}>
       <PageTitle
         title={cycle.name}
-        subtitle={`${rangeText} · ${formatCycleLength(cycle, now.date)}`}
+        subtitle={`${rangeText} · ${formatCycleLength(cycle, formatter, now.date)}`}
       />
       <DosesCard summary={summary} today={now.date} />
       <ExtraDosesSection components={summary.components} today={now.date} />

@@ -6,15 +6,19 @@ import { countDueDoses, scaleTotal, type DueCounts } from '@/domain/dose-totals'
 import type { Formatter } from '@/domain/formatter';
 import { formatCount } from '@/domain/plural';
 import type { Period } from '@/domain/summary-periods';
-import { formatCycleProgress } from '@/features/cycles/cycle-text';
+import { formatCurrentProgress } from '@/features/cycles/cycle-text';
 
-/** Returns "42 days", "day 19 of 42" or "ended after 19 days". */
-export function formatCycleLength(cycle: CycleWithDates, today: LocalDate): string {
+/** Returns "42 days", "day 19 of 42", "last dose was Aug 6" or "ended after 19 days". */
+export function formatCycleLength(
+  cycle: CycleWithDates,
+  formatter: Formatter,
+  today: LocalDate,
+): string {
   const lengthText = formatCount(countDaysInRange(getCycleRange(cycle)), 'day');
   if (cycle.lastPlannedDate === null) {
     return cycle.lastDoseDate === null ? 'ended' : `ended after ${lengthText}`;
   }
-  return formatCycleProgress(cycle, today) ?? lengthText;
+  return formatCurrentProgress(cycle, formatter, today) ?? lengthText;
 }
 
 /** Returns "39 of 42". */

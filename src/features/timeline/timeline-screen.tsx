@@ -6,7 +6,8 @@ import { listCycleComponents } from '@/db/components';
 import { countCycleDoses } from '@/db/cycle-doses';
 import { getCycleRange, getCycleStatus, type CycleWithDates } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
-import { formatCycleProgress } from '@/features/cycles/cycle-text';
+import type { Formatter } from '@/domain/formatter';
+import { formatCurrentProgress } from '@/features/cycles/cycle-text';
 import { useRouteCycle } from '@/features/cycles/use-route-cycle';
 import { AfterPaint } from '@/state/after-paint';
 import { useFormatter } from '@/state/formatter-context';
@@ -25,18 +26,21 @@ import { BackdatedOffer } from './backdated-offer';
 import { PlanActions } from './plan-actions';
 import { TimelinePane } from './timeline-pane';
 
-function formatCycleState(cycle: CycleWithDates, today: LocalDate): string {
+function formatCycleState(cycle: CycleWithDates, formatter: Formatter, today: LocalDate): string {
   const status = getCycleStatus(cycle, today);
-  if (status !== 'archived' && cycle.lastPlannedDate === null) {
+  if (status === 'archived') {
+    return status;
+  }
+  if (cycle.lastPlannedDate === null) {
     return 'ended';
   }
-  const progress = status === 'active' ? formatCycleProgress(cycle, today) : null;
-  return progress ?? status;
+  return formatCurrentProgress(cycle, formatter, today) ?? status;
 }
 
 function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
   const now = useNow();
-  const rangeText = useFormatter().formatDateRange(getCycleRange(cycle), now.date);
+  const formatter = useFormatter();
+  const rangeText = formatter.formatDateRange(getCycleRange(cycle), now.date);
   const components = useDatabaseQuery(listCycleComponents, cycle.id);
   const counts = useDatabaseQuery(countCycleDoses, cycle.id, now);
   const menuButton = (
@@ -51,7 +55,7 @@ function CycleTimeline({ cycle }: { cycle: CycleWithDates }): ReactElement {
     <Screen header={<StackHeader trailing={menuButton} />}>
       <PageTitle
         title={cycle.name}
-        subtitle={`${rangeText} · ${formatCycleState(cycle, now.date)}`}
+        subtitle={`${rangeText} · ${formatCycleState(cycle, formatter, now.date)}`}
       />
       <BackdatedOffer cycleId={cycle.id} today={now.date} />
       <Card>
