@@ -6,7 +6,7 @@ import type { Dose, DoseDetail } from '@/domain/dose';
 import { getItemKey, getItemName, type Item } from '@/domain/item';
 
 import type { Database } from './database';
-import { selectLastTakenDoseId, selectMostRecentDoseId } from './last-taken-dose';
+import { selectLastTakenDoseId } from './last-taken-dose';
 import { NO_LIMIT } from './paging';
 import type { SelectBuilder } from './prepared-query';
 import { blends } from './schema/blends';
@@ -16,7 +16,6 @@ import { doses } from './schema/doses';
 const movedDoses = alias(doses, 'movedDoses');
 const originalDoses = alias(doses, 'originalDoses');
 const lastTakenDoses = alias(doses, 'lastTakenDoses');
-const mostRecentDoses = alias(doses, 'mostRecentDoses');
 
 const SCHEDULE_COLUMNS = {
   frequency: cycleComponents.frequency,
@@ -28,7 +27,15 @@ const SCHEDULE_COLUMNS = {
   timesOfDay: cycleComponents.timesOfDay,
 };
 
-type JoinedField = 'movedDose' | 'originalDose' | 'lastTakenDose' | 'mostRecentDose' | 'schedule';
+/** Time order, and then plan order. It requires a join with `cycleComponents`. */
+export const DOSE_ORDER = [
+  asc(doses.scheduledAt),
+  asc(cycleComponents.cycleId),
+  asc(cycleComponents.sortIndex),
+  asc(doses.id),
+];
+
+type JoinedField = 'movedDose' | 'originalDose' | 'lastTakenDose' | 'schedule';
 
 interface DoseDetailRow extends Pick<DoseDetail, JoinedField> {
   dose: Dose;
@@ -43,7 +50,6 @@ export function selectDoseDetails(
   limit = NO_LIMIT,
 ): SelectBuilder<DoseDetailRow> {
   const lastTakenDoseId = selectLastTakenDoseId(database, eq(doses.state, 'pending'));
-  const mostRecentDoseId = selectMostRecentDoseId(database, eq(doses.state, 'pending'));
   const { cycleId, catalogId, blendId, customName, stoppedAt } = cycleComponents;
 
   return database
@@ -54,10 +60,6 @@ export function selectDoseDetails(
       movedDose: { scheduledAt: movedDoses.scheduledAt, state: movedDoses.state },
       originalDose: { id: originalDoses.id, scheduledAt: originalDoses.scheduledAt },
       lastTakenDose: { unit: lastTakenDoses.unit, amountTaken: lastTakenDoses.amountTaken },
-      mostRecentDose: {
-        scheduledAt: mostRecentDoses.scheduledAt,
-        actualAt: mostRecentDoses.actualAt,
-      },
       schedule: SCHEDULE_COLUMNS,
     })
     .from(doses)
@@ -66,9 +68,8 @@ export function selectDoseDetails(
     .leftJoin(movedDoses, eq(movedDoses.id, doses.rescheduledToDoseId))
     .leftJoin(originalDoses, eq(originalDoses.rescheduledToDoseId, doses.id))
     .leftJoin(lastTakenDoses, eq(lastTakenDoses.id, lastTakenDoseId))
-    .leftJoin(mostRecentDoses, eq(mostRecentDoses.id, mostRecentDoseId))
     .where(condition)
-    .orderBy(asc(doses.scheduledAt), asc(cycleId), asc(cycleComponents.sortIndex), asc(doses.id))
+    .orderBy(...DOSE_ORDER)
     .limit(limit);
 }
 

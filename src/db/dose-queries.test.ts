@@ -174,10 +174,30 @@ it('lists the state of each dose in an inclusive range', async () => {
   cycle.takeDosesUntil('2027-02-03T12:00');
   const range = { startDate: '2027-02-03', endDate: '2027-02-04' };
 
-  expect(listDoseStates(cycle.database, range)).toEqual([
+  expect(listDoseStates(cycle.database, range)).toMatchObject([
     { scheduledAt: '2027-02-03T08:00', state: 'taken' },
     { scheduledAt: '2027-02-04T08:00', state: 'pending' },
   ]);
+});
+
+it('lists the state of a dose that is planned before the range and taken in it', async () => {
+  const cycle = await createTestCycle({ durationDays: 1 });
+  cycle.clock.setDateTime('2027-02-04T23:59');
+  cycle.takeDose('2027-02-01T08:00');
+  const range = { startDate: '2027-02-03', endDate: '2027-02-04' };
+
+  expect(listDoseStates(cycle.database, range)).toEqual([
+    { scheduledAt: '2027-02-01T08:00', state: 'taken', actualAt: '2027-02-04T23:59:00-05:00' },
+  ]);
+});
+
+it('lists the states of doses at one time in the order of their components', async () => {
+  const cycle = await createTestCycle({}, { components: [{}, { catalogId: 'kpv' }] });
+  cycle.takeDosesUntil('2027-02-01T12:00');
+
+  const doses = listDoseStates(cycle.database, { startDate: '2027-02-01', endDate: '2027-02-01' });
+
+  expect(doses.map(({ state }) => state)).toEqual(['taken', 'pending']);
 });
 
 it('numbers a dose without counting moved doses', async () => {

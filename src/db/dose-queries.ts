@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, isNull, lt, min, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNull, lt, min, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -8,20 +8,15 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from '@/domain/dates';
-import {
-  getDoseDate,
-  type DoseDetail,
-  type DoseTimeAndState,
-  type DoseWithVial,
-} from '@/domain/dose';
+import { getDoseDate, type DoseDetail, type DoseTimes, type DoseWithVial } from '@/domain/dose';
 import { getItemKey } from '@/domain/item';
 
 import type { Database } from './database';
-import { buildDoseDetail, selectDoseDetails } from './dose-details';
+import { buildDoseDetail, DOSE_ORDER, selectDoseDetails } from './dose-details';
 import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
 import { listOtherDateDoses } from './other-date-doses';
 import { inlineConstants, isInJsonArray, prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
-import { fillMostRecentDoses } from './recent-item-doses';
+import { findLastTakenAt, listMostRecentDoses } from './recent-item-doses';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 import { listOpenVials } from './vial-queries';
@@ -32,6 +27,10 @@ const nextDoses = alias(doses, 'nextDoses');
 
 type OtherDateDoses = ReturnType<typeof listOtherDateDoses>;
 
+function listPendingDoses(details: DoseDetail[]): DoseDetail[] {
+  return details.filter(({ state }) => state === 'pending');
+}
+
 /** `otherDateDoses` is in order of `actualAt`. */
 function buildDosesWithVials(
   database: Database,
@@ -40,8 +39,9 @@ function buildDosesWithVials(
 ): DoseWithVial[] {
   const openVials = details.length === 0 ? [] : listOpenVials(database);
   const vialsByItemKey = new Map(openVials.map((vial) => [getItemKey(vial), vial]));
+  const mostRecentDoses = listMostRecentDoses(database, listPendingDoses(details));
 
-  return fillMostRecentDoses(database, details).map((dose) => {
+  return details.map((dose) => {
     const otherDateDose = otherDateDoses.findLast(
       ({ itemKey, actualAt }) =>
         dose.state === 'pending' &&
@@ -51,14 +51,15 @@ function buildDosesWithVials(
     return {
       ...dose,
       openVial: vialsByItemKey.get(dose.itemKey) ?? null,
+      lastTakenAt: dose.state === 'pending' ? findLastTakenAt(dose, mostRecentDoses) : null,
       otherDateDose: otherDateDose ?? null,
     };
   });
 }
 
 function attachVialsAndOtherDateDoses(database: Database, details: DoseDetail[]): DoseWithVial[] {
-  const pendingDoses = details.filter(({ state }) => state === 'pending');
-  return buildDosesWithVials(database, details, listOtherDateDoses(database, pendingDoses));
+  const otherDateDoses = listOtherDateDoses(database, listPendingDoses(details));
+  return buildDosesWithVials(database, details, otherDateDoses);
 }
 
 const getDoseQuery = prepareOnce((database) =>
@@ -96,29 +97,49 @@ export function listDosesOnDate(database: Database, date: LocalDate): DoseWithVi
   return attachVialsAndOtherDateDoses(database, rows.map(buildDoseDetail));
 }
 
-const getPlannedOrTakenDosesQuery = prepareOnce((database) => {
-  const date = sql.placeholder('date');
-  const isPlannedOnDate = isScheduledIn({ startDate: date, endDate: date });
-  const isTakenOnDate = and(
+/** Takes the values that `bindSearchRange` returns. `alternative` selects further doses nearby. */
+function isPlannedOrTakenInRange(alternative?: SQL): SQL {
+  const isNearRange = isScheduledIn({
+    startDate: sql.placeholder('searchStartDate'),
+    endDate: sql.placeholder('searchEndDate'),
+  });
+  const isTakenInRange = and(
     eq(doses.state, 'taken'),
-    gt(doses.actualAt, date),
+    gt(doses.actualAt, RANGE_PLACEHOLDERS.startDate),
     lt(doses.actualAt, sql.placeholder('nextDate')),
   );
-  const condition = and(isScheduledIn(RANGE_PLACEHOLDERS), or(isPlannedOnDate, isTakenOnDate));
-  return selectDoseDetails(database, inlineConstants(condition));
+  return inlineConstants(
+    and(isNearRange, or(isScheduledIn(RANGE_PLACEHOLDERS), isTakenInRange, alternative)),
+  );
+}
+
+function bindSearchRange({ startDate, endDate }: DateRange): Record<string, LocalDate> {
+  return {
+    startDate,
+    endDate,
+    nextDate: addDays(endDate, 1),
+    searchStartDate: addDays(startDate, -SEARCH_DAY_COUNT),
+    searchEndDate: addDays(endDate, SEARCH_DAY_COUNT),
+  };
+}
+
+const getPlannedOrTakenDosesQuery = prepareOnce((database) => {
+  const pendingRange = { ...RANGE_PLACEHOLDERS, startDate: sql.placeholder('pendingStartDate') };
+  const isRecentAndPending = and(eq(doses.state, 'pending'), isScheduledIn(pendingRange));
+  return selectDoseDetails(database, isPlannedOrTakenInRange(isRecentAndPending));
 });
 
 /**
- * Returns the doses that are planned for `date` or were taken on it. `otherDateDose` is null on
- * each, because the list itself holds that dose.
+ * Returns the doses that are planned for `date` or were taken on it, and the pending doses since
+ * `pendingStartDate`. `otherDateDose` is null on each, because the list itself holds that dose.
  */
-export function listDosesPlannedOrTakenOn(database: Database, date: LocalDate): DoseWithVial[] {
-  const rows = getPlannedOrTakenDosesQuery(database).all({
-    date,
-    nextDate: addDays(date, 1),
-    startDate: addDays(date, -SEARCH_DAY_COUNT),
-    endDate: addDays(date, SEARCH_DAY_COUNT),
-  });
+export function listDosesPlannedOrTakenOn(
+  database: Database,
+  date: LocalDate,
+  pendingStartDate = date,
+): DoseWithVial[] {
+  const range = bindSearchRange({ startDate: date, endDate: date });
+  const rows = getPlannedOrTakenDosesQuery(database).all({ ...range, pendingStartDate });
   return buildDosesWithVials(database, rows.map(buildDoseDetail), []);
 }
 
@@ -168,14 +189,16 @@ export function findLastDoseCycleId(database: Database): string | undefined {
 
 const getDoseStatesQuery = prepareOnce((database) =>
   database
-    .select({ scheduledAt: doses.scheduledAt, state: doses.state })
+    .select({ scheduledAt: doses.scheduledAt, state: doses.state, actualAt: doses.actualAt })
     .from(doses)
-    .where(isScheduledIn(RANGE_PLACEHOLDERS))
-    .orderBy(asc(doses.scheduledAt)),
+    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .where(isPlannedOrTakenInRange())
+    .orderBy(...DOSE_ORDER),
 );
 
-export function listDoseStates(database: Database, range: DateRange): DoseTimeAndState[] {
-  return getDoseStatesQuery(database).all({ ...range });
+/** Returns the doses that are planned in `range` or were taken in it, in the order of a day's list. */
+export function listDoseStates(database: Database, range: DateRange): DoseTimes[] {
+  return getDoseStatesQuery(database).all(bindSearchRange(range));
 }
 
 const getUnloggedDoseIdsQuery = prepareOnce((database) =>

@@ -68,12 +68,15 @@ export function markDosesSkipped({ database }: WriteContext, doseIds: string[]):
   updateDoseRows(database, skippedDoses);
 }
 
-/** Returns a recorded dose to pending. It takes over the note of its moved dose, which is deleted. */
-export function undoDose(context: WriteContext, doseId: string): void {
+/**
+ * Resets a recorded dose to pending. It takes over the note of its moved dose, which is deleted.
+ * Returns the dose as it was before.
+ */
+export function undoDose(context: WriteContext, doseId: string): DoseDetail {
   const { database, now } = context;
   const dose = getDose(database, doseId);
   if (dose.state === 'pending') {
-    return;
+    return dose;
   }
   if (!canUndoDose(dose, now)) {
     throw new UserFacingError(
@@ -96,6 +99,7 @@ export function undoDose(context: WriteContext, doseId: string): void {
     deleteDoseRows(database, [movedDoseId]);
   }
   unarchiveIfUpcoming(context, dose.cycleId);
+  return dose;
 }
 
 export function insertDose({ database }: WriteContext, dose: Dose): void {

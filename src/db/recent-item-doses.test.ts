@@ -1,12 +1,13 @@
 import { findRecentTakenAt } from '@/domain/dose-interval';
 
-import { createTestCycle, WEEKLY } from '../../test/create-test-cycle';
+import { createTestCycle, WEEKLY, type TestCycle } from '../../test/create-test-cycle';
 import { listQueryPlanSteps } from '../../test/list-query-plan-steps';
 import { listDosesOnDate } from './dose-queries';
+import { markDosesTaken } from './dose-writes';
 
 describe('the first dose of a later component', () => {
   it.each([
-    ['bpc-157', '2027-02-28T09:00', '2027-02-28T09:00'],
+    ['bpc-157', '2027-02-28T09:00', '2027-02-28T09:00:00-05:00'],
     ['bpc-157', '2027-02-22T09:00', null],
     ['kpv', '2027-02-28T09:00', null],
   ])('of %s, after BPC-157 is taken at %s, reports %s', async (catalogId, takenAt, expected) => {
@@ -17,9 +18,8 @@ describe('the first dose of a later component', () => {
 
     cycle.takeDose('2027-02-22T08:00');
 
-    expect(listDosesOnDate(cycle.database, '2027-03-01').map(findRecentTakenAt)).toEqual([
-      expected,
-    ]);
+    const [dose] = listDosesOnDate(cycle.database, '2027-03-01');
+    expect(findRecentTakenAt(dose, cycle.clock.getNow())).toBe(expected);
   });
 
   it('is read without scanning a table', async () => {
@@ -28,5 +28,43 @@ describe('the first dose of a later component', () => {
     const steps = listQueryPlanSteps(cycle, () => listDosesOnDate(cycle.database, '2027-02-01'));
 
     expect(steps.filter((step) => /^SCAN (?!json_each)/.test(step))).toEqual([]);
+  });
+});
+
+describe('lastTakenAt of an evening component, beside a morning component of its item,', () => {
+  async function takeFirstDay() {
+    const cycle = await createTestCycle({}, { components: [{}, { timesOfDay: ['20:00'] }] });
+    const doseIds = listDosesOnDate(cycle.database, '2027-02-01').map(({ id }) => id);
+    cycle.clock.setDateTime('2027-02-02T12:00');
+    cycle.commitWrite(markDosesTaken, { doseIds, takenAt: 'plannedTime' });
+    return cycle;
+  }
+
+  function getLastTakenAt({ database }: TestCycle) {
+    return listDosesOnDate(database, '2027-02-02').at(-1).lastTakenAt;
+  }
+
+  it('ignores the morning dose before it', async () => {
+    const cycle = await takeFirstDay();
+
+    cycle.takeDosesUntil('2027-02-02T12:00');
+
+    expect(getLastTakenAt(cycle)).toBe('2027-02-01T20:00:00-05:00');
+  });
+
+  it('counts the morning dose after it', async () => {
+    const cycle = await takeFirstDay();
+
+    cycle.takeDosesUntil('2027-02-03T12:00');
+
+    expect(getLastTakenAt(cycle)).toBe('2027-02-03T08:00:00-05:00');
+  });
+
+  it("counts the morning component's extra dose", async () => {
+    const cycle = await takeFirstDay();
+
+    cycle.logExtraDose('2027-02-02T12:00');
+
+    expect(getLastTakenAt(cycle)).toBe('2027-02-02T12:00:00-05:00');
   });
 });

@@ -1,7 +1,10 @@
-import { and, asc, eq, max } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 
+import { getWallClockTime, type DateRange, type Timestamp } from '@/domain/dates';
 import type { DoseDetail } from '@/domain/dose';
+import { groupByKey } from '@/domain/group-by';
 import { getItemKey } from '@/domain/item';
+import type { ItemDose } from '@/domain/item-doses';
 
 import type { Database } from './database';
 import { getSearchRange, isScheduledIn } from './dose-rows';
@@ -9,42 +12,77 @@ import { prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { cycleComponents } from './schema/cycles';
 import { doses } from './schema/doses';
 
-const getMostRecentDosesQuery = prepareOnce((database) => {
-  const { catalogId, blendId, customName } = cycleComponents;
+const { catalogId, blendId, customName } = cycleComponents;
+const ITEM_COLUMNS = { catalogId, blendId, customName };
 
-  // SQLite takes `scheduledAt` from the row that has the group's maximum.
+const getItemDosesQuery = prepareOnce((database) => {
+  const { id, scheduledAt, origin, state, actualAt } = doses;
   return database
-    .select({
-      item: { catalogId, blendId, customName },
-      scheduledAt: doses.scheduledAt,
-      actualAt: max(doses.actualAt),
-    })
+    .select({ item: ITEM_COLUMNS, id, scheduledAt, origin, state, actualAt })
     .from(doses)
     .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
-    .where(and(isScheduledIn(RANGE_PLACEHOLDERS), eq(doses.state, 'taken')))
-    .groupBy(doses.componentId)
-    .orderBy(asc(max(doses.actualAt)));
+    .where(isScheduledIn(RANGE_PLACEHOLDERS))
+    .orderBy(asc(scheduledAt));
 });
 
-function lacksMostRecentDose({ state, mostRecentDose }: DoseDetail): boolean {
-  return state === 'pending' && mostRecentDose === null;
+/** Returns each item's doses in `range`, from all of its components, in time order. */
+export function getDosesByItemKey(database: Database, range: DateRange): Map<string, ItemDose[]> {
+  const rows = getItemDosesQuery(database).all({ ...range });
+  return groupByKey(rows, ({ item }) => getItemKey(item));
+}
+
+interface MostRecentDose extends Pick<DoseDetail, 'itemKey' | 'componentId' | 'origin'> {
+  actualAt: Timestamp;
+}
+
+const getMostRecentDosesQuery = prepareOnce((database) => {
+  const { componentId, origin } = doses;
+  // Timestamps with different UTC offsets do not sort as strings.
+  const latestInstant = sql`max(julianday(${doses.actualAt}))`;
+
+  // SQLite takes the selected columns from the row that has the group's maximum.
+  return database
+    .select({
+      item: ITEM_COLUMNS,
+      componentId,
+      origin,
+      actualAt: sql<Timestamp>`${doses.actualAt}`,
+      latestInstant,
+    })
+    .from(doses)
+    .innerJoin(cycleComponents, eq(cycleComponents.id, componentId))
+    .where(and(isScheduledIn(RANGE_PLACEHOLDERS), eq(doses.state, 'taken')))
+    .groupBy(componentId)
+    .orderBy(asc(latestInstant));
+});
+
+/**
+ * Returns each component's last taken dose near `pendingDoses`, which are in time order. The one
+ * taken last comes last.
+ */
+export function listMostRecentDoses(
+  database: Database,
+  pendingDoses: DoseDetail[],
+): MostRecentDose[] {
+  const range = getSearchRange(pendingDoses);
+  const rows = range ? getMostRecentDosesQuery(database).all({ ...range }) : [];
+  return rows.map(({ item, ...dose }) => ({ ...dose, itemKey: getItemKey(item) }));
 }
 
 /**
- * Where a pending dose's own component has no recent dose, sets `mostRecentDose` from the item's
- * other components. The first dose of a plan can closely follow the last dose of the one before.
+ * Returns when the item of `dose` was last taken. Two components of one item can alternate by
+ * design, so once its own has a taken dose, another's planned dose before `dose` is ignored.
  */
-export function fillMostRecentDoses(database: Database, details: DoseDetail[]): DoseDetail[] {
-  const range = getSearchRange(details.filter(lacksMostRecentDose));
-  if (!range) {
-    return details;
-  }
-  const rows = getMostRecentDosesQuery(database).all({ ...range });
-  const dosesByItemKey = new Map(rows.map(({ item, ...times }) => [getItemKey(item), times]));
+export function findLastTakenAt(
+  dose: DoseDetail,
+  mostRecentDoses: MostRecentDose[],
+): Timestamp | null {
+  const itemDoses = mostRecentDoses.filter(({ itemKey }) => itemKey === dose.itemKey);
+  const hasOwnDose = itemDoses.some(({ componentId }) => componentId === dose.componentId);
 
-  return details.map((dose) =>
-    lacksMostRecentDose(dose)
-      ? { ...dose, mostRecentDose: dosesByItemKey.get(dose.itemKey) ?? null }
-      : dose,
-  );
+  function isAlternatingDose({ componentId, origin, actualAt }: MostRecentDose): boolean {
+    const isOtherPlan = hasOwnDose && componentId !== dose.componentId && origin !== 'unplanned';
+    return isOtherPlan && getWallClockTime(actualAt) < dose.scheduledAt;
+  }
+  return itemDoses.findLast((other) => !isAlternatingDose(other))?.actualAt ?? null;
 }

@@ -14,16 +14,20 @@ import { convertToTimestamp, hasPassed, isInFuture, type Now } from './time';
 /** A dose this recent is recorded at the current time, even after midnight. */
 export const RECENT_DOSE_MINUTES = 12 * MINUTES_PER_HOUR;
 
-/** What the user is asked before a dose is marked taken. */
+/** What the date of a dose requires the user to be asked before it is marked taken. */
 export type TakePrompt = 'none' | 'chooseTime' | 'confirmEarly';
+
+/** Whether `dose` is dated before today but is under 12 hours old. */
+export function isFromLastNight(dose: Dose, now: Now): boolean {
+  return getDoseDate(dose) < now.date && !hasPassed(dose.scheduledAt, now, RECENT_DOSE_MINUTES);
+}
 
 export function getTakePrompt(dose: Dose, now: Now): TakePrompt {
   const date = getDoseDate(dose);
   if (date > now.date) {
     return 'confirmEarly';
   }
-  const isOld = date < now.date && hasPassed(dose.scheduledAt, now, RECENT_DOSE_MINUTES);
-  return isOld ? 'chooseTime' : 'none';
+  return date === now.date || isFromLastNight(dose, now) ? 'none' : 'chooseTime';
 }
 
 /** Returns the planned time as an `actualAt`, which is never in the future. */

@@ -5,11 +5,13 @@ import {
   DAYS_PER_WEEK,
   getDatePart,
   getTimePart,
-  getWallClockTime,
+  MINUTE_MS,
   type LocalDateTime,
+  type Timestamp,
 } from './dates';
-import type { DoseDetail } from './dose';
+import type { DoseDetail, DoseWithVial } from './dose';
 import { listWeekOffsets, type FrequencyPattern } from './schedule';
+import { hasPassed, type Now } from './time';
 
 /** An interval is short if it is at most this fraction of the planned one. */
 const SHORT_INTERVAL_RATIO = 0.5;
@@ -54,20 +56,27 @@ function getPlannedIntervalMinutes(dose: DoseDetail): number {
   return Math.min(...intervals);
 }
 
-/** Whether `dose` follows `previousAt` far sooner than its plan spaces two doses. */
+/** Whether `dose` follows the planned time `previousAt` far sooner than its plan spaces two doses. */
 export function isIntervalShort(previousAt: LocalDateTime, dose: DoseDetail): boolean {
   const intervalMinutes = countWallClockMinutes(previousAt, dose.scheduledAt);
   return intervalMinutes <= SHORT_INTERVAL_RATIO * getPlannedIntervalMinutes(dose);
 }
 
-/** Returns when the component of a pending `dose` was last taken, if the interval is short. */
-export function findRecentTakenAt(dose: DoseDetail): LocalDateTime | null {
-  const { mostRecentDose } = dose;
-  if (!mostRecentDose?.actualAt) {
+export function countMinutesSince(timestamp: Timestamp, now: Now): number {
+  return Math.floor(now.instant / MINUTE_MS) - Math.floor(Date.parse(timestamp) / MINUTE_MS);
+}
+
+/**
+ * Returns `lastTakenAt` of a pending `dose` if the interval is short. The interval is elapsed time,
+ * and ends at the time of `dose`, or now if that has passed.
+ */
+export function findRecentTakenAt(dose: DoseWithVial, now: Now): Timestamp | null {
+  const { lastTakenAt } = dose;
+  if (lastTakenAt === null) {
     return null;
   }
-  const takenAt = getWallClockTime(mostRecentDose.actualAt);
-  // The plan has continued past a missed dose, so the two are not consecutive.
-  const isSuperseded = mostRecentDose.scheduledAt > dose.scheduledAt && takenAt > dose.scheduledAt;
-  return !isSuperseded && isIntervalShort(takenAt, dose) ? takenAt : null;
+  const limitMinutes = SHORT_INTERVAL_RATIO * getPlannedIntervalMinutes(dose);
+  const remainingMinutes = limitMinutes - countMinutesSince(lastTakenAt, now);
+  const isShort = remainingMinutes >= 0 && hasPassed(dose.scheduledAt, now, -remainingMinutes);
+  return isShort ? lastTakenAt : null;
 }

@@ -27,6 +27,7 @@ export const DOSE_STATUSES = ['taken', 'planned', 'missed', 'skipped', 'reschedu
 export type DoseStatus = (typeof DOSE_STATUSES)[number];
 
 export const DUE_PERIOD_MINUTES = 60;
+const COUNTDOWN_MINUTES = 59;
 
 export interface Dose {
   id: string;
@@ -49,6 +50,7 @@ export interface Dose {
 }
 
 export type DoseTimeAndState = Pick<Dose, 'scheduledAt' | 'state'>;
+export type DoseTimes = Pick<Dose, 'scheduledAt' | 'state' | 'actualAt'>;
 
 /** A dose with what its row shows and its actions check. */
 export interface DoseDetail extends Dose {
@@ -62,8 +64,6 @@ export interface DoseDetail extends Dose {
   originalDose: Pick<Dose, 'id' | 'scheduledAt'> | null;
   /** Of a pending dose: the component's last taken dose before it. */
   lastTakenDose: Pick<Dose, 'amountTaken' | 'unit'> | null;
-  /** Of a pending dose: the dose of its component, or else its item, with the latest `actualAt`. */
-  mostRecentDose: Pick<Dose, 'scheduledAt' | 'actualAt'> | null;
   /** The days and times of the component's plan. */
   schedule: FrequencyPattern & Pick<Plan, 'timesOfDay'>;
 }
@@ -71,6 +71,8 @@ export interface DoseDetail extends Dose {
 export interface DoseWithVial extends DoseDetail {
   /** The vial that the dose's item has open now, which can differ from `vialId`. */
   openVial: VialDetail | null;
+  /** Of a pending dose: when its item was last taken. */
+  lastTakenAt: Timestamp | null;
   /** Of a pending dose: its item's latest dose that was taken on its date but planned for another. */
   otherDateDose: { scheduledAt: LocalDateTime; actualAt: Timestamp } | null;
 }
@@ -108,6 +110,16 @@ export function isRecorded(dose: DoseTimeAndState): boolean {
 
 export function isUpcoming(dose: DoseTimeAndState, now: Now): boolean {
   return dose.state === 'pending' && !hasPassed(dose.scheduledAt, now);
+}
+
+/** Whether a pending dose is within the hour before its time, due, or missed. */
+export function isDueSoon(dose: DoseTimeAndState, now: Now): boolean {
+  return dose.state === 'pending' && !isEarly(dose, now);
+}
+
+/** Whether `now` is at least an hour before the time of `dose`. */
+export function isEarly(dose: DoseTimeAndState, now: Now): boolean {
+  return !hasPassed(dose.scheduledAt, now, -COUNTDOWN_MINUTES);
 }
 
 export function getDoseDate(dose: Pick<Dose, 'scheduledAt'>): LocalDate {

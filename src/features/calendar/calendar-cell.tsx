@@ -4,10 +4,7 @@ import { View } from 'react-native';
 
 import type { LogMark } from '@/db/log-marks';
 import type { LocalDate } from '@/domain/dates';
-import type { DoseStatus } from '@/domain/dose';
 import { isJsonEqual } from '@/domain/equality';
-import { DoseMark } from '@/features/doses/dose-mark';
-import { countByStatus, formatStatusCounts } from '@/features/doses/dose-text';
 import { ENTRY_KINDS } from '@/features/log-entries/entry-kinds';
 import { useFormatter } from '@/state/formatter-context';
 import { Icon } from '@/ui/icon';
@@ -16,32 +13,12 @@ import { createThemedStyles } from '@/ui/theme';
 import { MAX_COMPACT_FONT_SCALE, radius, spacing, type ColorName } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-const MAX_MARK_COUNT = 5;
-const MARK_SIZE = 7;
-const CROWDED_MARK_SIZE = 5.5;
+import { formatCalendarDoses, type CalendarDose } from './calendar-doses';
+import { CalendarMarks, MARK_SIZE } from './calendar-marks';
+
 const CELL_HEIGHT = 55;
 /** Three fit in a cell on a phone 320 points wide. */
 const LOG_ICON_SIZE = 10;
-
-function DoseMarks({ statuses }: { statuses: DoseStatus[] }): ReactElement {
-  const isSummarized = statuses.length > MAX_MARK_COUNT;
-  const marks = isSummarized ? countByStatus(statuses).map(({ status }) => status) : statuses;
-  const size =
-    marks.length + (isSummarized ? 2 : 0) >= MAX_MARK_COUNT ? CROWDED_MARK_SIZE : MARK_SIZE;
-
-  return (
-    <>
-      {marks.map((status, index) => (
-        <DoseMark key={index} status={status} size={size} />
-      ))}
-      {isSummarized && (
-        <Text variant="tiny" color="textSecondary" allowFontScaling={false}>
-          {statuses.length}
-        </Text>
-      )}
-    </>
-  );
-}
 
 function getDateColor(date: LocalDate, today: LocalDate): ColorName {
   if (date === today) {
@@ -52,19 +29,18 @@ function getDateColor(date: LocalDate, today: LocalDate): ColorName {
 
 export interface CalendarDay {
   date: LocalDate;
-  /** One for each dose, in time order. */
-  statuses: DoseStatus[];
+  doses: CalendarDose[];
   isPaused: boolean;
   logMarks: LogMark[];
 }
 
 function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDate }): ReactElement {
-  const { date, statuses, isPaused, logMarks } = day;
+  const { date, doses, isPaused, logMarks } = day;
   const styles = useStyles();
   const formatter = useFormatter();
   const isToday = date === today;
   const dayOfMonth = Number(date.slice(-2));
-  const doseSummary = formatStatusCounts(statuses) + (isPaused ? ', paused' : '');
+  const doseSummary = formatCalendarDoses(doses, formatter) + (isPaused ? ', paused' : '');
   const entryKinds = logMarks.map((mark) => ENTRY_KINDS[mark]);
   const summary = [doseSummary, ...entryKinds.map(({ title }) => title.toLowerCase())].join(', ');
 
@@ -86,7 +62,7 @@ function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDat
         {dayOfMonth === 1 ? formatter.formatDate(date, 'monthDay') : dayOfMonth}
       </Text>
       <View style={styles.symbols}>
-        <DoseMarks statuses={statuses} />
+        <CalendarMarks doses={doses} />
         {isPaused && <View style={styles.pauseMark} />}
       </View>
       {entryKinds.length > 0 && (

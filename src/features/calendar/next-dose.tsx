@@ -10,7 +10,7 @@ import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import type { Now } from '@/domain/time';
-import { formatDoseAmount, preventTimeBreak } from '@/features/doses/dose-text';
+import { formatItemAndAmount, preventTimeBreak } from '@/features/doses/dose-text';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Button } from '@/ui/button';
@@ -93,7 +93,7 @@ export function NextDose({ now }: { now: Now }): ReactElement {
     return <NothingPlanned today={now.date} />;
   }
   const title = `Next: ${formatter.formatInlineDateTime(firstDose.scheduledAt, now.date)}`;
-  const doseLines = doses.map((dose) => `${dose.itemName} · ${formatDoseAmount(dose, formatter)}`);
+  const doseLines = doses.map((dose) => formatItemAndAmount(dose, formatter));
   return (
     <RowGroup>
       <ListRow

@@ -1,49 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { listDosesPlannedOrTakenOn, listUnloggedDoseIds } from '@/db/dose-queries';
-import { getTimePart, type LocalTime } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
 import { partitionDosesByDate, type DoseDetail } from '@/domain/dose';
-import { groupByKey } from '@/domain/group-by';
+import { isFromLastNight } from '@/domain/dose-actions';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
-import { DoseRow } from '@/features/doses/dose-row';
-import { useDoseActions } from '@/features/doses/use-dose-actions';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
-import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/row-group';
-import { rowStyles } from '@/ui/row-styles';
 import { SectionHeader } from '@/ui/section-header';
-import { Text } from '@/ui/text';
-import { sizes, spacing } from '@/ui/tokens';
 
+import { DoseList } from './dose-list';
 import { NextDose } from './next-dose';
-
-/** Heads the doses that share a time. It stays once they are taken, so no row moves under a finger. */
-function TakeAllRow({ time, doses }: { time: LocalTime; doses: DoseDetail[] }): ReactElement {
-  const timeText = useFormatter().formatTime(time);
-  const { takeDoses } = useDoseActions();
-  const pendingIds = doses.filter(({ state }) => state === 'pending').map(({ id }) => id);
-
-  return (
-    <View style={[rowStyles.row, styles.takeAllRow]}>
-      <Text variant="secondaryStrong" color="textSecondary" style={rowStyles.body}>
-        {doses.length} doses at {timeText}
-      </Text>
-      {pendingIds.length > 1 && (
-        <Button
-          title="Take all"
-          label={`Take all at ${timeText}`}
-          size="medium"
-          variant="tonal"
-          onPress={() => takeDoses(pendingIds, 'now')}
-        />
-      )}
-    </View>
-  );
-}
 
 function formatProgress(doses: DoseDetail[]): string {
   const doseCount = doses.filter(({ state }) => state !== 'rescheduled').length;
@@ -53,43 +22,41 @@ function formatProgress(doses: DoseDetail[]): string {
 
 export function TodayDoses({ now }: { now: Now }): ReactElement {
   const formatter = useFormatter();
-  const doses = useDatabaseQuery(listDosesPlannedOrTakenOn, now.date);
-  const unloggedCount = useDatabaseQuery(listUnloggedDoseIds, now.date).length;
+  const yesterday = addDays(now.date, -1);
+  const doses = useDatabaseQuery(listDosesPlannedOrTakenOn, now.date, yesterday);
+  const unloggedIds = useDatabaseQuery(listUnloggedDoseIds, now.date);
   const { plannedDoses, otherDateDoses } = partitionDosesByDate(doses, now.date);
-  const dosesByTime = groupByKey(plannedDoses, (dose) => getTimePart(dose.scheduledAt));
+  // These keep their section once they are taken, so no row moves under a finger.
+  const lastNightDoses = otherDateDoses.filter((dose) => isFromLastNight(dose, now));
+  const otherTakenDoses = otherDateDoses.filter(
+    (dose) => dose.state === 'taken' && !lastNightDoses.includes(dose),
+  );
+  const hasUnlistedDoses = unloggedIds.some((id) => !lastNightDoses.some((dose) => dose.id === id));
 
   return (
     <>
-      {unloggedCount > 0 ? (
+      {lastNightDoses.length > 0 && (
+        <>
+          <SectionHeader title={`Yesterday, ${formatter.formatDate(yesterday, 'short')}`} />
+          <DoseList doses={lastNightDoses} now={now} />
+        </>
+      )}
+      {hasUnlistedDoses ? (
         <SectionHeader
           title="Today"
           action={{
-            title: `${formatCount(unloggedCount, 'earlier dose')} not logged`,
+            title: `${formatCount(unloggedIds.length, 'earlier dose')} not logged`,
             onPress: () => router.navigate('/catch-up'),
           }}
         />
       ) : (
         <SectionHeader
           title={`Today, ${formatter.formatDate(now.date, 'short')}`}
-          detail={formatProgress(doses)}
+          detail={formatProgress([...plannedDoses, ...otherTakenDoses])}
         />
       )}
-      <RowGroup>
-        {[...dosesByTime].flatMap(([time, group]) => [
-          group.length > 1 && <TakeAllRow key={time} time={time} doses={group} />,
-          ...group.map((dose) => (
-            <DoseRow key={dose.id} dose={dose} listDate={now.date} now={now} />
-          )),
-        ])}
-        {otherDateDoses.map((dose) => (
-          <DoseRow key={dose.id} dose={dose} listDate={now.date} now={now} />
-        ))}
-      </RowGroup>
+      <DoseList doses={plannedDoses} otherDateDoses={otherTakenDoses} now={now} />
       {plannedDoses.length === 0 && <NextDose now={now} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  takeAllRow: { minHeight: sizes.touchTarget + 2 * spacing.sm, paddingRight: spacing.md },
-});

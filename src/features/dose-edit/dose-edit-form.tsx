@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -5,8 +6,9 @@ import { getComponent } from '@/db/components';
 import { editDose, type DoseOutcome } from '@/db/dose-edits';
 import { getDatePart } from '@/domain/dates';
 import { parseDecimal } from '@/domain/decimal';
-import type { DoseState, DoseWithVial } from '@/domain/dose';
+import { joinNotes, type DoseState, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose, hasFixedState, resetDose } from '@/domain/dose-actions';
+import { useEarlyDoseCheck } from '@/features/doses/use-early-dose-check';
 import { findComponentWithAmount, useFollowUpOffers } from '@/features/doses/use-follow-up-offers';
 import { FormNoteField } from '@/features/forms/form-note-field';
 import { useServices } from '@/services/services-context';
@@ -57,7 +59,8 @@ export const DoseEditForm = memo(function DoseEditForm({
   const now = useNow();
   const formatter = useFormatter();
   const subtitle = useDoseSubtitle(dose);
-  const { offerShift, offerAmount } = useFollowUpOffers();
+  const checkEarlyDoses = useEarlyDoseCheck();
+  const { offerShift, offerShiftReversal, offerAmount } = useFollowUpOffers();
   const writeEdit = useDatabaseMutation(editDose, { isSingleUse: true });
 
   // Taking a skipped dose undoes the skip first, which can give it a newer amount and unit.
@@ -99,23 +102,48 @@ export const DoseEditForm = memo(function DoseEditForm({
     return state === 'taken' ? formState.isDirty || reusesAmount : note !== dose.note;
   }
 
-  function saveDose({ note, ...values }: DoseFormOutput): void {
-    if (!hasChanges(note)) {
-      closeWithoutPrompt();
-      return;
-    }
+  function saveDose(doseId: string, { note, ...values }: DoseFormOutput): void {
     const outcome: DoseOutcome =
       state === 'taken' ? { ...values, state, unit: doseToTake.unit } : { state };
-    if (!writeEdit({ doseId: dose.id, outcome, note }).isSuccess) {
+    if (!writeEdit({ doseId, outcome, note }).isSuccess) {
       return;
     }
     toast.showSuccess(staysPending ? 'Note saved' : 'Dose saved');
     closeWithoutPrompt();
     const savedDate = dose.actualAt && getDatePart(dose.actualAt);
-    if (reusesAmount) {
-      offerAmount(dose.id);
+    if (state !== 'taken') {
+      offerShiftReversal(dose);
+    } else if (reusesAmount) {
+      offerAmount(doseId);
     } else if (getDatePart(values.takenAt) !== savedDate) {
-      offerShift(dose.id);
+      offerShift(doseId);
+    }
+  }
+
+  function takeDose(output: DoseFormOutput): void {
+    checkEarlyDoses({
+      doses: [dose],
+      takenAt: output.takenAt,
+      onConfirm: ([chosenDose = dose]) => {
+        if (chosenDose.id === dose.id) {
+          saveDose(dose.id, output);
+        } else if (chosenDose.unit === doseToTake.unit) {
+          saveDose(chosenDose.id, { ...output, note: joinNotes(chosenDose.note, output.note) });
+        } else {
+          // The typed amount must not be saved under another unit.
+          router.replace(`/dose/${chosenDose.id}?state=taken`);
+        }
+      },
+    });
+  }
+
+  function submitForm(output: DoseFormOutput): void {
+    if (!hasChanges(output.note)) {
+      closeWithoutPrompt();
+    } else if (state === 'taken' && dose.state !== 'taken') {
+      takeDose(output);
+    } else {
+      saveDose(dose.id, output);
     }
   }
 
@@ -123,7 +151,7 @@ export const DoseEditForm = memo(function DoseEditForm({
     <Sheet
       title={dose.itemName}
       subtitle={subtitle}
-      footer={<Button title={submitTitle} onPress={() => void handleSubmit(saveDose)()} />}
+      footer={<Button title={submitTitle} onPress={() => void handleSubmit(submitForm)()} />}
     >
       {!hasFixedState(dose) && (
         <StateControl
@@ -133,7 +161,7 @@ export const DoseEditForm = memo(function DoseEditForm({
           onChange={setState}
         />
       )}
-      <RecentDoseBanner dose={dose} today={now.date} />
+      <RecentDoseBanner dose={dose} />
       {state === 'taken' ? (
         <PlanComparison dose={doseToTake} now={now} control={control} />
       ) : (

@@ -37,7 +37,7 @@ function PendingDose({ dose, today }: { dose: DoseWithVial; today: LocalDate }):
         />
       }
     >
-      <RecentDoseBanner dose={dose} today={today} />
+      <RecentDoseBanner dose={dose} />
       <DoseDraw dose={dose} today={today} />
       {getDoseDate(dose) <= today && (
         <RowGroup>

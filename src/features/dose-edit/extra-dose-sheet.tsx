@@ -5,7 +5,8 @@ import { useController, type Control } from 'react-hook-form';
 import type { ComponentInCycle } from '@/db/components';
 import { logExtraDose } from '@/db/dose-edits';
 import type { Unit } from '@/domain/amount';
-import { combineDateAndTime, getTimePart, type LocalDate } from '@/domain/dates';
+import { combineDateAndTime, getDatePart, getTimePart, type LocalDate } from '@/domain/dates';
+import { OpenDoseBanner } from '@/features/doses/open-dose-banner';
 import { DateTimeRows } from '@/features/forms/date-time-rows';
 import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
@@ -82,6 +83,7 @@ function ExtraDoseForm({
       subtitle={`${itemName} · ${target.cycleName}`}
       footer={<Button title="Log dose" onPress={() => void handleSubmit(saveDose)()} />}
     >
+      <OpenDoseBanner item={target.component} date={getDatePart(takenAt)} now={now} />
       <AmountField control={control} unit={unit} />
       <DateTimeRows
         value={takenAt}

@@ -1,24 +1,20 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import type { LocalDate } from '@/domain/dates';
 import type { DoseWithVial } from '@/domain/dose';
 import { preventTimeBreak } from '@/features/doses/dose-text';
-import { describeRecentDose } from '@/features/doses/dose-warnings';
+import { listRecentDoseWarnings } from '@/features/doses/dose-warnings';
 import { useFormatter } from '@/state/formatter-context';
+import { useNow } from '@/state/use-now';
 import { Banner } from '@/ui/banner';
 
-interface RecentDoseBannerProps {
-  dose: DoseWithVial;
-  today: LocalDate;
-}
-
 /** Warns that another dose was taken close to the pending `dose`. */
-export function RecentDoseBanner({ dose, today }: RecentDoseBannerProps): ReactElement | null {
-  const message = describeRecentDose(dose, useFormatter(), today);
+export function RecentDoseBanner({ dose }: { dose: DoseWithVial }): ReactElement | null {
+  const warnings = listRecentDoseWarnings(dose, useFormatter(), useNow());
 
-  if (message === null) {
+  if (warnings.length === 0) {
     return null;
   }
-  return <Banner icon={TriangleAlert} tone="warning" message={preventTimeBreak(message)} />;
+  const message = warnings.map(preventTimeBreak).join('\n');
+  return <Banner icon={TriangleAlert} tone="warning" message={message} />;
 }

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTimePart } from '@/domain/dates';
-import type { DoseWithVial } from '@/domain/dose';
+import { isDueSoon, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import { isJsonEqual } from '@/domain/equality';
 import type { Now } from '@/domain/time';
@@ -23,13 +23,7 @@ import { Touchable } from '@/ui/touchable';
 import { DoseActionButtons } from './dose-action-buttons';
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
-import {
-  describeStatus,
-  formatDoseAmount,
-  formatDoseLabel,
-  isDueSoon,
-  preventTimeBreak,
-} from './dose-text';
+import { describeStatus, formatDoseAmount, formatDoseLabel, preventTimeBreak } from './dose-text';
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useInlineSiteButton } from './use-inline-site-button';
@@ -45,6 +39,7 @@ export const DoseCard = memo(function DoseCard({
   const formatter = useFormatter();
   const isPending = dose.state === 'pending';
   const offersSite = dose.state === 'taken' && dose.site === null;
+  const canUndo = canUndoDose(dose, now);
   const isSiteInline = useInlineSiteButton(dose.itemName);
   const doseLabel = formatDoseLabel(dose, formatter);
   const amountText = formatDoseAmount(dose, formatter);
@@ -78,15 +73,21 @@ export const DoseCard = memo(function DoseCard({
                   {conversion.volumeText !== null && ` · ${conversion.volumeText}`}
                 </Text>
               )}
-              <DoseNotes dose={dose} today={now.date} />
+              <DoseNotes dose={dose} now={now} />
             </View>
             {isPending && <Badge {...status} />}
             {isPending && (
               <Icon source={ChevronRight} color="textSecondary" size={sizes.smallIcon} />
             )}
           </Touchable>
-          {offersSite && isSiteInline && <AddSiteButton doseId={dose.id} doseLabel={doseLabel} />}
-          {canUndoDose(dose, now) && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
+          {offersSite && isSiteInline && (
+            <AddSiteButton
+              doseId={dose.id}
+              doseLabel={doseLabel}
+              style={!canUndo && styles.siteBesideCheck}
+            />
+          )}
+          {canUndo && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
           <DoseCheck state={dose.state} />
         </View>
         {offersSite && !isSiteInline && (
@@ -115,5 +116,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   texts: { flex: 1 },
+  siteBesideCheck: { marginRight: spacing.md },
   siteBelowHeader: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { LocalDate } from '@/domain/dates';
 import type { DoseWithVial } from '@/domain/dose';
 import { SITE_NAMES } from '@/domain/site';
+import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { Text } from '@/ui/text';
 
@@ -10,19 +10,19 @@ import { preventTimeBreak } from './dose-text';
 import { listDoseWarnings } from './dose-warnings';
 
 /** The lines under a dose that say what is unusual about it, and its site. */
-export function DoseNotes({ dose, today }: { dose: DoseWithVial; today: LocalDate }): ReactElement {
+export function DoseNotes({ dose, now }: { dose: DoseWithVial; now: Now }): ReactElement {
   const formatter = useFormatter();
 
   return (
     <>
-      {listDoseWarnings(dose, formatter, today).map((warning) => (
+      {listDoseWarnings(dose, formatter, now).map((warning) => (
         <Text key={warning} variant="secondary" color="warning">
           {preventTimeBreak(warning)}
         </Text>
       ))}
       {dose.originalDose && (
         <Text variant="secondary" color="textSecondary">
-          Moved from {formatter.formatInlineDateTime(dose.originalDose.scheduledAt, today)}
+          Moved from {formatter.formatInlineDateTime(dose.originalDose.scheduledAt, now.date)}
         </Text>
       )}
       {dose.origin === 'unplanned' && (

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTimePart, type LocalDate } from '@/domain/dates';
-import { getDoseDate, isRecorded, type DoseWithVial } from '@/domain/dose';
+import { getDoseDate, isDueSoon, isRecorded, type DoseWithVial } from '@/domain/dose';
 import { canUndoDose } from '@/domain/dose-actions';
 import { isJsonEqual } from '@/domain/equality';
 import type { Now } from '@/domain/time';
@@ -21,13 +21,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { DoseCheck } from './dose-check';
 import { DoseNotes } from './dose-notes';
-import {
-  describeStatus,
-  formatDoseAmount,
-  formatDoseLabel,
-  isDueSoon,
-  preventTimeBreak,
-} from './dose-text';
+import { describeStatus, formatDoseAmount, formatDoseLabel, preventTimeBreak } from './dose-text';
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useDoseActions } from './use-dose-actions';
@@ -64,12 +58,13 @@ export const DoseRow = memo(function DoseRow({
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
   const conversion = describeConversion(dose, formatter);
+  const canUndo = canUndoDose(dose, now);
   const isSiteInline = useInlineSiteButton(dose.itemName);
   const offersSite = dose.state === 'taken' && dose.site === null;
 
   return (
     <StableHeightView style={styles.row}>
-      <View style={styles.content}>
+      <View style={[styles.content, offersSite && !canUndo && styles.contentBesideCheck]}>
         <Touchable
           label={formatSummaryLabel(dose, formatter, now) + labelSuffix}
           style={[rowStyles.row, styles.summary]}
@@ -109,7 +104,7 @@ export const DoseRow = memo(function DoseRow({
                 {plannedDateText}
               </Text>
             )}
-            <DoseNotes dose={dose} today={now.date} />
+            <DoseNotes dose={dose} now={now} />
           </View>
         </Touchable>
         {offersSite && (
@@ -121,7 +116,7 @@ export const DoseRow = memo(function DoseRow({
         )}
       </View>
       <View style={styles.controls}>
-        {canUndoDose(dose, now) && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
+        {canUndo && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
         <DoseCheck state={dose.state} />
         {dose.state === 'pending' && (
           <Touchable
@@ -138,6 +133,7 @@ export const DoseRow = memo(function DoseRow({
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: spacing.md },
   content: { flex: 1 },
+  contentBesideCheck: { marginRight: spacing.md },
   summary: { alignItems: 'flex-start', paddingRight: spacing.xs },
   time: { minWidth: TIME_COLUMN_WIDTH, paddingVertical: spacing.xxs },
   nameBesideSite: { marginRight: SITE_BUTTON_WIDTH },

@@ -4,22 +4,16 @@ import {
   getDoseDate,
   getDoseQuantity,
   getDoseStatus,
+  isDueSoon,
   type DoseDetail,
   type DoseStatus,
 } from '@/domain/dose';
 import type { Formatter } from '@/domain/formatter';
-import { countMinutesUntil, hasPassed, type Now } from '@/domain/time';
+import { countMinutesUntil, type Now } from '@/domain/time';
 import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import type { Tone } from '@/ui/tone';
 
 import { STATUS_TITLES, STATUS_TONES } from './dose-status-style';
-
-const COUNTDOWN_MINUTES = 59;
-
-/** Whether a pending dose is within the hour before its time, due, or missed. */
-export function isDueSoon(dose: DoseDetail, now: Now): boolean {
-  return dose.state === 'pending' && hasPassed(dose.scheduledAt, now, -COUNTDOWN_MINUTES);
-}
 
 function formatStatus(dose: DoseDetail, formatter: Formatter, now: Now): string {
   const status = getDoseStatus(dose, now);
@@ -59,6 +53,11 @@ export function preventTimeBreak(text: string): string {
 export function formatDoseAmount(dose: DoseDetail, formatter: Formatter): string {
   const { amount, unit } = getDoseQuantity(dose);
   return formatter.formatAmount(amount, unit);
+}
+
+/** Returns "BPC-157 · 250 mcg". */
+export function formatItemAndAmount(dose: DoseDetail, formatter: Formatter): string {
+  return `${dose.itemName} · ${formatDoseAmount(dose, formatter)}`;
 }
 
 /** Identifies a dose within its day for a screen reader: "BPC-157, 8:00 AM". */

@@ -1,43 +1,42 @@
-import { getWallClockTime, type LocalDate } from '@/domain/dates';
+import { getWallClockTime, type Timestamp } from '@/domain/dates';
 import { getDoseDate, getDoseQuantity, type DoseDetail, type DoseWithVial } from '@/domain/dose';
-import { findRecentTakenAt } from '@/domain/dose-interval';
+import { countMinutesSince, findRecentTakenAt } from '@/domain/dose-interval';
+import { formatDuration } from '@/domain/duration';
 import type { Formatter } from '@/domain/formatter';
+import { createNow, type Now } from '@/domain/time';
 import { isSameQuantity } from '@/domain/vial-conversion';
 import { listVialNotes } from '@/features/vials/dose-vial-text';
 
-/** Returns "The dose for yesterday was taken today, 9:41 AM". */
-function describeOtherDateDose(
-  { otherDateDose }: DoseWithVial,
-  formatter: Formatter,
-  today: LocalDate,
-): string | null {
-  if (otherDateDose === null) {
-    return null;
-  }
-  const plannedText = formatter.formatInlineDate(getDoseDate(otherDateDose), today);
-  const takenText = formatter.formatInlineDateTime(getWallClockTime(otherDateDose.actualAt), today);
-  return `The dose for ${plannedText} was taken ${takenText}`;
+/**
+ * Returns "yesterday, 8:05 PM". A time that was recorded with another UTC offset would misstate the
+ * interval, so it reads "5 h 55 min ago".
+ */
+export function formatTakenAt(actualAt: Timestamp, formatter: Formatter, now: Now): string {
+  const recordedTime = getWallClockTime(actualAt);
+  const isSameOffset = createNow(Date.parse(actualAt), now.timeZone).dateTime === recordedTime;
+  return isSameOffset
+    ? formatter.formatInlineDateTime(recordedTime, now.date)
+    : `${formatDuration(countMinutesSince(actualAt, now))} ago`;
 }
 
-/** Returns "Last taken yesterday, 8:05 AM". */
-function describeShortInterval(
-  dose: DoseDetail,
-  formatter: Formatter,
-  today: LocalDate,
-): string | null {
-  const takenAt = findRecentTakenAt(dose);
-  return takenAt === null ? null : `Last taken ${formatter.formatInlineDateTime(takenAt, today)}`;
-}
-
-/** Returns one warning about a dose that was taken close to the pending `dose`, if there is any. */
-export function describeRecentDose(
+/** Returns a warning for each dose that was taken close to the pending `dose`. */
+export function listRecentDoseWarnings(
   dose: DoseWithVial,
   formatter: Formatter,
-  today: LocalDate,
-): string | null {
-  return (
-    describeOtherDateDose(dose, formatter, today) ?? describeShortInterval(dose, formatter, today)
-  );
+  now: Now,
+): string[] {
+  const { otherDateDose } = dose;
+  const warnings: string[] = [];
+  if (otherDateDose !== null) {
+    const plannedText = formatter.formatInlineDate(getDoseDate(otherDateDose), now.date);
+    const takenText = formatTakenAt(otherDateDose.actualAt, formatter, now);
+    warnings.push(`The dose for ${plannedText} was taken ${takenText}`);
+  }
+  const takenAt = findRecentTakenAt(dose, now);
+  if (takenAt !== null && takenAt !== otherDateDose?.actualAt) {
+    warnings.push(`Last taken ${formatTakenAt(takenAt, formatter, now)}`);
+  }
+  return warnings;
 }
 
 function describeAmountChange(dose: DoseDetail, formatter: Formatter): string | null {
@@ -51,15 +50,11 @@ function describeAmountChange(dose: DoseDetail, formatter: Formatter): string | 
     : `Different amount: last taken was ${formatter.formatAmount(amount, unit)}`;
 }
 
-export function listDoseWarnings(
-  dose: DoseWithVial,
-  formatter: Formatter,
-  today: LocalDate,
-): string[] {
+export function listDoseWarnings(dose: DoseWithVial, formatter: Formatter, now: Now): string[] {
   const warnings = [
-    describeRecentDose(dose, formatter, today),
+    ...listRecentDoseWarnings(dose, formatter, now),
     describeAmountChange(dose, formatter),
-    ...listVialNotes(dose, today),
+    ...listVialNotes(dose, now.date),
   ];
   return warnings.filter((warning) => warning !== null);
 }

@@ -71,7 +71,7 @@ describe('marking a dose taken', () => {
     ['Mark taken now', 'taken'],
     ['Cancel', 'pending'],
   ])('asks about a dose of tomorrow, which "%s" leaves %s', async (answer, expectedState) => {
-    const { database } = await openDay('2027-02-09');
+    const { database } = await openDay('2027-02-09', { startOffsetDays: 8 });
 
     await pressButton(TAKE);
     await pressButton(answer);

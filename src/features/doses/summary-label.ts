@@ -13,7 +13,7 @@ export function formatSummaryLabel(dose: DoseWithVial, formatter: Formatter, now
     formatDoseAmount(dose, formatter),
     describeStatus(dose, formatter, now).title,
     describeConversion(dose, formatter)?.text,
-    ...listDoseWarnings(dose, formatter, now.date),
+    ...listDoseWarnings(dose, formatter, now),
   ];
   return parts.filter(Boolean).join(', ');
 }

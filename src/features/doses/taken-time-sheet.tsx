@@ -12,7 +12,7 @@ import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { useCloseScreen } from '@/ui/use-close-screen';
 
-import { formatDoseAmount } from './dose-text';
+import { formatItemAndAmount } from './dose-text';
 import { useDoseActions } from './use-dose-actions';
 import { useRouteDose } from './use-route-dose';
 
@@ -26,10 +26,7 @@ export function TakenTimeSheet(): ReactElement {
     return <MissingScreen />;
   }
   return (
-    <Sheet
-      title="When did you take it?"
-      subtitle={`${dose.itemName} · ${formatDoseAmount(dose, formatter)}`}
-    >
+    <Sheet title="When did you take it?" subtitle={formatItemAndAmount(dose, formatter)}>
       <RowGroup>
         <ListRow
           icon={CalendarCheck}

@@ -4,20 +4,22 @@ import { markDosesSkipped, markDosesTaken, undoDose } from '@/db/dose-writes';
 import type { DoseDetail } from '@/domain/dose';
 import { getTakePrompt } from '@/domain/dose-actions';
 import { useServices } from '@/services/services-context';
-import { useConfirmation } from '@/state/confirmation';
-import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
 
+import { useEarlyDoseCheck } from './use-early-dose-check';
 import { useFollowUpOffers } from './use-follow-up-offers';
 
 type TakenAt = 'now' | 'plannedTime';
 
 interface DoseActions {
   /**
-   * Asks first if the dose is on a later day, or too old to have been taken just now. `openRoute`
-   * opens the sheet that asks for the time, and defaults to `router.navigate`.
+   * Asks first if the dose may not be the one meant, or is too old to have been taken just now.
+   * `openRoute` opens the sheet that asks for the time, and defaults to `router.navigate`.
    */
   takeDose: (dose: DoseDetail, openRoute?: (href: Href) => void) => void;
+  /** Like `takeDose`, for doses that share a time which is today or under 12 hours ago. */
+  takeDoseGroup: (doses: DoseDetail[]) => void;
+  /** Asks nothing. */
   takeDoses: (doseIds: string[], takenAt: TakenAt) => void;
   skipDoses: (doseIds: string[]) => void;
   revertDose: (doseId: string) => void;
@@ -30,9 +32,8 @@ function formatSubject(doseIds: string[]): string {
 /** `onSaved` runs after each action that succeeds. */
 export function useDoseActions(onSaved?: () => void): DoseActions {
   const { clock, haptics, toast } = useServices();
-  const formatter = useFormatter();
-  const requestConfirmation = useConfirmation();
-  const { offerShift } = useFollowUpOffers();
+  const checkEarlyDoses = useEarlyDoseCheck();
+  const { offerShift, offerShiftReversal } = useFollowUpOffers();
   const writeTaken = useDatabaseMutation(markDosesTaken);
   const writeSkipped = useDatabaseMutation(markDosesSkipped);
   const writeUndo = useDatabaseMutation(undoDose, { successMessage: 'Undone' });
@@ -49,21 +50,21 @@ export function useDoseActions(onSaved?: () => void): DoseActions {
     }
   }
 
+  function takeDoseGroup(doses: DoseDetail[]): void {
+    checkEarlyDoses({
+      doses,
+      onConfirm: (confirmedDoses) => {
+        const doseIds = confirmedDoses.map(({ id }) => id);
+        takeDoses(doseIds, 'now');
+      },
+    });
+  }
+
   function takeDose(dose: DoseDetail, openRoute: (href: Href) => void = router.navigate): void {
-    const now = clock.getNow();
-    const prompt = getTakePrompt(dose, now);
-    if (prompt === 'none') {
-      takeDoses([dose.id], 'now');
-    } else if (prompt === 'chooseTime') {
+    if (getTakePrompt(dose, clock.getNow()) === 'chooseTime') {
       openRoute(`/taken-time/${dose.id}`);
     } else {
-      const plannedText = formatter.formatInlineDateTime(dose.scheduledAt, now.date);
-      requestConfirmation({
-        title: 'Taken early?',
-        message: `${dose.itemName} is planned for ${plannedText}. It will be logged as taken now.`,
-        confirmTitle: 'Mark taken now',
-        onConfirm: () => takeDoses([dose.id], 'now'),
-      });
+      takeDoseGroup([dose]);
     }
   }
 
@@ -75,10 +76,12 @@ export function useDoseActions(onSaved?: () => void): DoseActions {
   }
 
   function revertDose(doseId: string): void {
-    if (writeUndo(doseId).isSuccess) {
+    const result = writeUndo(doseId);
+    if (result.isSuccess) {
       onSaved?.();
+      offerShiftReversal(result.output);
     }
   }
 
-  return { takeDose, takeDoses, skipDoses, revertDose };
+  return { takeDose, takeDoseGroup, takeDoses, skipDoses, revertDose };
 }

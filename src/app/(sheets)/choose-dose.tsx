@@ -1,0 +1,1 @@
+export { DoseChoiceSheet as default } from '@/features/doses/dose-choice-sheet';

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { CATCH_UP_DAY_COUNT } from '@/db/dose-queries';
+import { getDosesByItemKey } from '@/db/recent-item-doses';
+import { addDays, type LocalDate } from '@/domain/dates';
+import { getItemKey, type Item } from '@/domain/item';
+import { findOpenDose } from '@/domain/item-doses';
+import type { Now } from '@/domain/time';
+import { useFormatter } from '@/state/formatter-context';
+import { useDatabaseQuery } from '@/state/use-database-query';
+import { Banner } from '@/ui/banner';
+
+import { preventTimeBreak } from './dose-text';
+
+interface OpenDoseBannerProps {
+  item: Item;
+  /** The date of the extra dose. */
+  date: LocalDate;
+  now: Now;
+}
+
+/** Names the due or missed dose that an extra dose of `item` could duplicate, and opens it. */
+export function OpenDoseBanner({ item, date, now }: OpenDoseBannerProps): ReactElement | null {
+  const formatter = useFormatter();
+  const range = { startDate: addDays(date, -CATCH_UP_DAY_COUNT), endDate: date };
+  const dosesByItemKey = useDatabaseQuery(getDosesByItemKey, range);
+  const dose = findOpenDose(dosesByItemKey.get(getItemKey(item)) ?? [], now);
+
+  if (!dose) {
+    return null;
+  }
+  const plannedText = preventTimeBreak(formatter.formatInlineDateTime(dose.scheduledAt, now.date));
+  return (
+    <Banner
+      icon={TriangleAlert}
+      tone="warning"
+      message={`The dose for ${plannedText} is not logged`}
+      action={{ title: 'Log it instead', onPress: () => router.replace(`/dose/${dose.id}`) }}
+    />
+  );
+}
