@@ -2,7 +2,12 @@ import { saveCycle } from '@/db/cycle-writes';
 
 import { createTestCycle } from '../../test/create-test-cycle';
 import { listChangedDoses, listRemovedDoses } from './component-edit';
-import { findLastTakenTime, findNextDose, getUnitScaleChange } from './edit-preview';
+import {
+  findLastTakenTime,
+  findNextAmountDate,
+  findNextDose,
+  getUnitScaleChange,
+} from './edit-preview';
 
 /** Returns a four-day cycle whose first two doses are taken. */
 async function createRunningCycle(overrides = {}) {
@@ -106,5 +111,24 @@ describe('a change of unit', () => {
     cycle.commitWrite(saveCycle, { plan, unitCorrectionIds: [cycle.componentId] });
 
     expect(cycle.listDoses().map(({ unit }) => unit)).toEqual(['mg', 'mg', 'mcg', 'mcg']);
+  });
+});
+
+describe('findNextAmountDate', () => {
+  it("is the date of a moved dose's original", async () => {
+    const cycle = await createRunningCycle();
+    cycle.rescheduleDose('2027-02-03T08:00', '2027-02-04T06:00');
+
+    const doses = { keptDoses: cycle.listDoses(), addedDoses: [] };
+
+    expect(findNextAmountDate(doses, '2027-02-02')).toBe('2027-02-03');
+  });
+
+  it('ignores a dose that was missed on an earlier day', async () => {
+    const cycle = await createRunningCycle();
+
+    const doses = { keptDoses: cycle.listDoses(), addedDoses: [] };
+
+    expect(findNextAmountDate(doses, '2027-02-04')).toBe('2027-02-04');
   });
 });

@@ -1,6 +1,8 @@
 import { hasNewPattern, type ComponentEdit } from './component-edit';
 import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
 import { getDoseDate, getDoseStatus, type Dose } from './dose';
+import { followsPlanAmount } from './dose-actions';
+import type { ReconciledDoses } from './dose-reconciliation';
 import { findLatestDoseDate } from './frequency-change';
 import type { GeneratedDose } from './schedule';
 import type { Now } from './time';
@@ -12,6 +14,10 @@ export function findLastTakenTime({ keptDoses }: ComponentEdit): LocalDateTime |
   return takenTimes.sort().at(-1);
 }
 
+function findEarliestDose(doses: GeneratedDose[]): GeneratedDose | undefined {
+  return [...doses].sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
+}
+
 /** Returns the first dose that is due now or later. */
 export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | undefined {
   const candidates = [
@@ -20,7 +26,28 @@ export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | und
       (dose) => getDoseStatus({ ...dose, state: 'pending' }, now) === 'planned',
     ),
   ];
-  return candidates.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1))[0];
+  return findEarliestDose(candidates);
+}
+
+/**
+ * Returns the date whose amount the next pending dose has, from `today` on. For a moved dose that
+ * is the date of its original.
+ */
+export function findNextAmountDate(
+  { keptDoses, addedDoses }: ReconciledDoses,
+  today: LocalDate,
+): LocalDate | undefined {
+  const pendingDoses = keptDoses.filter((dose) => followsPlanAmount(dose, today));
+  const nextDose = findEarliestDose([
+    ...pendingDoses,
+    ...addedDoses.filter((dose) => getDoseDate(dose) >= today),
+  ]);
+  if (!nextDose) {
+    return undefined;
+  }
+  const nextDoseId = pendingDoses.find((dose) => dose === nextDose)?.id;
+  const originalDose = keptDoses.find((dose) => dose.rescheduledToDoseId === nextDoseId);
+  return getDoseDate(originalDose ?? nextDose);
 }
 
 function findNewAnchorDate({ component, previousComponent }: ComponentEdit): LocalDate | null {

@@ -3,13 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  addDays,
-  countDaysInRange,
-  isDateInRange,
-  type DateRange,
-  type LocalDate,
-} from '@/domain/dates';
+import { addDays, countDaysInRange, type DateRange, type LocalDate } from '@/domain/dates';
 import { formatWeekNumber } from '@/domain/plan-text';
 import { useFormatter } from '@/state/formatter-context';
 import { AddRow } from '@/ui/add-row';
@@ -34,13 +28,13 @@ function StepCaption({ dateText, isCurrent }: StepStatus): ReactElement | null {
   if (dateText === null) {
     return null;
   }
-  const label = isCurrent ? `${dateText}, current step` : dateText;
+  const label = isCurrent ? `${dateText}, step of the next dose` : dateText;
   return (
     <View accessible role="group" aria-label={label} style={styles.caption}>
       <Text variant="secondary" color="textSecondary">
         {dateText}
       </Text>
-      {isCurrent && <Badge title="Current" tone="accent" />}
+      {isCurrent && <Badge title="Next dose" tone="accent" />}
     </View>
   );
 }
@@ -111,6 +105,8 @@ interface AmountStepFieldsProps {
   range: DateRange | null;
   /** The index in `amountSteps`; null while the starting amount applies. */
   currentStepIndex: number | null;
+  /** Whether the current step is marked as that of the next dose. */
+  marksNextDose: boolean;
   today: LocalDate;
 }
 
@@ -118,6 +114,7 @@ export function AmountStepFields({
   control,
   range,
   currentStepIndex,
+  marksNextDose,
   today,
 }: AmountStepFieldsProps): ReactElement {
   const formatter = useFormatter();
@@ -135,7 +132,7 @@ export function AmountStepFields({
     const date = addDays(range.startDate, startDay - 1);
     return {
       dateText: `${formatWeekNumber(startDay)} · ${formatter.formatUnambiguousDate(date, today)}`,
-      isCurrent: isDateInRange(today, range) && startDay === currentStartDay,
+      isCurrent: marksNextDose && startDay === currentStartDay,
     };
   }
 

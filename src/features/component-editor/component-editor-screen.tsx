@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { findSavedComponent } from '@/db/components';
 import { getDayNumber } from '@/domain/cycle';
 import { isRecorded } from '@/domain/dose';
+import { findNextAmountDate } from '@/domain/edit-preview';
 import { formatWeekCount } from '@/domain/plan-text';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
@@ -72,12 +73,21 @@ function ComponentEditor({
   const firstDate = (range ?? getPlanRange(startDate, draft)).startDate;
   // Steps added on this screen do not reorder its sections, which would move the focused field.
   const startsWithSteps = draft.amountSteps.length > 0;
-  const currentStepIndex = findCurrentStepIndex(steps, getDayNumber(firstDate, now.date));
+  // The saved doses stand in while the schedule is invalid, so that typing does not swap the card.
+  const amountDate = preview
+    ? preview.nextAmountDate
+    : findNextAmountDate({ keptDoses: saved?.doses ?? [], addedDoses: [] }, now.date);
+  const hasNextDose = amountDate !== undefined;
+  const currentStepIndex = findCurrentStepIndex(
+    steps,
+    getDayNumber(firstDate, amountDate ?? now.date),
+  );
   const stepFields = (
     <AmountStepFields
       control={control}
       range={range}
       currentStepIndex={currentStepIndex}
+      marksNextDose={hasNextDose && firstDate <= now.date}
       today={now.date}
     />
   );
@@ -132,6 +142,7 @@ function ComponentEditor({
         <CurrentAmountCard
           control={control}
           stepIndex={currentStepIndex}
+          hasNextDose={hasNextDose}
           onChange={() => setFocus(`amountSteps.${currentStepIndex}.amount`)}
         />
       )}

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveBlend } from '@/db/blends';
+
 import { openNewComponent, openRunningComponent } from '../../../test/open-component-editor';
-import { startApp } from '../../../test/render-app';
+import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
 import { fillField, pressButton, selectOption, toggleCheckbox } from '../../../test/screen-actions';
 
 describe('the amount', () => {
@@ -49,6 +51,36 @@ describe('the amount', () => {
       expect(screen.getByRole('radio', { name: expectedUnit })).toBeChecked();
     },
   );
+});
+
+describe('the amount of a blend', () => {
+  async function openNewBlendComponent() {
+    const app = await createOnboardedApp();
+    app.commitWrite(saveBlend, {
+      id: 'blend-1',
+      name: 'Night blend',
+      ingredients: [
+        { catalogId: 'bpc-157', customName: null, amount: 6, unit: 'mg' },
+        { catalogId: 'kpv', customName: null, amount: 2, unit: 'mg' },
+      ],
+    });
+    await renderApp(app, '/editor/cycle');
+    await pressButton(/^Night blend/);
+  }
+
+  it('is described as the total of its ingredients', async () => {
+    await openNewBlendComponent();
+
+    expect(screen.getByText('The total of all ingredients')).toBeOnTheScreen();
+  });
+
+  it('is split among its ingredients', async () => {
+    await openNewBlendComponent();
+
+    await fillField('Amount per dose', '500');
+
+    expect(screen.getByLabelText('KPV: 125 mcg')).toBeOnTheScreen();
+  });
 });
 
 describe('a custom item', () => {
@@ -140,12 +172,19 @@ describe('the schedule', () => {
 describe('amount steps', () => {
   const STEPPED = { amountSteps: [{ startDayIndex: 3, amount: 500 }] };
 
-  it('show the current amount instead of the starting one', async () => {
-    await openRunningComponent('2027-02-05T12:00', STEPPED);
+  it.each(['2027-02-03T12:00', '2027-02-05T12:00'])(
+    'lead with the amount of the next dose at %s',
+    async (now) => {
+      await openRunningComponent(now, STEPPED);
 
-    expect(screen.getByLabelText(/amount per dose/)).toHaveAccessibleName(
-      'Current amount per dose: 500 mcg',
-    );
+      expect(screen.getByLabelText('Amount of the next dose: 500 mcg')).toBeOnTheScreen();
+    },
+  );
+
+  it('lead with the last amount once no dose is left', async () => {
+    await openRunningComponent('2027-02-10T12:00', STEPPED);
+
+    expect(screen.getByLabelText('Last amount per dose: 500 mcg')).toBeOnTheScreen();
   });
 
   it('change the upcoming doses through the current step', async () => {
@@ -164,10 +203,10 @@ describe('amount steps', () => {
     expect(screen.getByRole('radio', { name: 'mg' })).toBeDisabled();
   });
 
-  it('mark one step as current', async () => {
+  it('mark the step of the next dose', async () => {
     await openRunningComponent('2027-02-05T12:00', STEPPED);
 
-    expect(screen.getByLabelText('Week 1 · Thu, Feb 4, current step')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Week 1 · Thu, Feb 4, step of the next dose')).toBeOnTheScreen();
   });
 
   it('refuse a step after the last day', async () => {

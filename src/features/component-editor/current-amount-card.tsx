@@ -7,34 +7,41 @@ import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
+import { BlendSplit } from './blend-split';
 import type { ComponentFormControl } from './component-form';
 
 interface CurrentAmountCardProps {
   control: ComponentFormControl;
-  /** The index in `amountSteps` of the step that applies today. */
+  /** The index in `amountSteps` of the next dose's step, or of today's if no dose is left. */
   stepIndex: number;
+  hasNextDose: boolean;
   onChange: () => void;
 }
 
-/** Replaces the field of the starting amount once a step has begun. */
+/** Replaces the field of the starting amount once that amount has no dose left. */
 export function CurrentAmountCard({
   control,
   stepIndex,
+  hasNextDose,
   onChange,
 }: CurrentAmountCardProps): ReactElement {
-  const [steps, unit] = useWatch({ control, name: ['amountSteps', 'unit'] });
+  const [steps, unit, blendId] = useWatch({
+    control,
+    name: ['amountSteps', 'unit', 'item.blendId'],
+  });
   const amount = steps[stepIndex]?.amount ?? '';
+  const caption = hasNextDose ? 'Amount of the next dose' : 'Last amount per dose';
 
   return (
     <Card>
       <View
         accessible
         role="group"
-        aria-label={`Current amount per dose: ${amount} ${unit}`}
+        aria-label={`${caption}: ${amount} ${unit}`}
         style={styles.amount}
       >
         <Text variant="caption" color="textSecondary">
-          Current amount per dose
+          {caption}
         </Text>
         <Text variant="hero">
           {amount}{' '}
@@ -43,7 +50,8 @@ export function CurrentAmountCard({
           </Text>
         </Text>
       </View>
-      <Button title="Change current step" variant="tonal" onPress={onChange} />
+      {blendId !== null && <BlendSplit blendId={blendId} amountText={amount} unit={unit} />}
+      <Button title="Change this step" variant="tonal" onPress={onChange} />
     </Card>
   );
 }

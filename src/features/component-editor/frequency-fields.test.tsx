@@ -82,6 +82,7 @@ describe('the weekday of a weekly component', () => {
     });
     await pressButton('Add peptide or blend');
     await pressButton(/^BPC-157,/);
+    await fillField('Lasts', '28');
     await selectOption('Weekly');
 
     await selectOption('Monday');
@@ -105,7 +106,7 @@ describe('the weekday of a weekly component', () => {
     await pressButton('Done');
     await pressButton('Save cycle');
 
-    expect(screen.getByText(/Sat, Feb 13, 5 days after the one before$/)).toBeOnTheScreen();
+    expect(screen.getByText('Gap from the previous dose: 5 days')).toBeOnTheScreen();
   });
 
   it('is previewed by its first dose after a change to Set days', async () => {

@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { TextFieldRow } from '@/ui/text-field-row';
 import { useTextField } from '@/ui/use-text-field';
 
+import { BlendSplit } from './blend-split';
 import type { ComponentFormControl, ComponentFormValues } from './component-form';
 
 export const CustomNameField = memo(function CustomNameField({
@@ -40,7 +41,10 @@ export const AmountField = memo(function AmountField({
 }): ReactElement {
   const amountField = useTextField(control, 'amount');
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
-  const [steps, customName] = useWatch({ control, name: ['amountSteps', 'item.customName'] });
+  const [steps, customName, blendId] = useWatch({
+    control,
+    name: ['amountSteps', 'item.customName', 'item.blendId'],
+  });
   const hasSteps = steps.length > 0;
 
   return (
@@ -51,6 +55,9 @@ export const AmountField = memo(function AmountField({
       {...amountField}
     >
       <UnitControl label="Unit" value={unit} disabled={hasSteps} onChange={setUnit} />
+      {blendId !== null && (
+        <BlendSplit blendId={blendId} amountText={amountField.value} unit={unit} />
+      )}
       {hasSteps && (
         <Text variant="secondary" color="textSecondary">
           To change the unit, remove the amount steps below.

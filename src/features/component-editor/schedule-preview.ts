@@ -2,6 +2,7 @@ import type { NamedComponent } from '@/domain/component';
 import { createUpdateEdit, requiresRebuild, type SavedComponent } from '@/domain/component-edit';
 import { getLaterDate, type LocalDate } from '@/domain/dates';
 import type { Dose } from '@/domain/dose';
+import { findNextAmountDate } from '@/domain/edit-preview';
 import {
   findFrequencyChangeBlocker,
   getFirstWholeDate,
@@ -52,6 +53,8 @@ export interface SchedulePreview {
   hasStarted: boolean;
   /** Of a running `everyNDays` component: its next dose, on the date that the user chose. */
   nextDose?: ShiftableDose;
+  /** The date whose amount step the next pending dose has. */
+  nextAmountDate: LocalDate | undefined;
   /** The dose that prevents a choice of `nextDose`. */
   shiftBlocker?: Dose;
   /** The dose that prevents the new frequency. */
@@ -114,14 +117,17 @@ export function previewSchedule(input: ScheduleInput): SchedulePreview {
 
   if (!saved || requiresRebuild(saved, input)) {
     const component = replaceAnchorDate(input.component, null);
-    return { ...defaults, component, doses: generateDoses(startDate, component) };
+    const doses = generateDoses(startDate, component);
+    const nextAmountDate = findNextAmountDate({ keptDoses: [], addedDoses: doses }, now.date);
+    return { ...defaults, component, doses, nextAmountDate };
   }
 
   const hasStarted = isRunning(saved.doses, now);
   const hasNewAnchor = hasStarted && !isSamePattern(saved.component, input.component);
   const blocker = hasNewAnchor ? findFrequencyChangeBlocker(saved.doses, now) : undefined;
   if (blocker) {
-    return { ...defaults, hasStarted, blocker, doses: saved.doses };
+    const nextAmountDate = findNextAmountDate({ keptDoses: saved.doses, addedDoses: [] }, now.date);
+    return { ...defaults, hasStarted, blocker, doses: saved.doses, nextAmountDate };
   }
 
   const choice = hasNewAnchor ? applyAnchorChoice(input) : applyNextDoseChoice(input, saved);
@@ -131,6 +137,7 @@ export function previewSchedule(input: ScheduleInput): SchedulePreview {
     hasStarted,
     anchorDate: edit.component.anchorDate ?? firstDate,
     hasNewAnchor,
+    nextAmountDate: findNextAmountDate(edit, now.date),
     doses: [...edit.keptDoses.filter((dose) => dose.origin === 'plan'), ...edit.addedDoses],
   };
 }
