@@ -59,7 +59,7 @@ function applyTakenValues(context: WriteContext, dose: DoseDetail, values: Taken
 
   const actualAt = resolveActualAt(dose.actualAt, takenAt, now);
   const { component } = getComponent(database, dose.componentId);
-  const vials = listAssignableVials(database, component, dose.vialId);
+  const vials = listAssignableVials(database, component, { savedDose: dose, actualAt });
   const vialId = resolveVialId({ vials, savedDose: dose, actualAt, selectedVialId });
   const takenDose: Dose = {
     ...baseDose,
@@ -119,7 +119,8 @@ export function logExtraDose(context: WriteContext, input: ExtraDoseInput): stri
   const { database, now } = context;
   const { componentId, takenAt, amount, unit, note, site = null, selectedVialId } = input;
   const actualAt = resolveActualAt(null, takenAt, now);
-  const vials = listAssignableVials(database, getComponent(database, componentId).component, null);
+  const { component } = getComponent(database, componentId);
+  const vials = listAssignableVials(database, component, { actualAt });
   const doseId = context.generateId();
   insertDose(context, {
     ...PENDING_DOSE_FIELDS,

@@ -1,8 +1,8 @@
-import { count, desc, eq, gte, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { count, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/amount';
 import type { Ingredient } from '@/domain/blend';
-import type { LocalDate } from '@/domain/dates';
+import { addDays, getDatePart, getEarlierDate, type LocalDate } from '@/domain/dates';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey, getItemName, type Item } from '@/domain/item';
 import {
@@ -13,6 +13,7 @@ import {
   type Vial,
   type VialDetail,
 } from '@/domain/vial';
+import type { VialAssignment } from '@/domain/vial-assignment';
 
 import { listIngredientsByBlendId } from './blends';
 import type { Database } from './database';
@@ -133,11 +134,15 @@ export function listClosedVials(database: Database, limit: number): NamedVial[] 
 
 const getItemVialsQuery = prepareOnce((database) => selectVials(database, mayHaveItem(vials)));
 
+function buildItemVials(database: Database, rows: VialRow[], item: Item): NamedVial[] {
+  const itemKey = getItemKey(item);
+  const candidates = buildNamedVials(database, rows);
+  return sortLatestFirst(candidates.filter((vial) => getItemKey(vial) === itemKey));
+}
+
 /** Returns the vials of `item`, the latest first. */
 export function listItemVials(database: Database, item: Item): NamedVial[] {
-  const itemKey = getItemKey(item);
-  const candidates = buildNamedVials(database, getItemVialsQuery(database).all({ ...item }));
-  return sortLatestFirst(candidates.filter((vial) => getItemKey(vial) === itemKey));
+  return buildItemVials(database, getItemVialsQuery(database).all({ ...item }), item);
 }
 
 /** Returns the latest first. An item has more than one only in the middle of a write. */
@@ -156,16 +161,34 @@ export function findCurrentVial(database: Database, item: Item): VialDetail | un
   return latestVial && attachUsage(database, latestVial);
 }
 
+const WAS_OPEN_SINCE_DATE = sql`(${vials.closedAt} is null
+  or ${vials.closedAt} >= ${sql.placeholder('date')})`;
+
+const getRecentItemVialsQuery = prepareOnce((database) =>
+  selectVials(database, sql`${mayHaveItem(vials)} and ${WAS_OPEN_SINCE_DATE}`),
+);
+
+/** A vial that was closed more days than this before a dose is not offered for it. */
+const MAX_CLOSED_DAY_COUNT = 60;
+
 /**
- * Returns the vials that a dose of `item` can have. `assignedVialId` is among them even if a
- * corrected custom name has made it another item.
+ * Returns the vials that a dose of `item` can have, before and after an edit sets its `actualAt`.
+ * Its own vial is among them even if a corrected custom name has made that another item.
  */
 export function listAssignableVials(
   database: Database,
   item: Item,
-  assignedVialId: string | null,
+  { savedDose, actualAt }: Pick<VialAssignment, 'savedDose' | 'actualAt'>,
 ): NamedVial[] {
-  const itemVials = listItemVials(database, item);
+  const takenDate = getEarlierDate(
+    getDatePart(actualAt),
+    getDatePart(savedDose?.actualAt ?? actualAt),
+  );
+  const date = addDays(takenDate, -MAX_CLOSED_DAY_COUNT);
+  const rows = getRecentItemVialsQuery(database).all({ ...item, date });
+  const itemVials = buildItemVials(database, rows, item);
+
+  const assignedVialId = savedDose?.vialId ?? null;
   if (assignedVialId === null || itemVials.some(({ id }) => id === assignedVialId)) {
     return itemVials;
   }
@@ -173,10 +196,7 @@ export function listAssignableVials(
 }
 
 const getVialsOpenSinceQuery = prepareOnce((database) =>
-  database
-    .select({ vial: vials, rowId })
-    .from(vials)
-    .where(or(isNull(vials.closedAt), gte(vials.closedAt, sql.placeholder('date')))),
+  database.select({ vial: vials, rowId }).from(vials).where(WAS_OPEN_SINCE_DATE),
 );
 
 /** Returns the vials that are open or were closed on `date` or later, the last inserted first. */

@@ -41,7 +41,7 @@ export function findVialIdAt(vials: Vial[], actualAt: Timestamp): string | null 
   return (startedVial ?? candidates.at(-1))?.id ?? null;
 }
 
-interface VialAssignment {
+export interface VialAssignment {
   /** The vials of the dose's item, and the one that it has. */
   vials: Vial[];
   /** The dose before the edit; absent for a new one. */

@@ -45,7 +45,7 @@ export const InjectionFields = memo(function InjectionFields({
 
   const takenAt = useWatch({ control, name: 'takenAt' });
   const actualAt = resolveEditedTimestamp(savedDose?.actualAt ?? null, takenAt, now);
-  const vials = useDatabaseQuery(listAssignableVials, item, savedDose?.vialId ?? null);
+  const vials = useDatabaseQuery(listAssignableVials, item, { savedDose, actualAt });
   const vialId = resolveVialId({ vials, savedDose, actualAt, selectedVialId });
   const vial = vials.find(({ id }) => id === vialId);
   const offeredVials = vials
