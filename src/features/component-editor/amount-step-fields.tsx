@@ -21,20 +21,21 @@ import type { ComponentFormControl } from './component-form';
 
 interface StepStatus {
   dateText: string | null;
-  isCurrent: boolean;
+  /** Marks the step of the next dose, which is `Next` until its first day. */
+  badgeTitle: 'Current' | 'Next' | null;
 }
 
-function StepCaption({ dateText, isCurrent }: StepStatus): ReactElement | null {
+function StepCaption({ dateText, badgeTitle }: StepStatus): ReactElement | null {
   if (dateText === null) {
     return null;
   }
-  const label = isCurrent ? `${dateText}, step of the next dose` : dateText;
+  const label = badgeTitle ? `${dateText}, ${badgeTitle.toLowerCase()} step` : dateText;
   return (
     <View accessible role="group" aria-label={label} style={styles.caption}>
       <Text variant="secondary" color="textSecondary">
         {dateText}
       </Text>
-      {isCurrent && <Badge title="Next dose" tone="accent" />}
+      {badgeTitle && <Badge title={badgeTitle} tone="accent" />}
     </View>
   );
 }
@@ -105,8 +106,8 @@ interface AmountStepFieldsProps {
   range: DateRange | null;
   /** The index in `amountSteps`; null while the starting amount applies. */
   currentStepIndex: number | null;
-  /** Whether the current step is marked as that of the next dose. */
-  marksNextDose: boolean;
+  /** Whether the step at `currentStepIndex` has a badge. */
+  hasBadge: boolean;
   today: LocalDate;
 }
 
@@ -114,7 +115,7 @@ export function AmountStepFields({
   control,
   range,
   currentStepIndex,
-  marksNextDose,
+  hasBadge,
   today,
 }: AmountStepFieldsProps): ReactElement {
   const formatter = useFormatter();
@@ -127,12 +128,13 @@ export function AmountStepFields({
   function getStepStatus(startDay = 0): StepStatus {
     const lastDay = range ? countDaysInRange(range) : 0;
     if (!range || !Number.isInteger(startDay) || startDay < 1 || startDay > lastDay) {
-      return { dateText: null, isCurrent: false };
+      return { dateText: null, badgeTitle: null };
     }
     const date = addDays(range.startDate, startDay - 1);
+    const badgeTitle = date > today ? 'Next' : 'Current';
     return {
       dateText: `${formatWeekNumber(startDay)} · ${formatter.formatUnambiguousDate(date, today)}`,
-      isCurrent: marksNextDose && startDay === currentStartDay,
+      badgeTitle: hasBadge && startDay === currentStartDay ? badgeTitle : null,
     };
   }
 

@@ -87,7 +87,7 @@ function ComponentEditor({
       control={control}
       range={range}
       currentStepIndex={currentStepIndex}
-      marksNextDose={hasNextDose && firstDate <= now.date}
+      hasBadge={hasNextDose && firstDate <= now.date}
       today={now.date}
     />
   );

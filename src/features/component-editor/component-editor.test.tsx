@@ -203,10 +203,13 @@ describe('amount steps', () => {
     expect(screen.getByRole('radio', { name: 'mg' })).toBeDisabled();
   });
 
-  it('mark the step of the next dose', async () => {
-    await openRunningComponent('2027-02-05T12:00', STEPPED);
+  it.each([
+    ['2027-02-03T12:00', 'Week 1 · Thu, Feb 4, next step'],
+    ['2027-02-05T12:00', 'Week 1 · Thu, Feb 4, current step'],
+  ])('mark the step of the next dose at %s as "%s"', async (now, expectedLabel) => {
+    await openRunningComponent(now, STEPPED);
 
-    expect(screen.getByLabelText('Week 1 · Thu, Feb 4, step of the next dose')).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   it('refuse a step after the last day', async () => {

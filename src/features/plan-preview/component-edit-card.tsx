@@ -97,12 +97,6 @@ export function ComponentEditCard({
             </Text>
           ))}
         </View>
-        {unshiftedDose && (
-          <Banner
-            icon={CalendarClock}
-            message={describeUnshiftedDose(unshiftedDose, formatter, now.date)}
-          />
-        )}
         {shortGap && (
           <Banner
             icon={TriangleAlert}
@@ -122,6 +116,12 @@ export function ComponentEditCard({
             icon={TriangleAlert}
             tone="warning"
             message={`${amountText} is 1,000 times ${scaleChange} than before`}
+          />
+        )}
+        {unshiftedDose && (
+          <Banner
+            icon={CalendarClock}
+            message={describeUnshiftedDose(unshiftedDose, formatter, now.date)}
           />
         )}
         <StatRow stats={listStats()} />
