@@ -1,8 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import { editArchiveData, encodeJson, writeZip } from '../../test/archives/zip-files';
-import { fillField, pressButton, selectOption } from '../support/actions';
+import { encodeJson, writeZip } from '../../test/archives/zip-files';
+import { fillField, pressButton } from '../support/actions';
 import {
+  blockFileMethod,
+  captureAtText,
   chooseFile,
   downloadExport,
   enterPasswords,
@@ -12,21 +12,6 @@ import {
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
-
-/** Makes every later call of the method hang, so that its step stays on screen. */
-function blockFileMethod(
-  page: Page,
-  methodName: 'copyFile' | 'getByteCount' | 'readText' | 'listFiles',
-) {
-  return page.evaluate((name) => {
-    window.preview.services.fileSystem[name] = () => new Promise(() => undefined);
-  }, methodName);
-}
-
-async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).first().waitFor();
-  await captureScreen(page, name);
-}
 
 test('export', async ({ page }) => {
   await openApp(page, { sample: 'design' });
@@ -57,6 +42,17 @@ test('export in progress and without space', async ({ page }) => {
   await captureAtText(page, 'Copying photos', 'export-progress');
 });
 
+test('export that is too large', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/export' });
+  await page.evaluate(() => {
+    window.preview.services.fileSystem.listFiles = async () => [
+      { relativePath: 'data.json', byteCount: 200_000_000 },
+    ];
+  });
+  await pressButton(page, 'Export');
+  await captureAtText(page, /^Too large to export/, 'export-too-large');
+});
+
 test('import on a new phone', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/export' });
   await enterPasswords(page, PASSWORD);
@@ -78,27 +74,6 @@ test('import on a new phone', async ({ page }) => {
   await captureAtText(page, 'Import complete', 'import-complete');
 });
 
-/** Opens the preview of an export in which a plan differs and more has been logged. */
-async function openMergePreview(page: Page, sample: 'design' | 'long-names') {
-  await openApp(page, { sample, path: '/export' });
-  const { name, bytes } = await downloadExport(page);
-  const editedBytes = await editArchiveData(bytes, ({ tables }) => {
-    tables.cycleComponents[0].amount += 50;
-    tables.doses.filter(({ state }) => state === 'pending')[0].state = 'skipped';
-    tables.journalEntries[0].id = 'added';
-  });
-  await openApp(page, { path: '/import' });
-  await chooseFile(page, { name, bytes: editedBytes });
-  await page.getByText('Checked').waitFor();
-}
-
-test('merge', async ({ page }) => {
-  await openMergePreview(page, 'long-names');
-  await captureScreen(page, 'import-preview-merge');
-  await pressButton(page, 'Merge');
-  await captureAtText(page, 'Import complete', 'import-merged');
-});
-
 test('a file with nothing new, and one that is too large', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/export' });
   const file = await downloadExport(page);
@@ -114,16 +89,6 @@ test('a file with nothing new, and one that is too large', async ({ page }) => {
   });
   await chooseFile(page, file);
   await captureAtText(page, 'This file is too large', 'import-too-large');
-});
-
-test('replace', async ({ page }) => {
-  await openMergePreview(page, 'design');
-  await selectOption(page, 'Replace');
-  await pressButton(page, 'Replace');
-  await captureScreen(page, 'import-replace-confirmation');
-  await blockFileMethod(page, 'getByteCount');
-  await pressButton(page, 'Delete and replace');
-  await captureAtText(page, 'Copying photos', 'import-progress');
 });
 
 test('refused files', async ({ page }) => {

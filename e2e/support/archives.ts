@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { fillField, openTab, pressButton } from './actions';
+import { captureScreen } from './capture-screen';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -41,4 +42,19 @@ export async function clearAllData(page: Page) {
   await fillField(page, 'Type DELETE', 'DELETE');
   await pressButton(page, 'Clear all data');
   await page.getByText('I understand').waitFor();
+}
+
+/** Makes every later call of the method hang, so that its step stays on screen. */
+export function blockFileMethod(
+  page: Page,
+  methodName: 'copyFile' | 'getByteCount' | 'readText' | 'listFiles',
+) {
+  return page.evaluate((name) => {
+    window.preview.services.fileSystem[name] = () => new Promise(() => undefined);
+  }, methodName);
+}
+
+export async function captureAtText(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).first().waitFor();
+  await captureScreen(page, name);
 }

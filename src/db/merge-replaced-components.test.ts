@@ -78,6 +78,17 @@ describe.each([
     expect(describeDay(local)).toEqual(['06:00 taken', '08:00 taken']);
   });
 
+  it("replaces the day's second pending dose in a later Merge", async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['09:00', '21:00']);
+    takeDoses(other, ['08:00']);
+    mergeOther();
+    takeDoses(other, ['20:00']);
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '20:00 taken']);
+  });
+
   it('keeps both records if their planned times differ', async () => {
     const { local, other, mergeOther } = await createReplacedPair(['09:00']);
     takeDoses(local, ['09:00']);
@@ -98,14 +109,22 @@ describe.each([
     expect(describeDay(local)).toEqual(['08:00 taken', '08:00 taken']);
   });
 
-  it("keeps the archive's taken dose beside a local skip", async () => {
+  it("replaces a local skip with the archive's taken dose", async () => {
     const { local, other, mergeOther } = await createReplacedPair(['08:00']);
     local.commitWrite(markDosesSkipped, listDoseIds(local, ['08:00']));
     takeDoses(other, ['08:00']);
 
     mergeOther();
 
-    expect(describeDay(local)).toEqual(['08:00 skipped', '08:00 taken']);
+    expect(describeDay(local)).toEqual(['08:00 taken']);
+  });
+
+  it('has the preview name no day on which only one record is taken', async () => {
+    const { local, other, previewMerge } = await createReplacedPair(['09:00']);
+    takeDoses(local, ['09:00']);
+    other.skipDose(`${DATE}T08:00`);
+
+    expect(previewMerge().planNotices).toMatchObject([{ possibleDuplicateDates: [] }]);
   });
 
   it.each([
@@ -132,4 +151,16 @@ describe.each([
 
     expect(previewMerge().planNotices).toMatchObject([{ possibleDuplicateDates: [DATE] }]);
   });
+});
+
+it('leaves no dose pending if one local component replaced two that are taken', async () => {
+  const { local, other, mergeOther } = await createPhonePair();
+  const evening = buildComponent({ id: 'evening', timesOfDay: ['20:00'] });
+  other.editPlan({ components: [other.getComponent(), evening] });
+  takeDoses(other, TWICE_DAILY);
+  local.editPlan({ components: [buildComponent({ timesOfDay: ['09:00', '21:00'] })] });
+
+  mergeOther();
+
+  expect(describeDay(local)).toEqual(['08:00 taken', '20:00 taken']);
 });

@@ -1,18 +1,26 @@
 import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
 import { getDoseDate, getDoseStatus, isUpcoming, type Dose } from './dose';
+import { groupByKey } from './group-by';
+import { summarizeMerge, summarizeReplace, type ImportSummary } from './import-summary';
 import { getItemKey, type Item, type NamedItem } from './item';
-import { computeMergeChanges, type MergeChanges } from './merge';
-import { listLocalOnlyDoses, listSavedCycles, type MergeContext } from './merge-sources';
-import { countTables, countUnmatchedRecords, sumCounts, type TableCounts } from './table-counts';
-import { indexById, listNewRows, type Tables } from './tables';
+import { buildMergedTables, computeMergeChanges, type MergeChanges } from './merge';
+import type { PlanConflict } from './merge-cycle';
+import type { StateConflict } from './merge-doses';
+import {
+  listItemDoses,
+  listLocalOnlyDoses,
+  listSavedCycles,
+  type MergeContext,
+} from './merge-sources';
+import { computeReplaceLoss, type ReplaceLoss } from './replace-loss';
+import { countTables, sumCounts, type TableCounts } from './table-counts';
+import { indexById } from './tables';
 
-export interface ImportSummary {
-  addedCounts: TableCounts;
-  /** Local doses that the archive marks as taken or skipped. */
-  updatedDoseCount: number;
-  filledCheckInCount: number;
-  /** Local records that stay as they are. */
-  keptCount: number;
+/** The doses of one item that are taken on one side, skipped on the other, and have one outcome. */
+export interface DoseNotice {
+  itemName: string;
+  outcome: StateConflict['outcome'];
+  dates: LocalDate[];
 }
 
 /** Tells the user about one item whose doses after Merge differ from those in the archive. */
@@ -21,6 +29,7 @@ export interface PlanNotice {
   itemName: string;
   /** `conflict`: the local plan stays. `overlap`: a cycle from each side plans the same days. */
   kind: 'conflict' | 'overlap';
+  conflicts: PlanConflict[];
   /** The dates, in order, on which one dose may end up recorded twice. */
   possibleDuplicateDates: LocalDate[];
   lastTakenAt?: LocalDateTime;
@@ -31,26 +40,22 @@ export interface ImportPreview {
   archiveCounts: TableCounts;
   hasLocalData: boolean;
   mergeSummary: ImportSummary;
+  doseNotices: DoseNotice[];
   planNotices: PlanNotice[];
-  /** What Replace would delete and not restore. */
-  lostCounts: TableCounts;
+  replaceSummary: ImportSummary;
+  replaceLoss: ReplaceLoss;
 }
 
-export function summarizeMerge(local: Tables, changes: MergeChanges): ImportSummary {
-  const counts = countTables(changes.addedRows);
-  const updatedDoseCount = changes.removedDoses.filter(({ origin }) => origin === 'plan').length;
-  const filledCheckInCount = changes.filledCheckIns.length;
-  return {
-    addedCounts: { ...counts, doseCount: counts.doseCount - updatedDoseCount },
-    updatedDoseCount,
-    filledCheckInCount,
-    keptCount: sumCounts(countTables(local)) - updatedDoseCount - filledCheckInCount,
-  };
-}
-
-export function summarizeReplace(archive: Tables): ImportSummary {
-  const addedCounts = countTables(archive);
-  return { addedCounts, updatedDoseCount: 0, filledCheckInCount: 0, keptCount: 0 };
+function listDoseNotices({ componentChanges }: MergeChanges): DoseNotice[] {
+  const changesByItemName = groupByKey(componentChanges, ({ item }) => item.itemName);
+  return [...changesByItemName].flatMap(([itemName, itemChanges]) => {
+    const conflicts = itemChanges.flatMap(({ stateConflicts }) => stateConflicts);
+    return [...groupByKey(conflicts, ({ outcome }) => outcome)].map(([outcome, group]) => ({
+      itemName,
+      outcome,
+      dates: group.map(({ date }) => date),
+    }));
+  });
 }
 
 function getItemDateKey(item: Item, dose: Dose): string {
@@ -82,40 +87,29 @@ function listOverlappingItems(context: MergeContext, changes: MergeChanges): Nam
     .map(({ component }) => component);
 }
 
-/** Returns the doses of the item, in every cycle, as Merge would leave them. */
-function listMergedDoses(itemKey: string, local: Tables, changes: MergeChanges): Dose[] {
-  const components = [...local.cycleComponents, ...changes.addedRows.cycleComponents];
-  const componentsById = indexById(components.filter((item) => getItemKey(item) === itemKey));
-  const hasItem = ({ componentId }: Dose): boolean => componentsById.has(componentId);
-  const keptDoses = listNewRows(local.doses.filter(hasItem), changes.removedDoses);
-  return [...keptDoses, ...changes.addedRows.doses.filter(hasItem)];
-}
-
-function listPossibleDuplicateDates(itemKey: string, changes: MergeChanges): LocalDate[] {
-  const dates = changes.conflictingItems
-    .filter((item) => getItemKey(item) === itemKey)
-    .flatMap(({ possibleDuplicateDates }) => possibleDuplicateDates);
-  return [...new Set(dates)].sort();
-}
-
 function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNotice[] {
   const overlappingItems = listOverlappingItems(context, changes);
   const overlappingKeys = new Set(overlappingItems.map(getItemKey));
-  const items = [...overlappingItems, ...changes.conflictingItems];
+  const conflictingChanges = changes.componentChanges.filter(({ planConflict }) => planConflict);
+  const items = [...overlappingItems, ...conflictingChanges.map(({ item }) => item)];
   const namesByItemKey = new Map(items.map((item) => [getItemKey(item), item.itemName]));
+  const merged = buildMergedTables(context.local, changes);
 
   return [...namesByItemKey].map(([itemKey, itemName]) => {
-    const doses = listMergedDoses(itemKey, context.local, changes);
+    const itemChanges = conflictingChanges.filter(({ item }) => getItemKey(item) === itemKey);
+    const duplicateDates = itemChanges.flatMap(
+      ({ possibleDuplicateDates }) => possibleDuplicateDates,
+    );
+    const doses = listItemDoses(merged, itemKey);
     const takenTimes = doses.flatMap(({ actualAt }) => actualAt ?? []).map(getWallClockTime);
-    const [nextDose] = doses
-      .filter((dose) => getDoseStatus(dose, context.now) === 'planned')
-      .sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
+    const nextDose = doses.find((dose) => getDoseStatus(dose, context.now) === 'planned');
     const kind = overlappingKeys.has(itemKey) ? 'overlap' : 'conflict';
     return {
       itemKey,
       itemName,
       kind,
-      possibleDuplicateDates: listPossibleDuplicateDates(itemKey, changes),
+      conflicts: itemChanges.flatMap(({ planConflict }) => planConflict ?? []),
+      possibleDuplicateDates: [...new Set(duplicateDates)].sort(),
       lastTakenAt: takenTimes.sort().at(-1),
       nextDose,
     };
@@ -128,8 +122,10 @@ export function createImportPreview(context: MergeContext): ImportPreview {
   return {
     archiveCounts: countTables(archive),
     hasLocalData: sumCounts(countTables(local)) > 0,
-    mergeSummary: summarizeMerge(local, changes),
+    mergeSummary: summarizeMerge(context, changes),
+    doseNotices: listDoseNotices(changes),
     planNotices: listPlanNotices(context, changes),
-    lostCounts: countUnmatchedRecords(local, archive),
+    replaceSummary: summarizeReplace(context),
+    replaceLoss: computeReplaceLoss(local, archive),
   };
 }

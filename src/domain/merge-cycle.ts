@@ -3,8 +3,8 @@ import type { SavedComponent } from './component-edit';
 import { MAX_COMPONENT_COUNT } from './cycle';
 import { getDoseDate, type Dose } from './dose';
 import { isJsonEqual } from './equality';
-import { getItemKey } from './item';
-import { mergeDoses, type DoseChanges } from './merge-doses';
+import { getItemKey, type NamedItem } from './item';
+import { createDoseChanges, mergeDoses, type DoseChanges } from './merge-doses';
 import {
   findCounterpart,
   listLocalOnlyDoses,
@@ -15,18 +15,27 @@ import {
 import { generateDoses } from './schedule';
 import { listNewRows } from './tables';
 
-/** What Merge does with one component of the archive. */
-export interface ComponentChanges extends DoseChanges {
-  addedComponent?: NamedComponent;
-  /** Set if the archive plans this component's item differently, and the local plan stays. */
-  conflictingComponent?: NamedComponent;
+/** A component that the archive plans differently. The local plan stays. */
+export interface PlanConflict {
+  archived: SavedComponent;
+  /** The same component or its replacement. Absent if the local cycle has neither. */
+  local?: SavedComponent;
 }
 
-interface CycleContext extends Pick<MergeContext, 'now' | 'generateId'> {
+/** What Merge does with one component of the archive. */
+export interface ComponentChanges extends DoseChanges {
+  item: NamedItem;
+  addedComponent?: NamedComponent;
+  planConflict?: PlanConflict;
+}
+
+interface CycleContext extends Pick<MergeContext, 'exportedAt' | 'now' | 'generateId'> {
   localCycle: SavedCycle;
   archiveCycle: SavedCycle;
   /** The local components, followed by those that Merge has added so far. */
   mergedComponents: NamedComponent[];
+  /** The local doses that Merge has replaced so far, which no other dose can pair with. */
+  removedDoses: Dose[];
 }
 
 /** A corrected custom name is still the same item. */
@@ -37,7 +46,11 @@ function isSameItem({ component }: SavedComponent, { component: other }: SavedCo
 function isSamePlan(first: SavedComponent, second: SavedComponent): boolean {
   const firstDoses = generateDoses(first.startDate, first.component);
   const secondDoses = generateDoses(second.startDate, second.component);
-  return first.component.unit === second.component.unit && isJsonEqual(firstDoses, secondDoses);
+  return (
+    first.component.unit === second.component.unit &&
+    isStopped(first.component) === isStopped(second.component) &&
+    isJsonEqual(firstDoses, secondDoses)
+  );
 }
 
 /** Whether the plan of `archived` can run in the local cycle with its dates unchanged. */
@@ -59,6 +72,18 @@ function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dos
     .filter((dose) => dates.has(getDoseDate(dose)));
 }
 
+function findReplacement(
+  archived: SavedComponent,
+  context: CycleContext,
+): SavedComponent | undefined {
+  const componentIds = new Set(
+    listRepeatedDoses(archived, context).map((dose) => dose.componentId),
+  );
+  return context.localCycle.components.find(
+    ({ component }) => componentIds.has(component.id) && !isStopped(component),
+  );
+}
+
 function includeMovedDoses(planDoses: Dose[], cycle: SavedCycle): Dose[] {
   const movedIds = new Set(planDoses.map(({ rescheduledToDoseId }) => rescheduledToDoseId));
   const cycleDoses = cycle.components.flatMap(({ doses }) => doses);
@@ -66,23 +91,36 @@ function includeMovedDoses(planDoses: Dose[], cycle: SavedCycle): Dose[] {
 }
 
 /**
- * Returns the doses that another component plans instead of `stopped`: on dates where `stopped` has
- * none, or at the time of an archive dose that it lacks, since an earlier Merge can have added the
- * other doses of that date.
+ * Returns the doses that another component plans instead of `stopped`. On a date where `stopped` has
+ * a dose that pairs in time order, they are only those at the time of an archive dose that it lacks.
  */
 function listReplacementDoses(
   stopped: SavedComponent,
   archived: SavedComponent,
   context: CycleContext,
 ): Dose[] {
-  const keptDates = new Set(listPlanDoses(stopped).map(getDoseDate));
+  const divergedDates = new Set(
+    listNewRows(listPlanDoses(stopped), archived.doses).map(getDoseDate),
+  );
   const missingTimes = new Set(
     listNewRows(archived.doses, stopped.doses).map(({ scheduledAt }) => scheduledAt),
   );
   const planDoses = listRepeatedDoses(archived, context).filter(
-    (dose) => !keptDates.has(getDoseDate(dose)) || missingTimes.has(dose.scheduledAt),
+    (dose) => !divergedDates.has(getDoseDate(dose)) || missingTimes.has(dose.scheduledAt),
   );
   return includeMovedDoses(planDoses, context.localCycle);
+}
+
+function mergeRemainingDoses(
+  localDoses: Dose[],
+  archiveDoses: Dose[],
+  context: CycleContext,
+): DoseChanges {
+  return mergeDoses(
+    listNewRows(localDoses, context.removedDoses),
+    archiveDoses,
+    context.exportedAt,
+  );
 }
 
 /**
@@ -96,21 +134,27 @@ function addComponent(archived: SavedComponent, context: CycleContext): Componen
   const localDoses = localCycle.components.flatMap(({ doses }) => doses);
   const newDoses = listNewRows(archived.doses, localDoses);
   const repeatedDoses = listRepeatedDoses(archived, context);
+  const counterpart = findCounterpart(archived, localCycle);
   // The id is in use if one phone changed the component's item.
-  const isIdInUse = findCounterpart(archived, localCycle) !== undefined;
+  const isIdInUse = counterpart !== undefined;
 
   if (!isIdInUse && repeatedDoses.length === 0 && fitsLocalCycle(archived, context)) {
     const addedComponent = newDoses.length > 0 ? component : undefined;
-    return { addedComponent, addedDoses: newDoses, removedDoses: [], possibleDuplicateDates: [] };
+    return { ...createDoseChanges(newDoses), item: component, addedComponent };
   }
 
   const id = isIdInUse ? generateId() : component.id;
   const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
-  const changes = mergeDoses(includeMovedDoses(repeatedDoses, localCycle), newDoses);
+  const changes = mergeRemainingDoses(
+    includeMovedDoses(repeatedDoses, localCycle),
+    newDoses,
+    context,
+  );
   return {
     ...changes,
     addedComponent: changes.addedDoses.length > 0 ? stoppedComponent : undefined,
-    conflictingComponent: component,
+    item: component,
+    planConflict: { archived, local: findReplacement(archived, context) ?? counterpart },
     addedDoses: changes.addedDoses.map((dose) => ({ ...dose, componentId: id })),
   };
 }
@@ -123,32 +167,48 @@ function mergeComponent(archived: SavedComponent, context: CycleContext): Compon
   const localDoses = isStopped(local.component)
     ? [...local.doses, ...listReplacementDoses(local, archived, context)]
     : local.doses;
-  const changes = mergeDoses(localDoses, archived.doses);
-  const hasConflict = !isSamePlan(local, archived) || changes.possibleDuplicateDates.length > 0;
-  return { ...changes, conflictingComponent: hasConflict ? local.component : undefined };
+  const changes = mergeRemainingDoses(localDoses, archived.doses, context);
+  if (isSamePlan(local, archived) && changes.possibleDuplicateDates.length === 0) {
+    return { ...changes, item: local.component };
+  }
+  const replacement = isStopped(local.component) ? findReplacement(archived, context) : undefined;
+  return {
+    ...changes,
+    item: local.component,
+    planConflict: { archived, local: replacement ?? local },
+  };
 }
 
 /** Returns the changes for each component of `archiveCycle`. */
 export function mergeCycle(
   archiveCycle: SavedCycle,
   localCycle: SavedCycle | undefined,
-  { now, generateId }: MergeContext,
+  { exportedAt, now, generateId }: MergeContext,
 ): ComponentChanges[] {
   if (localCycle === undefined) {
     return archiveCycle.components.map(({ component, doses }) => ({
+      ...createDoseChanges(doses),
+      item: component,
       addedComponent: component,
-      addedDoses: doses,
-      removedDoses: [],
-      possibleDuplicateDates: [],
     }));
   }
 
   const mergedComponents = localCycle.components.map(({ component }) => component);
-  const context = { localCycle, archiveCycle, mergedComponents, now, generateId };
+  const removedDoses: Dose[] = [];
+  const context = {
+    localCycle,
+    archiveCycle,
+    mergedComponents,
+    removedDoses,
+    exportedAt,
+    now,
+    generateId,
+  };
   const allChanges: ComponentChanges[] = [];
   for (const archived of archiveCycle.components) {
     const changes = mergeComponent(archived, context);
     allChanges.push(changes);
+    removedDoses.push(...changes.removedDoses);
     if (changes.addedComponent) {
       mergedComponents.push(changes.addedComponent);
     }

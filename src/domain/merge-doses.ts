@@ -1,125 +1,123 @@
-import { getDatePart, type LocalDate } from './dates';
-import { getDoseDate, isRecorded, type Dose } from './dose';
-import { groupByKey } from './group-by';
-import { indexById, listNewRows } from './tables';
+import type { LocalDate, Timestamp } from './dates';
+import { getDoseDate, type Dose } from './dose';
+import { isJsonEqual } from './equality';
+import { fillBlankFields, getTakenDate, mergeNotes } from './merge-dose-fields';
+import {
+  getOutcomeRow,
+  hasSameTime,
+  isReplacementPair,
+  isTakenOrSkipped,
+  linkDoses,
+  listLinkedRows,
+  pairDoses,
+  type DosePair,
+  type LinkedDose,
+} from './merge-dose-pairs';
+import { indexById } from './tables';
 
-/** A `plan` dose and, if it was rescheduled, its moved dose. The two count as one dose. */
-interface LinkedDose {
-  original: Dose;
-  moved?: Dose;
+/** A dose that one side has as taken and the other as skipped. */
+export interface StateConflict {
+  date: LocalDate;
+  /** What Merge does with the local record. */
+  outcome: 'becomesTaken' | 'staysTaken' | 'staysSkipped';
 }
 
 export interface DoseChanges {
   addedDoses: Dose[];
-  /** The local doses that `addedDoses` replace. None is taken or skipped. */
+  /** The local doses that `addedDoses` replace. None is taken. */
   removedDoses: Dose[];
-  /** The dates on which each side has a record that the other lacks, and both stay. */
+  /** Local doses with the site, vial or note that they gain. */
+  filledDoses: Dose[];
+  stateConflicts: StateConflict[];
+  /** The dates on which each side has a taken dose that the other lacks, and both stay. */
   possibleDuplicateDates: LocalDate[];
 }
 
-/** Returns the result in the time order of the originals. */
-function linkDoses(doses: Dose[]): LinkedDose[] {
-  const dosesById = indexById(doses);
-  return doses
-    .filter(({ origin }) => origin === 'plan')
-    .sort((first, second) =>
-      first.scheduledAt + first.id < second.scheduledAt + second.id ? -1 : 1,
-    )
-    .map((original) => {
-      const movedId = original.rescheduledToDoseId;
-      return { original, moved: movedId === null ? undefined : dosesById.get(movedId) };
-    });
+export function createDoseChanges(addedDoses: Dose[] = []): DoseChanges {
+  return {
+    addedDoses,
+    removedDoses: [],
+    filledDoses: [],
+    stateConflicts: [],
+    possibleDuplicateDates: [],
+  };
 }
 
-function listLinkedRows({ original, moved }: LinkedDose): Dose[] {
-  return moved ? [original, moved] : [original];
+function isTaken(dose: LinkedDose): boolean {
+  return getOutcomeRow(dose).state === 'taken';
 }
 
-function isTakenOrSkipped({ original, moved }: LinkedDose): boolean {
-  return isRecorded(moved ?? original);
+/** Whether the local dose is the archive's own row, edited after the archive was exported. */
+function isLaterCorrection({ localDose, archiveDose }: DosePair, exportedAt: Timestamp): boolean {
+  const { id, editedAt } = getOutcomeRow(localDose);
+  const isEditedLater = editedAt !== null && Date.parse(editedAt) > Date.parse(exportedAt);
+  return isEditedLater && id === getOutcomeRow(archiveDose).id;
 }
 
-/** Returns null for a dose that is not taken. */
-function getTakenDate({ original, moved }: LinkedDose): LocalDate | null {
-  const { actualAt } = moved ?? original;
-  return actualAt === null ? null : getDatePart(actualAt);
-}
-
-/** Whether one dose belongs to a component and the other to that component's replacement. */
-function isReplacementPair(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
-  return (
-    localDose.original.id !== archiveDose.original.id &&
-    localDose.original.componentId !== archiveDose.original.componentId
-  );
-}
-
-function hasSameTime(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
-  return localDose.original.scheduledAt === archiveDose.original.scheduledAt;
+/** Whether the archive's record replaces the local dose. Keeping a skip would lose an injection. */
+function replacesLocalDose(pair: DosePair, exportedAt: Timestamp): boolean {
+  const { state } = getOutcomeRow(pair.localDose);
+  return state === 'skipped'
+    ? isTaken(pair.archiveDose) && !isLaterCorrection(pair, exportedAt)
+    : state === 'pending';
 }
 
 /**
  * Whether two paired doses, both taken or skipped, record one dose.
  * Under two components, a different planned time or date taken could mean two injections.
  */
-function isSameRecord(localDose: LinkedDose, archiveDose: LinkedDose): boolean {
-  if (!isReplacementPair(localDose, archiveDose)) {
-    return true;
-  }
-  return (
-    hasSameTime(localDose, archiveDose) && getTakenDate(localDose) === getTakenDate(archiveDose)
-  );
+function isSameDose(pair: DosePair): boolean {
+  const { localDose, archiveDose } = pair;
+  const hasOtherDate =
+    isTaken(archiveDose) && getTakenDate(archiveDose) !== getTakenDate(localDose);
+  return !isReplacementPair(pair) || (hasSameTime(pair) && !hasOtherDate);
 }
 
-/**
- * Maps archive doses to local ones: by id, then each record to a replacement's dose at its time,
- * then the rest of each date in time order.
- */
-function pairDoses(
-  localDoses: LinkedDose[],
-  archiveDoses: LinkedDose[],
-): Map<LinkedDose, LinkedDose> {
-  const localDosesById = new Map(localDoses.map((dose) => [dose.original.id, dose]));
-  const localDosesByDate = groupByKey(localDoses, ({ original }) => getDoseDate(original));
-  const unpairedDoses = new Set(localDoses);
-  const pairs = new Map<LinkedDose, LinkedDose>();
-
-  function listCandidates({ original }: LinkedDose): LinkedDose[] {
-    const dateDoses = localDosesByDate.get(getDoseDate(original)) ?? [];
-    return dateDoses.filter((localDose) => unpairedDoses.has(localDose));
+/** Appends to `changes`. */
+function replaceLocalDose(changes: DoseChanges, pair: DosePair): void {
+  const { localDose, archiveDose } = pair;
+  changes.addedDoses.push(...listLinkedRows(mergeNotes(archiveDose, pair)));
+  changes.removedDoses.push(...listLinkedRows(localDose));
+  if (isTakenOrSkipped(localDose)) {
+    const date = getDoseDate(getOutcomeRow(archiveDose));
+    changes.stateConflicts.push({ date, outcome: 'becomesTaken' });
   }
+}
 
-  function addPairs(findLocalDose: (archiveDose: LinkedDose) => LinkedDose | undefined): void {
-    for (const archiveDose of archiveDoses.filter((dose) => !pairs.has(dose))) {
-      const localDose = findLocalDose(archiveDose);
-      if (localDose) {
-        pairs.set(archiveDose, localDose);
-        unpairedDoses.delete(localDose);
-      }
+/** Appends to `changes`. */
+function keepLocalRecord(changes: DoseChanges, pair: DosePair, exportedAt: Timestamp): void {
+  const { localDose, archiveDose } = pair;
+  let mergedDose = localDose;
+  if (isTaken(localDose) !== isTaken(archiveDose)) {
+    const outcome = isTaken(localDose) ? 'staysTaken' : 'staysSkipped';
+    changes.stateConflicts.push({ date: getDoseDate(getOutcomeRow(localDose)), outcome });
+    mergedDose = mergeNotes(localDose, pair);
+  } else if (!isLaterCorrection(pair, exportedAt)) {
+    mergedDose = fillBlankFields(pair);
+  }
+  if (!isJsonEqual(mergedDose, localDose)) {
+    changes.filledDoses.push(...listLinkedRows(mergedDose));
+  }
+}
+
+/** Extra doses belong to no plan, so they pair by id only. */
+function mergeExtraDoses(
+  localRows: Dose[],
+  archiveRows: Dose[],
+  exportedAt: Timestamp,
+): DoseChanges {
+  const changes = createDoseChanges();
+  const localRowsById = indexById(localRows);
+  for (const archiveRow of archiveRows.filter(({ origin }) => origin === 'unplanned')) {
+    const localRow = localRowsById.get(archiveRow.id);
+    if (localRow) {
+      const pair = { localDose: { original: localRow }, archiveDose: { original: archiveRow } };
+      keepLocalRecord(changes, pair, exportedAt);
+    } else {
+      changes.addedDoses.push(archiveRow);
     }
   }
-
-  addPairs(({ original }) => localDosesById.get(original.id));
-  addPairs((archiveDose) =>
-    listCandidates(archiveDose).find(
-      (localDose) =>
-        isTakenOrSkipped(archiveDose) &&
-        isReplacementPair(localDose, archiveDose) &&
-        hasSameTime(localDose, archiveDose),
-    ),
-  );
-  addPairs((archiveDose) => listCandidates(archiveDose)[0]);
-  return pairs;
-}
-
-function findNote({ original, moved }: LinkedDose): string | null {
-  return moved?.note ?? original.note;
-}
-
-/** Gives `archiveDose` the note of the local dose that it replaces, unless it has its own. */
-function inheritNote(archiveDose: LinkedDose, localDose: LinkedDose): LinkedDose {
-  return findNote(archiveDose) === null
-    ? { ...archiveDose, original: { ...archiveDose.original, note: findNote(localDose) } }
-    : archiveDose;
+  return changes;
 }
 
 function listSharedDates(firstDoses: LinkedDose[], secondDoses: LinkedDose[]): LocalDate[] {
@@ -130,28 +128,34 @@ function listSharedDates(firstDoses: LinkedDose[], secondDoses: LinkedDose[]): L
 }
 
 /** Merges the taken and skipped doses of an archive into the doses of a local plan. */
-export function mergeDoses(localRows: Dose[], archiveRows: Dose[]): DoseChanges {
-  const extraDoses = archiveRows.filter(({ origin }) => origin === 'unplanned');
-  const addedDoses = listNewRows(extraDoses, localRows);
-  const removedDoses: Dose[] = [];
-
+export function mergeDoses(
+  localRows: Dose[],
+  archiveRows: Dose[],
+  exportedAt: Timestamp,
+): DoseChanges {
+  const changes = mergeExtraDoses(localRows, archiveRows, exportedAt);
   const localDoses = linkDoses(localRows);
   const archiveDoses = linkDoses(archiveRows);
-  const pairs = pairDoses(localDoses, archiveDoses);
-  const localOnlyRecords = new Set(localDoses.filter(isTakenOrSkipped));
-  const archiveOnlyRecords: LinkedDose[] = [];
+  const pairedLocalDoses = pairDoses(localDoses, archiveDoses);
+  const localOnlyDoses = new Set(localDoses);
+  const archiveOnlyDoses: LinkedDose[] = [];
+
   for (const archiveDose of archiveDoses.filter(isTakenOrSkipped)) {
-    const localDose = pairs.get(archiveDose);
-    if (localDose && !isTakenOrSkipped(localDose)) {
-      addedDoses.push(...listLinkedRows(inheritNote(archiveDose, localDose)));
-      removedDoses.push(...listLinkedRows(localDose));
-    } else if (localDose && isSameRecord(localDose, archiveDose)) {
-      localOnlyRecords.delete(localDose);
+    const localDose = pairedLocalDoses.get(archiveDose);
+    const pair = localDose && { localDose, archiveDose };
+    if (pair && replacesLocalDose(pair, exportedAt)) {
+      replaceLocalDose(changes, pair);
+    } else if (pair && isSameDose(pair)) {
+      keepLocalRecord(changes, pair, exportedAt);
+      localOnlyDoses.delete(pair.localDose);
     } else {
-      addedDoses.push(...listLinkedRows(archiveDose));
-      archiveOnlyRecords.push(archiveDose);
+      changes.addedDoses.push(...listLinkedRows(archiveDose));
+      archiveOnlyDoses.push(archiveDose);
     }
   }
-  const possibleDuplicateDates = listSharedDates([...localOnlyRecords], archiveOnlyRecords);
-  return { addedDoses, removedDoses, possibleDuplicateDates };
+  const possibleDuplicateDates = listSharedDates(
+    [...localOnlyDoses].filter(isTaken),
+    archiveOnlyDoses.filter(isTaken),
+  );
+  return { ...changes, possibleDuplicateDates };
 }

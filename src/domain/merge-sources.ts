@@ -1,14 +1,16 @@
 import type { SavedComponent } from './component-edit';
 import type { Cycle } from './cycle';
+import type { Timestamp } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { groupByKey } from './group-by';
-import { getItemName } from './item';
-import type { Tables } from './tables';
+import { getItemKey, getItemName } from './item';
+import { indexById, type Tables } from './tables';
 import type { Now } from './time';
 
 export interface MergeContext {
   local: Tables;
   archive: Tables;
+  exportedAt: Timestamp;
   now: Now;
   generateId: () => string;
 }
@@ -32,6 +34,14 @@ export function listSavedCycles(tables: Tables): SavedCycle[] {
     }));
     return { ...cycle, components };
   });
+}
+
+/** Returns the doses of the item in every cycle, in time order. */
+export function listItemDoses({ cycleComponents, doses }: Tables, itemKey: string): Dose[] {
+  const componentsById = indexById(cycleComponents.filter((item) => getItemKey(item) === itemKey));
+  return doses
+    .filter(({ componentId }) => componentsById.has(componentId))
+    .sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
 }
 
 export function findCounterpart(

@@ -1,26 +1,21 @@
 import { isSameRecipe, type BlendIngredient } from './blend';
 import type { CheckIn } from './check-in';
-import type { LocalDate } from './dates';
 import type { Dose } from './dose';
-import type { NamedItem } from './item';
-import { mergeCycle } from './merge-cycle';
+import { mergeCycle, type ComponentChanges } from './merge-cycle';
 import { mergeCheckIns, mergeMetrics } from './merge-log';
 import { listSavedCycles, type MergeContext } from './merge-sources';
 import type { Photo } from './photo';
-import { indexById, listNewRows, type Tables } from './tables';
+import { createTables, indexById, listNewRows, type Tables } from './tables';
 import type { Vial } from './vial';
-
-interface ConflictingItem extends NamedItem {
-  possibleDuplicateDates: LocalDate[];
-}
 
 export interface MergeChanges {
   addedRows: Tables;
-  /** Local doses that were not taken or skipped. A dose in `addedRows` replaces each. */
+  /** Local doses that were not taken. A dose in `addedRows` replaces each. */
   removedDoses: Dose[];
+  filledDoses: Dose[];
   filledCheckIns: CheckIn[];
-  /** The items that the archive plans differently. Their local plans stay. */
-  conflictingItems: ConflictingItem[];
+  /** The changes to doses by component, with the conflicts that the preview names. */
+  componentChanges: ComponentChanges[];
 }
 
 /** Saving a blend gives its ingredients new ids, so they are added only with their blend. */
@@ -80,10 +75,14 @@ export function computeMergeChanges(context: MergeContext): MergeChanges {
       photos: listAddedPhotos(context),
     },
     removedDoses: componentChanges.flatMap(({ removedDoses }) => removedDoses),
+    filledDoses: componentChanges.flatMap(({ filledDoses }) => filledDoses),
     filledCheckIns,
-    conflictingItems: componentChanges.flatMap(
-      ({ conflictingComponent, possibleDuplicateDates }) =>
-        conflictingComponent ? { ...conflictingComponent, possibleDuplicateDates } : [],
-    ),
+    componentChanges,
   };
+}
+
+/** Returns `local` after the additions and removals of `changes`. No blank is filled. */
+export function buildMergedTables(local: Tables, changes: MergeChanges): Tables {
+  const keptRows = { ...local, doses: listNewRows(local.doses, changes.removedDoses) };
+  return createTables((tableName) => [...keptRows[tableName], ...changes.addedRows[tableName]]);
 }

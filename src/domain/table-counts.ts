@@ -1,5 +1,4 @@
-import { isJsonEqual } from './equality';
-import { createTables, indexById, type Row, type Tables } from './tables';
+import type { Tables } from './tables';
 
 /** Counts what a user thinks of as one record, which leaves out components and ingredients. */
 export interface TableCounts {
@@ -29,13 +28,4 @@ export function countTables(tables: Tables): TableCounts {
 
 export function sumCounts(counts: TableCounts): number {
   return Object.values({ ...counts }).reduce((total, count) => total + count, 0);
-}
-
-/** Counts the records of `tables` that `otherTables` lacks or holds with other values. */
-export function countUnmatchedRecords(tables: Tables, otherTables: Tables): TableCounts {
-  const unmatchedTables = createTables((tableName) => {
-    const otherRowsById = indexById<Row>(otherTables[tableName]);
-    return tables[tableName].filter((row) => !isJsonEqual(otherRowsById.get(row.id), row));
-  });
-  return countTables(unmatchedTables);
 }

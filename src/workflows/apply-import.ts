@@ -4,7 +4,7 @@ import { mergeArchive, replaceWithArchive } from '@/db/import-writes';
 import { listPhotoFileNames } from '@/db/photos';
 import { getArchivePhotoPath } from '@/domain/archive-layout';
 import type { Entitlement } from '@/domain/entitlement';
-import type { ImportSummary } from '@/domain/import-preview';
+import type { ImportSummary } from '@/domain/import-summary';
 import type { Photo } from '@/domain/photo';
 
 import { logError } from './log-error';

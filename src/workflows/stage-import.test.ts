@@ -56,7 +56,7 @@ describe('the preview', () => {
 
     const { preview } = requireOutput(await stageArchive(app, ownArchive));
 
-    expect(preview.lostCounts).toMatchObject({ entryCount: 2, doseCount: 0, photoCount: 0 });
+    expect(preview.replaceLoss.otherCounts).toMatchObject({ entryCount: 2, photoCount: 0 });
   });
 
   it('changes no data', async () => {

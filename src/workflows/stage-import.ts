@@ -94,7 +94,8 @@ async function checkSource(
   await reportProgress(task, { step: 'reading', fraction: 1 });
   const local = readTables(task.database);
   const now = clock.getNow();
-  const preview = createImportPreview({ local, archive: data.tables, now, generateId });
+  const { tables: archive, exportedAt } = data;
+  const preview = createImportPreview({ local, archive, exportedAt, now, generateId });
   const { name } = source;
   return { name, byteCount, stagingDirectory, rootDirectory, data, checksums, preview };
 }

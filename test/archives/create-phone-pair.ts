@@ -35,6 +35,7 @@ export async function createPhonePair(componentOverrides?: ComponentOverrides) {
       createImportPreview({
         local: readTables(local.database),
         archive: readTables(other.database),
+        exportedAt: other.clock.getNow().timestamp,
         now: local.clock.getNow(),
         generateId: local.services.generateId,
       }),

@@ -126,13 +126,11 @@ export const rowsArbitrary = fc.record({
       durationDays: dayCount,
       anchorDate: createOptional(date),
       pauses: fc.array(
-        fc
-          .tuple(date, fc.boolean())
-          .map(([startDate, keepsDoseCount]) => ({
-            startDate,
-            endDate: addDays(startDate, 2),
-            keepsDoseCount,
-          })),
+        fc.tuple(date, fc.boolean()).map(([startDate, keepsDoseCount]) => ({
+          startDate,
+          endDate: addDays(startDate, 2),
+          keepsDoseCount,
+        })),
       ),
       reminderOn: fc.boolean(),
       stoppedAt: createOptional(timestamp),

@@ -41,7 +41,7 @@ export function ImportScreen(): ReactElement {
     case 'preview':
       return <PreviewStep flow={flow} staged={state.staged} />;
     case 'done':
-      return <ResultStep flow={flow} summary={state.summary} />;
+      return <ResultStep flow={flow} summary={state.summary} hasReminders={state.hasReminders} />;
     case 'failed':
       return <FailureStep flow={flow} failure={state.failure} />;
   }

@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { countStoredTables } from '@/db/all-tables';
-import { listComponentDoses } from '@/db/dose-rows';
-import { markDosesTaken } from '@/db/dose-writes';
 
 import { createFilledApp } from '../../../test/archives/fill-every-table';
 import { exportArchive, PASSWORD } from '../../../test/archives/transfer-actions';
 import { chooseFile, waitForTask } from '../../../test/archives/transfer-screens';
-import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
+import { startApp } from '../../../test/render-app';
 import {
   doublePressButton,
   fillField,
@@ -21,22 +19,11 @@ const AFTER_TRIAL = '2027-01-23T09:41';
 
 let archive: Uint8Array;
 let protectedArchive: Uint8Array;
-let replacedArchive: Uint8Array;
-
-/** Returns an app whose one component has its doses of 01-06 and 01-07 taken at `time`. */
-async function createLoggedApp(componentId: string, time: string) {
-  const components = [{ id: componentId, durationDays: 2, timesOfDay: [time] }];
-  const app = await createOnboardedApp({ cycles: [{ startDate: '2027-01-06', components }] });
-  const doseIds = listComponentDoses(app.database, componentId).map(({ id }) => id);
-  app.commitWrite(markDosesTaken, { doseIds, takenAt: 'plannedTime' });
-  return app;
-}
 
 beforeAll(async () => {
   const app = await createFilledApp();
   archive = await exportArchive(app);
   protectedArchive = await exportArchive(app, PASSWORD);
-  replacedArchive = await exportArchive(await createLoggedApp('replaced', '08:00'));
 });
 
 describe('Import', () => {
@@ -85,13 +72,13 @@ describe('Import', () => {
     expect(screen.getByText('11 records')).toBeOnTheScreen();
   });
 
-  it('names the days that Merge may leave logged twice', async () => {
-    const app = await createLoggedApp('replacement', '09:00');
-    await renderApp(app, '/import');
+  it('says that the old phone keeps its reminders', async () => {
+    await openPreview();
 
-    await chooseFile(app, replacedArchive);
+    await pressButton('Import');
+    await waitForTask();
 
-    expect(screen.getByText(/each logged a dose on Jan 6 – Jan 7\./)).toBeOnTheScreen();
+    expect(screen.getByText(/old phone still sends reminders/)).toBeOnTheScreen();
   });
 
   it('names what Replace deletes before it starts', async () => {
@@ -100,7 +87,9 @@ describe('Import', () => {
     await selectOption('Replace');
     await pressButton('Replace');
 
-    expect(screen.getByText(/You lose 1 cycle and 10 doses/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/removes or changes 10 planned doses and 1 cycle\..*undone/s),
+    ).toBeOnTheScreen();
   });
 
   it('replaces after the confirmation', async () => {

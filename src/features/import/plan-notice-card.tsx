@@ -9,9 +9,10 @@ import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 
 import { describePossibleDuplicates } from './import-text';
+import { describePlanDifference } from './plan-difference';
 
 const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
-  conflict: 'The file has a different plan. The plan on this phone stays.',
+  conflict: 'The plan on this phone stays.',
   overlap:
     'A cycle in the file and another on this phone plan it on the same days. Both will show until you end one.',
 };
@@ -19,7 +20,10 @@ const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
 export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement {
   const formatter = useFormatter();
   const today = useToday();
-  const { itemName, kind, possibleDuplicateDates, lastTakenAt, nextDose } = notice;
+  const { itemName, kind, conflicts, possibleDuplicateDates, lastTakenAt, nextDose } = notice;
+  const differences = conflicts.flatMap(
+    (conflict) => describePlanDifference(conflict, formatter, today) ?? [],
+  );
   const nextDoseText =
     nextDose &&
     [
@@ -34,6 +38,13 @@ export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement
         subtitle={DESCRIPTIONS[kind]}
         leading={<Icon source={TriangleAlert} color="warning" />}
       />
+      {differences.map(({ localText, archiveText }, index) => (
+        <ListRow
+          key={index}
+          title="What differs"
+          subtitle={`This phone: ${localText}\nThe file: ${archiveText}`}
+        />
+      ))}
       {possibleDuplicateDates.length > 0 && (
         <ListRow
           title="May be logged twice"

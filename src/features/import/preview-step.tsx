@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 
 import { getDatePart } from '@/domain/dates';
-import { formatCount } from '@/domain/plural';
 import { formatByteCount } from '@/features/transfer/count-text';
 import { FileCard } from '@/features/transfer/file-card';
 import { useConfirmation } from '@/state/confirmation';
@@ -16,10 +15,13 @@ import { SectionHeader } from '@/ui/section-header';
 import type { ImportMode } from '@/workflows/apply-import';
 import type { StagedImport } from '@/workflows/stage-import';
 
+import { ConcentrationCard } from './concentration-card';
 import { ImportFrame } from './import-frame';
-import { describeMerge, describeReplace, describeReplaceLoss } from './import-text';
-import { PlanNoticeCard } from './plan-notice-card';
+import { describeMerge, describeReplaceLoss, listConcentrationWarnings } from './import-text';
+import { MergeNotices } from './merge-notices';
 import type { ImportFlow } from './use-import-flow';
+
+const REPLACE_TEXT = 'Your log and preferences become those in the file. This can’t be undone.';
 
 interface PreviewStepProps {
   flow: ImportFlow;
@@ -43,12 +45,12 @@ function StagedFileCard({ staged }: { staged: StagedImport }): ReactElement {
 
 function ModeChoice({ flow, staged }: PreviewStepProps): ReactElement {
   const requestConfirmation = useConfirmation();
+  const formatter = useFormatter();
   const [mode, setMode] = useState<ImportMode>('merge');
-  const { mergeSummary, planNotices, lostCounts } = staged.preview;
-  const noticeText =
-    planNotices.length > 0
-      ? ` ${formatCount(planNotices.length, 'plan differs', 'plans differ')}.`
-      : '';
+  const { preview } = staged;
+  const { concentrationChanges } = mode === 'merge' ? preview.mergeSummary : preview.replaceSummary;
+  const warningTexts = listConcentrationWarnings(concentrationChanges, formatter);
+  const lossTexts = describeReplaceLoss(preview.replaceLoss, formatter, useToday());
 
   function selectMode(newMode: ImportMode): void {
     if (flow.progress === null) {
@@ -56,10 +58,23 @@ function ModeChoice({ flow, staged }: PreviewStepProps): ReactElement {
     }
   }
 
+  function startMerge(): void {
+    flow.startImport(staged, 'merge');
+  }
+
+  function confirmMerge(): void {
+    requestConfirmation({
+      title: 'Switch vials?',
+      message: warningTexts.join('\n\n'),
+      confirmTitle: 'Merge and switch',
+      onConfirm: startMerge,
+    });
+  }
+
   function confirmReplace(): void {
     requestConfirmation({
       title: 'Replace everything?',
-      message: describeReplaceLoss(lostCounts),
+      message: [lossTexts.join(' '), ...warningTexts, REPLACE_TEXT].join('\n\n'),
       confirmTitle: 'Delete and replace',
       isDestructive: true,
       onConfirm: () => flow.startImport(staged, 'replace'),
@@ -71,7 +86,7 @@ function ModeChoice({ flow, staged }: PreviewStepProps): ReactElement {
       flow={flow}
       footer={
         mode === 'merge' ? (
-          <Button title="Merge" onPress={() => flow.startImport(staged, 'merge')} />
+          <Button title="Merge" onPress={warningTexts.length > 0 ? confirmMerge : startMerge} />
         ) : (
           <Button title="Replace" variant="danger" onPress={confirmReplace} />
         )
@@ -82,25 +97,21 @@ function ModeChoice({ flow, staged }: PreviewStepProps): ReactElement {
       <RowGroup role="radiogroup">
         <OptionRow
           title="Merge"
-          subtitle={describeMerge(mergeSummary) + noticeText}
+          subtitle={describeMerge(preview)}
           isSelected={mode === 'merge'}
           onPress={() => selectMode('merge')}
         />
         <OptionRow
           title="Replace"
-          subtitle={describeReplace(lostCounts)}
+          subtitle={['Keeps only what is in the file.', ...lossTexts].join(' ')}
           isSelected={mode === 'replace'}
           onPress={() => selectMode('replace')}
         />
       </RowGroup>
-      {mode === 'merge' && planNotices.length > 0 && (
-        <>
-          <SectionHeader title="Your plans after Merge" />
-          {planNotices.map((notice) => (
-            <PlanNoticeCard key={notice.itemKey} notice={notice} />
-          ))}
-        </>
-      )}
+      {concentrationChanges.map((change) => (
+        <ConcentrationCard key={change.next.id} change={change} />
+      ))}
+      {mode === 'merge' && <MergeNotices preview={preview} />}
     </ImportFrame>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { hasReminderAfter } from '@/db/reminders';
-import type { ImportSummary } from '@/domain/import-preview';
+import type { ImportSummary } from '@/domain/import-summary';
 import { useTransferTask } from '@/features/transfer/use-transfer-task';
 import type { PickedDocument } from '@/services/document-picker-service';
 import { databaseRevisionAtom } from '@/state/database-revision-atom';
@@ -23,7 +23,7 @@ type ImportState =
   | { step: 'checking'; document: PickedDocument }
   | { step: 'password'; document: PickedDocument; rejectedPassword?: string }
   | { step: 'preview'; staged: StagedImport }
-  | { step: 'done'; summary: ImportSummary }
+  | { step: 'done'; summary: ImportSummary; hasReminders: boolean }
   | { step: 'failed'; failure: TransferFailure };
 
 export interface ImportFlow {
@@ -103,9 +103,10 @@ export function useImportFlow(): ImportFlow {
         return;
       }
       store.set(databaseRevisionAtom, (revision) => revision + 1);
-      setState({ step: 'done', summary: result.output });
+      const hasReminders = hasReminderAfter(database, services.clock.getNow().dateTime);
+      setState({ step: 'done', summary: result.output, hasReminders });
       // On a new phone no plan has been saved yet, so nothing has asked for the permission.
-      if (hasReminderAfter(database, services.clock.getNow().dateTime)) {
+      if (hasReminders) {
         void reminders.requestPermission();
       }
     });

@@ -4,15 +4,20 @@ import type { TableCounts } from '@/domain/table-counts';
 import { StatRow } from '@/ui/stat-row';
 import { Text } from '@/ui/text';
 
-import { COUNT_NOUNS, formatTableCounts } from './count-text';
+import { COUNT_KEYS, COUNT_NOUNS, formatList, listCountTexts } from './count-text';
 
-const STAT_KEYS = ['cycleCount', 'doseCount', 'entryCount', 'photoCount'] as const;
+const MAX_STAT_COUNT = 4;
+
+interface CountStatsProps {
+  counts: TableCounts;
+  omitsZeros?: boolean;
+}
 
 /** For the inside of a `Card`. */
-export function CountStats({ counts }: { counts: TableCounts }): ReactElement {
-  const { blendCount, vialCount, customMetricCount } = counts;
-  const otherText = formatTableCounts({ blendCount, vialCount, customMetricCount });
-  const stats = STAT_KEYS.map((key) => ({
+export function CountStats({ counts, omitsZeros }: CountStatsProps): ReactElement {
+  const keys = omitsZeros ? COUNT_KEYS.filter((key) => counts[key] > 0) : COUNT_KEYS;
+  const otherText = formatList(listCountTexts(counts, keys.slice(MAX_STAT_COUNT)));
+  const stats = keys.slice(0, MAX_STAT_COUNT).map((key) => ({
     value: counts[key],
     caption: counts[key] === 1 ? COUNT_NOUNS[key].singular : COUNT_NOUNS[key].plural,
   }));

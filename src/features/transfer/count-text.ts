@@ -18,13 +18,19 @@ export const COUNT_NOUNS: Record<CountKey, { singular: string; plural: string }>
   customMetricCount: { singular: 'custom metric', plural: 'custom metrics' },
 };
 
-/** Returns "1 cycle, 10 doses and 2 photos", without the counts that are 0. */
-export function formatTableCounts(counts: Partial<TableCounts>): string {
-  const texts = (Object.entries(counts) as [CountKey, number][])
-    .filter(([, count]) => count > 0)
-    .map(([key, count]) => formatCount(count, COUNT_NOUNS[key].singular, COUNT_NOUNS[key].plural));
-  const lastText = texts.pop() ?? '';
-  return texts.length === 0 ? lastText : `${texts.join(', ')} and ${lastText}`;
+export const COUNT_KEYS = Object.keys(COUNT_NOUNS) as CountKey[];
+
+/** Returns "1 cycle", "10 doses" and so on, without the counts that are 0. */
+export function listCountTexts(counts: TableCounts, keys = COUNT_KEYS): string[] {
+  return keys
+    .filter((key) => counts[key] > 0)
+    .map((key) => formatCount(counts[key], COUNT_NOUNS[key].singular, COUNT_NOUNS[key].plural));
+}
+
+/** Returns "1 cycle, 10 doses and 2 photos". */
+export function formatList(texts: string[]): string {
+  const lastText = texts.at(-1) ?? '';
+  return texts.length > 1 ? `${texts.slice(0, -1).join(', ')} and ${lastText}` : lastText;
 }
 
 export function formatByteCount(byteCount: number, formatter: Formatter): string {
