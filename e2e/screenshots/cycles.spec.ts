@@ -37,6 +37,8 @@ test('pause and resume', async ({ page }) => {
   await captureScreen(page, 'calendar-paused');
   await pressButton(page, 'Resume');
   await captureScreen(page, 'resume');
+  await pressButton(page, 'Review and resume');
+  await captureScreen(page, 'resume-preview');
   await openApp(page, { now: '2027-01-11T07:00', path: '/cycles' });
   await captureScreen(page, 'cycles-paused');
   await openApp(page, { now: '2027-01-16T07:00', path: '/resume/winter' });

@@ -1,7 +1,50 @@
-import { fillField, pressButton, selectOption } from '../support/actions';
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton, selectOption } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
+
+const LATE_DOSE_TIME = '2027-02-21T09:00';
+
+/** Starts in the item picker, and adds 28 days of a weekly item from `startDay` of the cycle. */
+async function addWeeklyItem(page: Page, amount: string, startDay = '1') {
+  await fillField(page, 'Search', 'Semaglutide');
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Amount per dose', amount);
+  await selectOption(page, 'Weekly');
+  await fillField(page, 'Starts on', startDay);
+  await pressButton(page, 'Add to cycle');
+}
+
+/** Leaves the editor open on a weekly cycle from 02-01, with the clock at `LATE_DOSE_TIME`. */
+async function draftWeeklyCycle(page: Page) {
+  await openApp(page, { now: LATE_DOSE_TIME });
+  await pressButton(page, 'I understand');
+  await pressButton(page, 'Plan a cycle');
+  await addWeeklyItem(page, '0.25');
+  await fillField(page, 'Start date', '2027-02-01');
+}
+
+async function saveNewCycle(page: Page) {
+  await pressButton(page, 'Save cycle');
+  await page.getByRole('button', { name: 'Edit plan' }).waitFor();
+}
+
+/** Takes the dose of 02-15 six days late, which opens the preview of a shift. */
+async function takeLateDose(page: Page) {
+  await openApp(page, { now: LATE_DOSE_TIME, path: '/day/2027-02-15' });
+  await pressButton(page, /^Mark taken/);
+  await pressButton(page, /^Just now/);
+}
+
+/** Scrolls to `text` now, and again whenever a smaller viewport hides it. */
+function keepTextInView(page: Page, text: RegExp) {
+  return page.getByText(text).evaluate((element) => {
+    const scrollToElement = () => element.scrollIntoView({ block: 'center' });
+    new IntersectionObserver(scrollToElement, { threshold: 1 }).observe(element);
+  });
+}
 
 test('new back-dated cycle with amount steps', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/cycles' });
@@ -49,7 +92,7 @@ test('running weekly item with amount steps', async ({ page }) => {
   await pressButton(page, 'Edit plan');
   await pressButton(page, /^Semaglutide, 0.25/);
   await captureScreen(page, 'component-current-amount');
-  await pressButton(page, 'Change current step');
+  await pressButton(page, 'Change this step');
   await expect(page.getByLabel('Amount of step 2')).toBeFocused();
   await fillField(page, 'Amount of step 2', '0.4');
   await fillField(page, 'Next dose', '2027-01-13');
@@ -73,6 +116,86 @@ test('plan edit', async ({ page }) => {
   await captureScreen(page, 'plan-preview');
 });
 
+test("shift that moves the item's later component", async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await pressButton(page, 'Add peptide or blend');
+  await addWeeklyItem(page, '0.5', '29');
+  await saveNewCycle(page);
+  await takeLateDose(page);
+  await captureScreen(page, 'plan-preview-late-dose');
+  await keepTextInView(page, /^Now starts/);
+  await captureScreen(page, 'plan-preview-successor');
+});
+
+test('shift that ends a day before the next cycle', async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await saveNewCycle(page);
+  await pressButton(page, 'Repeat cycle');
+  await saveNewCycle(page);
+  await takeLateDose(page);
+  await keepTextInView(page, /^The last dose is on/);
+  await captureScreen(page, 'plan-preview-short-gap');
+});
+
+test('extension onto the day of a moved dose', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await pressButton(page, /^TB-500/);
+  await pressButton(page, /^Reschedule/);
+  await fillField(page, 'Date', '2027-02-01');
+  await pressButton(page, /^Move to/);
+  await openTab(page, 'Cycles');
+  await pressButton(page, /^Winter recovery/);
+  await pressButton(page, 'Extend');
+  await selectOption(page, 'TB-500');
+  await fillField(page, 'Extend by', '1');
+  await pressButton(page, 'Review extension');
+  await page.getByText(/^This adds a dose/).waitFor();
+  await captureScreen(page, 'plan-preview-moved-dose');
+});
+
+test('weekly cycle around its last dose', async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Lasts', '182');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'cycle-editor-weekly');
+  await saveNewCycle(page);
+  await openApp(page, { now: '2027-07-24T09:00', account: 'purchased' });
+  await page.getByText(/^Last dose of/).waitFor();
+  await captureScreen(page, 'calendar-last-dose');
+  await openTab(page, 'Cycles');
+  await pressButton(page, /^February cycle/);
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-07-27T09:00' }));
+  await pressButton(page, /^Mark 26 earlier/);
+  await pressButton(page, 'Mark as taken');
+  await selectOption(page, 'Whole cycle');
+  await captureScreen(page, 'timeline-after-last-dose');
+  await pressButton(page, 'Summary');
+  await captureScreen(page, 'summary-after-last-dose');
+});
+
+test('amount steps before a step and after the last dose', async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await pressButton(page, /^Semaglutide/);
+  await pressButton(page, 'Change the amount later');
+  await fillField(page, 'First day of step 2', '22');
+  await fillField(page, 'Amount of step 2', '0.5');
+  await pressButton(page, 'Done');
+  await saveNewCycle(page);
+  await pressButton(page, 'Edit plan');
+  await pressButton(page, /^Semaglutide, 0.25/);
+  await captureScreen(page, 'component-next-step');
+  await page.evaluate(() => window.preview.setOptions({ now: '2027-02-24T09:00' }));
+  await page.getByText('Last amount per dose').waitFor();
+  await captureScreen(page, 'component-last-amount');
+});
+
+test('amount of a blend', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/cycle?cycleId=winter' });
+  await pressButton(page, /^Night blend/);
+  await captureScreen(page, 'component-blend');
+});
+
 test('repeated cycle that overlaps its source', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/cycle/winter' });
   await pressButton(page, 'Repeat cycle');
@@ -82,8 +205,7 @@ test('repeated cycle that overlaps its source', async ({ page }) => {
 
 test('new name that closes a vial', async ({ page }) => {
   await openApp(page, { sample: 'long-names', path: '/editor/cycle?sourceCycleId=winter' });
-  await pressButton(page, 'Save cycle');
-  await page.getByRole('button', { name: 'Edit plan' }).waitFor();
+  await saveNewCycle(page);
   await openApp(page, { path: '/editor/cycle?cycleId=winter' });
   await pressButton(page, /^Compounded/);
   await fillField(page, 'Name', 'Evening preparation');

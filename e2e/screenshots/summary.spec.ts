@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, openTab, pressButton } from '../support/actions';
+import { fillField, openTab, pressButton, selectOption } from '../support/actions';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
@@ -52,6 +52,19 @@ test('repeated side effects', async ({ page }) => {
   await captureScreen(page, 'summary-side-effects');
   await pressButton(page, /^Headache/);
   await captureScreen(page, 'summary-side-effect-entries');
+});
+
+test('side effect after a cycle', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/day/2026-10-20' });
+  await pressButton(page, 'Side effect');
+  await fillField(page, 'Name', 'Fatigue');
+  await selectOption(page, /Moderate/);
+  await fillField(page, 'Days', '14');
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: /^Fatigue, Moderate/ }).waitFor();
+  await openApp(page, { path: '/summary/shoulder' });
+  await scrollToSection(page, 'Side effects');
+  await captureScreen(page, 'summary-side-effects-after');
 });
 
 test('summary with long names', async ({ page }) => {
