@@ -1,18 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { fillField, openTab, pressButton } from '../support/actions';
-import { captureScreen, waitUntilDomIsIdle } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
+import { captureTodayDoses } from '../support/capture-today-doses';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
-
-/** Adds a tall capture, because at 320 x 568 the grid pushes today's doses out of the viewport. */
-async function captureTodayDoses(page: Page, name: string, expectedText: string) {
-  await page.getByText(expectedText).waitFor();
-  await page.setViewportSize({ width: 320, height: 900 });
-  await waitUntilDomIsIdle(page);
-  await page.screenshot({ path: `screenshots/${name}-tall.light-320.png`, animations: 'disabled' });
-  await captureScreen(page, name);
-}
 
 test('first launch and empty tabs', async ({ page }) => {
   await openApp(page);

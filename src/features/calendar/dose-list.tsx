@@ -46,16 +46,18 @@ function TakeAllRow({ scheduledAt, doses, today }: TakeAllRowProps): ReactElemen
 }
 
 interface DoseListProps {
-  /** The doses of today or of yesterday, which are grouped by time. */
+  /** Today or yesterday. */
+  date: LocalDate;
+  /** Planned for `date`. They are grouped by time. */
   doses: DoseWithVial[];
-  /** Taken today but planned for another date. They come last. */
+  /** Taken on `date` but planned for another. They come last. */
   otherDateDoses?: DoseWithVial[];
   now: Now;
 }
 
-export function DoseList({ doses, otherDateDoses = [], now }: DoseListProps): ReactElement {
+export function DoseList({ date, doses, otherDateDoses = [], now }: DoseListProps): ReactElement {
   function renderRow(dose: DoseWithVial): ReactElement {
-    return <DoseRow key={dose.id} dose={dose} listDate={now.date} now={now} />;
+    return <DoseRow key={dose.id} dose={dose} listDate={date} now={now} />;
   }
 
   return (

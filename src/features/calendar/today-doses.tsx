@@ -38,7 +38,7 @@ export function TodayDoses({ now }: { now: Now }): ReactElement {
       {lastNightDoses.length > 0 && (
         <>
           <SectionHeader title={`Yesterday, ${formatter.formatDate(yesterday, 'short')}`} />
-          <DoseList doses={lastNightDoses} now={now} />
+          <DoseList date={yesterday} doses={lastNightDoses} now={now} />
         </>
       )}
       {hasUnlistedDoses ? (
@@ -55,7 +55,7 @@ export function TodayDoses({ now }: { now: Now }): ReactElement {
           detail={formatProgress([...plannedDoses, ...otherTakenDoses])}
         />
       )}
-      <DoseList doses={plannedDoses} otherDateDoses={otherTakenDoses} now={now} />
+      <DoseList date={now.date} doses={plannedDoses} otherDateDoses={otherTakenDoses} now={now} />
       {plannedDoses.length === 0 && <NextDose now={now} />}
     </>
   );

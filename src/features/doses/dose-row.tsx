@@ -49,11 +49,9 @@ export const DoseRow = memo(function DoseRow({
   const { takeDose } = useDoseActions();
   const [clockTime, dayPeriod] = formatter.formatTime(getTimePart(dose.scheduledAt)).split(' ');
   const plannedDate = getDoseDate(dose);
-  const plannedDateText =
-    plannedDate === listDate
-      ? null
-      : `Planned for ${formatter.formatInlineDate(plannedDate, now.date)}`;
-  const labelSuffix = plannedDateText === null ? '' : `, ${plannedDateText}`;
+  const plannedDateText = `Planned for ${formatter.formatInlineDate(plannedDate, now.date)}`;
+  const isOnListDate = plannedDate === listDate;
+  const labelSuffix = isOnListDate && listDate === now.date ? '' : `, ${plannedDateText}`;
   const doseLabel = formatDoseLabel(dose, formatter) + labelSuffix;
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
@@ -61,10 +59,11 @@ export const DoseRow = memo(function DoseRow({
   const canUndo = canUndoDose(dose, now);
   const isSiteInline = useInlineSiteButton(dose.itemName);
   const offersSite = dose.state === 'taken' && dose.site === null;
+  const isSiteBesideCheck = offersSite && isSiteInline && !canUndo;
 
   return (
     <StableHeightView style={styles.row}>
-      <View style={[styles.content, offersSite && !canUndo && styles.contentBesideCheck]}>
+      <View style={[styles.content, isSiteBesideCheck && styles.contentBesideCheck]}>
         <Touchable
           label={formatSummaryLabel(dose, formatter, now) + labelSuffix}
           style={[rowStyles.row, styles.summary]}
@@ -99,7 +98,7 @@ export const DoseRow = memo(function DoseRow({
                 </>
               )}
             </Text>
-            {plannedDateText !== null && (
+            {!isOnListDate && (
               <Text variant="secondary" color="textSecondary">
                 {plannedDateText}
               </Text>

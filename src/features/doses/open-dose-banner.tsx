@@ -37,7 +37,7 @@ export function OpenDoseBanner({ item, date, now }: OpenDoseBannerProps): ReactE
       icon={TriangleAlert}
       tone="warning"
       message={`The dose for ${plannedText} is not logged`}
-      action={{ title: 'Log it instead', onPress: () => router.replace(`/dose/${dose.id}`) }}
+      action={{ title: 'Log it', onPress: () => router.replace(`/dose/${dose.id}`) }}
     />
   );
 }

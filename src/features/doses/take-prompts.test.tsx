@@ -187,7 +187,7 @@ describe("the extra-dose sheet, while last night's dose is pending,", () => {
   it('logs that dose instead', async () => {
     const app = await startAfterMidnight([NIGHTLY], '/extra-dose');
 
-    await pressButton('Log it instead');
+    await pressButton('Log it');
     await pressButton(TAKE_TONIGHT);
 
     expect(listTakenDoses(app)).toMatchObject([{ scheduledAt: '2027-02-01T22:00' }]);
