@@ -40,6 +40,18 @@ export function findPauseBlocker(
   });
 }
 
+/**
+ * Whether `pause` could move an amount step past a pause that drops its doses. Resuming would then
+ * restore those doses at the amount before the step.
+ */
+export function canMoveStepPastPause(component: CycleComponent, pause: Pause): boolean {
+  return (
+    pause.keepsDoseCount &&
+    component.amountSteps.length > 0 &&
+    component.pauses.some((other) => !other.keepsDoseCount && other.endDate >= pause.startDate)
+  );
+}
+
 /** Returns the first range of consecutive paused days that Resume can still shorten. */
 export function findResumablePause(component: CycleComponent, now: Now): DateRange | undefined {
   if (component.pauses.length === 0) {

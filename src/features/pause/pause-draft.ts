@@ -4,7 +4,7 @@ import { upsertComponent, type CyclePlan } from '@/domain/cycle';
 import { addDays, DAYS_PER_WEEK, type DateRange } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import type { Formatter } from '@/domain/formatter';
-import { findPauseBlocker, pauseComponent } from '@/domain/pause';
+import { canMoveStepPastPause, findPauseBlocker, pauseComponent } from '@/domain/pause';
 import { getPlanRange } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 
@@ -46,11 +46,13 @@ export function createPausedPlan(input: PauseInput): { plan: CyclePlan } | { err
         error: `${component.itemName} has a past, logged or moved dose on ${dateText}. Leave that day out.`,
       };
     }
-    const pausedComponent = pauseComponent(
-      component,
-      { ...range, keepsDoseCount },
-      { startDate, now },
-    );
+    const pause = { ...range, keepsDoseCount };
+    if (canMoveStepPastPause(component, pause)) {
+      return {
+        error: `${component.itemName} has a pause that keeps the end date. Cancel it first, or don’t keep the number of doses.`,
+      };
+    }
+    const pausedComponent = pauseComponent(component, pause, { startDate, now });
     if (pausedComponent.durationDays > MAX_DURATION_DAYS) {
       return {
         error: `${component.itemName} would last over ${MAX_DURATION_DAYS} days. Shorten the pause, or don’t keep the number of doses.`,
