@@ -94,7 +94,9 @@ export function undoDose(context: WriteContext, doseId: string): DoseDetail {
       'Shorten the note on this dose first',
     );
   }
-  updateDoseRows(database, [{ ...getResetDose(context, dose), note }]);
+  // Merge reads `editedAt` to tell a skip that corrects a taken dose from any other skip.
+  const editedAt = dose.state === 'taken' ? now.timestamp : dose.editedAt;
+  updateDoseRows(database, [{ ...getResetDose(context, dose), note, editedAt }]);
   if (movedDoseId !== null) {
     deleteDoseRows(database, [movedDoseId]);
   }

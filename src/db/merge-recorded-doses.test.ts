@@ -60,6 +60,19 @@ describe('a dose that is skipped locally and taken in the archive', () => {
     expect(local.describeDay(DATE)).toEqual(['08:00 skipped']);
   });
 
+  it('stays skipped if it was undone and skipped after the backup', async () => {
+    const { local } = await createPair();
+    local.takeDose(FIRST_DOSE);
+    const backup = readData(local);
+    local.clock.setDateTime(AFTER_EXPORT);
+    local.undoDose(FIRST_DOSE);
+    local.skipDose(FIRST_DOSE);
+
+    local.commitWrite(mergeArchive, backup);
+
+    expect(local.describeDay(DATE)).toEqual(['08:00 skipped']);
+  });
+
   it('becomes taken despite a later edit if the archive took a moved dose', async () => {
     const { local, other, mergeOther } = await createPair();
     other.rescheduleDose(FIRST_DOSE, '2027-02-01T20:00');
