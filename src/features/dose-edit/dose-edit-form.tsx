@@ -74,6 +74,7 @@ export const DoseEditForm = memo(function DoseEditForm({
       amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
       takenAt: getInitialTakenAt(dose, now),
       site: dose.site,
+      selectedVialId: undefined,
       note: dose.note ?? '',
     },
   );

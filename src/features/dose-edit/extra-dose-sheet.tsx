@@ -62,6 +62,7 @@ function ExtraDoseForm({
       amount: '',
       takenAt: combineDateAndTime(date, getTimePart(now.dateTime)),
       site: null,
+      selectedVialId: undefined,
       note: '',
     },
   );

@@ -31,6 +31,16 @@ describe('Dose Edit for a late dose', () => {
     expect(screen.queryByRole('button', SHIFT_BUTTON)).not.toBeOnTheScreen();
   });
 
+  it('closes without a question once a changed date is restored', async () => {
+    await openLateDose();
+    await fillField('Date taken', '2027-02-07');
+    await fillField('Date taken', '2027-02-02');
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+  });
+
   it('offers a shift from a corrected date once it is saved', async () => {
     await openLateDose();
 
