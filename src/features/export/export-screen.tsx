@@ -14,6 +14,7 @@ import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { Footnote } from '@/ui/footnote';
 import { FormScreen } from '@/ui/form-screen';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { StackHeader } from '@/ui/screen-header';
 import type { TransferFailure } from '@/workflows/transfer-task';
 
@@ -26,7 +27,7 @@ function describeFailure(failure: TransferFailure): string {
     case 'diskFull':
       return 'Not enough space for the export. Free up some storage and try again.';
     case 'tooLarge':
-      return 'Too large to export. A file holds 4 GB, of which 100 MB can be records.';
+      return `Too large to export. A file holds ${preventLineBreaks('4 GB')}, of which ${preventLineBreaks('100 MB')} can be records. Delete some photos or old cycles and try again.`;
     default:
       return 'The export didn’t finish. Your log is unchanged. Try again.';
   }

@@ -52,12 +52,11 @@ export function listSupplyStats({ vial, forecast, today }: Supply, formatter: Fo
   stats.push({ value: countText, caption: countText === '1' ? 'dose' : 'doses' });
 
   const lastDose = coveredDoses.at(-1);
-  if (lastDose) {
+  if (lastDose && uncoveredDoseCount === 0) {
+    stats.push({ value: 'Enough', caption: 'for the plan' });
+  } else if (lastDose) {
     const dateText = formatter.formatUnambiguousDate(getDoseDate(lastDose), today, 'monthDay');
-    stats.push({
-      value: uncoveredDoseCount === 0 ? 'Plan’s end' : dateText,
-      caption: 'lasts until',
-    });
+    stats.push({ value: dateText, caption: 'last full dose' });
   } else {
     stats.push(fullStat);
   }

@@ -108,7 +108,7 @@ describe('a first vial', () => {
 });
 
 describe('the vial screen', () => {
-  it.each(['5 mg left', '20 doses', 'Feb 20 lasts until'])('shows "%s"', async (label) => {
+  it.each(['5 mg left', '20 doses', 'Feb 20 last full dose'])('shows "%s"', async (label) => {
     await startWithVial();
 
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
