@@ -164,3 +164,39 @@ it('leaves no dose pending if one local component replaced two that are taken', 
 
   expect(describeDay(local)).toEqual(['08:00 taken', '20:00 taken']);
 });
+
+describe('two components of one item and time that were replaced locally', () => {
+  async function createReplacedPair(replacementIds: string[]) {
+    const pair = await createPhonePair();
+    const { local, other } = pair;
+    other.editPlan({ components: [other.getComponent(), buildComponent({ id: 'second' })] });
+    local.editPlan({ components: replacementIds.map((id) => buildComponent({ id })) });
+    return pair;
+  }
+
+  it('leave no dose pending if the archive has both as taken', async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['third', 'fourth']);
+    takeDoses(other, ['08:00']);
+    local.clock.setDateTime(`${DATE}T21:00`);
+    const doseIds = listDoseIds(local, ['08:00']).sort().slice(0, 1);
+    local.commitWrite(markDosesTaken, { doseIds, takenAt: 'now' });
+
+    mergeOther();
+
+    expect(describeDay(local)).toEqual(['08:00 taken', '08:00 taken']);
+  });
+
+  it('gain no record in a second Merge', async () => {
+    const { local, other, mergeOther } = await createReplacedPair(['third']);
+    takeDoses(other, ['08:00']);
+    // Only the first component's dose becomes skipped.
+    other.undoDose(`${DATE}T08:00`);
+    other.skipDose(`${DATE}T08:00`);
+    local.commitWrite(markDosesSkipped, listDoseIds(local, ['08:00']));
+    mergeOther();
+
+    const summary = mergeOther();
+
+    expect(summary.addedCounts.doseCount).toBe(0);
+  });
+});

@@ -34,8 +34,8 @@ interface CycleContext extends Pick<MergeContext, 'exportedAt' | 'now' | 'genera
   archiveCycle: SavedCycle;
   /** The local components, followed by those that Merge has added so far. */
   mergedComponents: NamedComponent[];
-  /** The local doses that Merge has replaced so far, which no other dose can pair with. */
-  removedDoses: Dose[];
+  /** The local doses that a record of the archive has paired with so far. Each pairs only once. */
+  pairedDoseIds: Set<string>;
 }
 
 /** A corrected custom name is still the same item. */
@@ -116,11 +116,8 @@ function mergeRemainingDoses(
   archiveDoses: Dose[],
   context: CycleContext,
 ): DoseChanges {
-  return mergeDoses(
-    listNewRows(localDoses, context.removedDoses),
-    archiveDoses,
-    context.exportedAt,
-  );
+  const unpairedDoses = localDoses.filter(({ id }) => !context.pairedDoseIds.has(id));
+  return mergeDoses(unpairedDoses, archiveDoses, context.exportedAt);
 }
 
 /**
@@ -194,12 +191,12 @@ export function mergeCycle(
   }
 
   const mergedComponents = localCycle.components.map(({ component }) => component);
-  const removedDoses: Dose[] = [];
+  const pairedDoseIds = new Set<string>();
   const context = {
     localCycle,
     archiveCycle,
     mergedComponents,
-    removedDoses,
+    pairedDoseIds,
     exportedAt,
     now,
     generateId,
@@ -208,7 +205,9 @@ export function mergeCycle(
   for (const archived of archiveCycle.components) {
     const changes = mergeComponent(archived, context);
     allChanges.push(changes);
-    removedDoses.push(...changes.removedDoses);
+    for (const { id } of [...changes.removedDoses, ...changes.keptDoses]) {
+      pairedDoseIds.add(id);
+    }
     if (changes.addedComponent) {
       mergedComponents.push(changes.addedComponent);
     }

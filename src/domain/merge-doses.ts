@@ -26,7 +26,9 @@ export interface DoseChanges {
   addedDoses: Dose[];
   /** The local doses that `addedDoses` replace. None is taken. */
   removedDoses: Dose[];
-  /** Local doses with the site, vial or note that they gain. */
+  /** The local records that stay, each instead of the archive's record of the same dose. */
+  keptDoses: Dose[];
+  /** Those of `keptDoses` that gain a site, vial or note, with the new values. */
   filledDoses: Dose[];
   stateConflicts: StateConflict[];
   /** The dates on which each side has a taken dose that the other lacks, and both stay. */
@@ -37,6 +39,7 @@ export function createDoseChanges(addedDoses: Dose[] = []): DoseChanges {
   return {
     addedDoses,
     removedDoses: [],
+    keptDoses: [],
     filledDoses: [],
     stateConflicts: [],
     possibleDuplicateDates: [],
@@ -87,6 +90,7 @@ function replaceLocalDose(changes: DoseChanges, pair: DosePair): void {
 /** Appends to `changes`. */
 function keepLocalRecord(changes: DoseChanges, pair: DosePair, exportedAt: Timestamp): void {
   const { localDose, archiveDose } = pair;
+  changes.keptDoses.push(...listLinkedRows(localDose));
   let mergedDose = localDose;
   if (isTaken(localDose) !== isTaken(archiveDose)) {
     const outcome = isTaken(localDose) ? 'staysTaken' : 'staysSkipped';
