@@ -43,6 +43,14 @@ describe('getRepeatStartDate', () => {
     expect(getStartDate(cycle)).toBe('2027-03-15');
   });
 
+  it('is a week after the last dose of a later component that has one set weekday', async () => {
+    const mondays: ComponentOverrides = { frequency: 'weekdays', weekdays: [1] };
+    const components = [WEEKLY, { ...mondays, startOffsetDays: 28, durationDays: 8 }];
+    const cycle = await createTestCycle({}, { components });
+
+    expect(getStartDate(cycle)).toBe('2027-03-15');
+  });
+
   it.each([WEEKLY, FIVE_ON_TWO_OFF])(
     'keeps the interval of %j after the cycle is ended',
     async (overrides) => {

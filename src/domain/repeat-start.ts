@@ -1,16 +1,22 @@
+import type { NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
 import { getCycleRange, type CycleWithDates } from './cycle';
 import { addDays, getLaterDate, type LocalDate } from './dates';
-import { findLatestDoseDate, getFirstWholeDate, getNextDoseDate } from './frequency-change';
+import {
+  findLatestDoseDate,
+  getFirstWholeDate,
+  getNextDoseDate,
+  isSamePattern,
+} from './frequency-change';
 import { getItemKey, type Item } from './item';
 import type { Now } from './time';
 
-/** Returns the offset of the first component that has `item`. */
-function getItemOffsetDays(savedComponents: SavedComponent[], item: Item): number {
-  const offsets = savedComponents
-    .filter(({ component }) => getItemKey(component) === getItemKey(item))
-    .map(({ component }) => component.startOffsetDays);
-  return Math.min(...offsets);
+/** Returns the earliest component that has `item`. There must be one. */
+function getFirstComponent(savedComponents: SavedComponent[], item: Item): NamedComponent {
+  return savedComponents
+    .map(({ component }) => component)
+    .filter((component) => getItemKey(component) === getItemKey(item))
+    .reduce((first, other) => (other.startOffsetDays < first.startOffsetDays ? other : first));
 }
 
 /**
@@ -33,15 +39,18 @@ export function getRepeatStartDate(
     );
 
     const latestDoseDate = findLatestDoseDate(doses);
-    // The dose days of a `weekdays` pattern do not depend on the start date.
-    if (latestDoseDate === undefined || component.frequency === 'weekdays') {
+    const firstComponent = getFirstComponent(savedComponents, component);
+    // The same weekdays keep their interval from any start date.
+    const hasSameWeekdays =
+      component.frequency === 'weekdays' && isSamePattern(component, firstComponent);
+    if (latestDoseDate === undefined || hasSameWeekdays) {
       continue;
     }
     const continuedPlan = { startDate, component: { ...component, stoppedAt: null } };
     const nextDoseDate = getNextDoseDate(continuedPlan, component, latestDoseDate);
     repeatStartDate = getLaterDate(
       repeatStartDate,
-      addDays(nextDoseDate, -getItemOffsetDays(savedComponents, component)),
+      addDays(nextDoseDate, -firstComponent.startOffsetDays),
     );
   }
   return repeatStartDate;
