@@ -10,13 +10,14 @@ import {
 } from '@/domain/dates';
 import { getDoseDate, type DoseDetail, type DoseTimes, type DoseWithVial } from '@/domain/dose';
 import { getItemKey } from '@/domain/item';
+import { findLastTakenAt } from '@/domain/item-doses';
 
 import type { Database } from './database';
 import { buildDoseDetail, DOSE_ORDER, selectDoseDetails } from './dose-details';
-import { isScheduledIn, SEARCH_DAY_COUNT } from './dose-rows';
+import { addSearchMargin, isScheduledIn } from './dose-rows';
 import { listOtherDateDoses } from './other-date-doses';
 import { inlineConstants, isInJsonArray, prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
-import { findLastTakenAt, listMostRecentDoses } from './recent-item-doses';
+import { listMostRecentDoses } from './recent-item-doses';
 import { cycleComponents, cycles } from './schema/cycles';
 import { doses } from './schema/doses';
 import { listOpenVials } from './vial-queries';
@@ -48,10 +49,11 @@ function buildDosesWithVials(
         itemKey === dose.itemKey &&
         getDatePart(actualAt) === getDoseDate(dose),
     );
+    const takenDoses = mostRecentDoses.filter(({ itemKey }) => itemKey === dose.itemKey);
     return {
       ...dose,
       openVial: vialsByItemKey.get(dose.itemKey) ?? null,
-      lastTakenAt: dose.state === 'pending' ? findLastTakenAt(dose, mostRecentDoses) : null,
+      lastTakenAt: dose.state === 'pending' ? findLastTakenAt(dose, takenDoses) : null,
       otherDateDose: otherDateDose ?? null,
     };
   });
@@ -113,13 +115,13 @@ function isPlannedOrTakenInRange(alternative?: SQL): SQL {
   );
 }
 
-function bindSearchRange({ startDate, endDate }: DateRange): Record<string, LocalDate> {
+function bindSearchRange(range: DateRange): Record<string, LocalDate> {
+  const searchRange = addSearchMargin(range);
   return {
-    startDate,
-    endDate,
-    nextDate: addDays(endDate, 1),
-    searchStartDate: addDays(startDate, -SEARCH_DAY_COUNT),
-    searchEndDate: addDays(endDate, SEARCH_DAY_COUNT),
+    ...range,
+    nextDate: addDays(range.endDate, 1),
+    searchStartDate: searchRange.startDate,
+    searchEndDate: searchRange.endDate,
   };
 }
 

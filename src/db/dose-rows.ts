@@ -11,7 +11,14 @@ import { bindField } from './row-placeholders';
 import { doses } from './schema/doses';
 
 /** `actualAt` has no index, so a search by it covers this many days of `scheduledAt` on each side. */
-export const SEARCH_DAY_COUNT = 35;
+const SEARCH_DAY_COUNT = 35;
+
+export function addSearchMargin({ startDate, endDate }: DateRange): DateRange {
+  return {
+    startDate: addDays(startDate, -SEARCH_DAY_COUNT),
+    endDate: addDays(endDate, SEARCH_DAY_COUNT),
+  };
+}
 
 /** Returns the dates to search around `sortedDoses`, which are in time order. */
 export function getSearchRange(sortedDoses: Dose[]): DateRange | undefined {
@@ -20,10 +27,7 @@ export function getSearchRange(sortedDoses: Dose[]): DateRange | undefined {
   if (!firstDose || !lastDose) {
     return undefined;
   }
-  return {
-    startDate: addDays(getDoseDate(firstDose), -SEARCH_DAY_COUNT),
-    endDate: addDays(getDoseDate(lastDose), SEARCH_DAY_COUNT),
-  };
+  return addSearchMargin({ startDate: getDoseDate(firstDose), endDate: getDoseDate(lastDose) });
 }
 
 export function isScheduledIn(range: Record<keyof DateRange, LocalDate | Placeholder>): SQL {

@@ -68,3 +68,21 @@ describe('lastTakenAt of an evening component, beside a morning component of its
     expect(getLastTakenAt(cycle)).toBe('2027-02-02T12:00:00-05:00');
   });
 });
+
+describe("a Thursday component's dose, beside a Monday component of its item,", () => {
+  it.each([
+    ['2027-02-08T21:00', null],
+    ['2027-02-10T21:00', '2027-02-10T21:00:00-05:00'],
+  ])("after Monday's dose is taken at %s, reports %s", async (takenAt, expected) => {
+    const components = [WEEKLY, { ...WEEKLY, startOffsetDays: 3 }];
+    const cycle = await createTestCycle({}, { components });
+    const doseIds = listDosesOnDate(cycle.database, '2027-02-04').map(({ id }) => id);
+    cycle.clock.setDateTime(takenAt);
+    cycle.commitWrite(markDosesTaken, { doseIds, takenAt: 'plannedTime' });
+
+    cycle.takeDose('2027-02-08T08:00');
+
+    const [dose] = listDosesOnDate(cycle.database, '2027-02-11');
+    expect(findRecentTakenAt(dose, cycle.clock.getNow())).toBe(expected);
+  });
+});

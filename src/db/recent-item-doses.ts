@@ -1,10 +1,10 @@
 import { and, asc, eq, sql } from 'drizzle-orm';
 
-import { getWallClockTime, type DateRange, type Timestamp } from '@/domain/dates';
+import type { DateRange, Timestamp } from '@/domain/dates';
 import type { DoseDetail } from '@/domain/dose';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey } from '@/domain/item';
-import type { ItemDose } from '@/domain/item-doses';
+import type { ItemDose, TakenItemDose } from '@/domain/item-doses';
 
 import type { Database } from './database';
 import { getSearchRange, isScheduledIn } from './dose-rows';
@@ -16,11 +16,11 @@ const { catalogId, blendId, customName } = cycleComponents;
 const ITEM_COLUMNS = { catalogId, blendId, customName };
 
 const getItemDosesQuery = prepareOnce((database) => {
-  const { id, scheduledAt, origin, state, actualAt } = doses;
+  const { id, componentId, scheduledAt, origin, state, actualAt } = doses;
   return database
-    .select({ item: ITEM_COLUMNS, id, scheduledAt, origin, state, actualAt })
+    .select({ item: ITEM_COLUMNS, id, componentId, scheduledAt, origin, state, actualAt })
     .from(doses)
-    .innerJoin(cycleComponents, eq(cycleComponents.id, doses.componentId))
+    .innerJoin(cycleComponents, eq(cycleComponents.id, componentId))
     .where(isScheduledIn(RANGE_PLACEHOLDERS))
     .orderBy(asc(scheduledAt));
 });
@@ -31,12 +31,12 @@ export function getDosesByItemKey(database: Database, range: DateRange): Map<str
   return groupByKey(rows, ({ item }) => getItemKey(item));
 }
 
-interface MostRecentDose extends Pick<DoseDetail, 'itemKey' | 'componentId' | 'origin'> {
-  actualAt: Timestamp;
+interface MostRecentDose extends TakenItemDose {
+  itemKey: string;
 }
 
 const getMostRecentDosesQuery = prepareOnce((database) => {
-  const { componentId, origin } = doses;
+  const { componentId, scheduledAt, origin } = doses;
   // Timestamps with different UTC offsets do not sort as strings.
   const latestInstant = sql`max(julianday(${doses.actualAt}))`;
 
@@ -45,6 +45,7 @@ const getMostRecentDosesQuery = prepareOnce((database) => {
     .select({
       item: ITEM_COLUMNS,
       componentId,
+      scheduledAt,
       origin,
       actualAt: sql<Timestamp>`${doses.actualAt}`,
       latestInstant,
@@ -67,22 +68,4 @@ export function listMostRecentDoses(
   const range = getSearchRange(pendingDoses);
   const rows = range ? getMostRecentDosesQuery(database).all({ ...range }) : [];
   return rows.map(({ item, ...dose }) => ({ ...dose, itemKey: getItemKey(item) }));
-}
-
-/**
- * Returns when the item of `dose` was last taken. Two components of one item can alternate by
- * design, so once its own has a taken dose, another's planned dose before `dose` is ignored.
- */
-export function findLastTakenAt(
-  dose: DoseDetail,
-  mostRecentDoses: MostRecentDose[],
-): Timestamp | null {
-  const itemDoses = mostRecentDoses.filter(({ itemKey }) => itemKey === dose.itemKey);
-  const hasOwnDose = itemDoses.some(({ componentId }) => componentId === dose.componentId);
-
-  function isAlternatingDose({ componentId, origin, actualAt }: MostRecentDose): boolean {
-    const isOtherPlan = hasOwnDose && componentId !== dose.componentId && origin !== 'unplanned';
-    return isOtherPlan && getWallClockTime(actualAt) < dose.scheduledAt;
-  }
-  return itemDoses.findLast((other) => !isAlternatingDose(other))?.actualAt ?? null;
 }

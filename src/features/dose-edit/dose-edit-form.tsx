@@ -129,7 +129,13 @@ export const DoseEditForm = memo(function DoseEditForm({
         if (chosenDose.id === dose.id) {
           saveDose(dose.id, output);
         } else if (chosenDose.unit === doseToTake.unit) {
-          saveDose(chosenDose.id, { ...output, note: joinNotes(chosenDose.note, output.note) });
+          // The choice shows the planned amount of `chosenDose`, which only a typed one replaces.
+          const isAmountEdited = output.amount !== doseToTake.plannedAmount;
+          saveDose(chosenDose.id, {
+            ...output,
+            amount: isAmountEdited ? output.amount : chosenDose.plannedAmount,
+            note: joinNotes(chosenDose.note, output.note),
+          });
         } else {
           // The typed amount must not be saved under another unit.
           router.replace(`/dose/${chosenDose.id}?state=taken`);

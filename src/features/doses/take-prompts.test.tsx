@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { saveCycle } from '@/db/cycle-writes';
 import { editDose } from '@/db/dose-edits';
 import { listComponentDoses } from '@/db/dose-rows';
+import { markDosesTaken } from '@/db/dose-writes';
 
 import { buildCyclePlan } from '../../../dev/sample-data/plan-builders';
 import type { TestApp } from '../../../test/create-test-app';
@@ -93,6 +94,30 @@ describe("taking tonight's dose while last night's is pending", () => {
     ]);
   });
 
+  it('offers both doses of an item that two components plan for one time', async () => {
+    const app = await startAfterMidnight([NIGHTLY, { ...NIGHTLY, amount: 500 }]);
+
+    await pressButton('Take all at 10:00 PM');
+    await pressButton(/^Yesterday, 10:00 PM/);
+
+    expect([...listTakenDoses(app), ...listTakenDoses(app, 'cycle-1-1')]).toMatchObject([
+      { scheduledAt: '2027-02-01T22:00', amountTaken: 250 },
+      { scheduledAt: '2027-02-01T22:00', amountTaken: 500 },
+    ]);
+  });
+
+  it("records the chosen dose's own amount if none was typed in Dose Edit", async () => {
+    const amountSteps = [{ startDayIndex: 1, amount: 500 }];
+    const app = await startAfterMidnight([{ ...NIGHTLY, amountSteps }], '/day/2027-02-02');
+    await pressButton(/^BPC-157/);
+    await pressButton('Other amount, time or note');
+
+    await pressButton('Mark taken');
+    await pressButton(/^Yesterday, 10:00 PM/);
+
+    expect(listTakenDoses(app)).toMatchObject([{ amountTaken: 250 }]);
+  });
+
   it('gives the chosen dose the values typed in Dose Edit', async () => {
     const app = await startAfterMidnight([NIGHTLY], '/day/2027-02-02');
     await pressButton(/^BPC-157/);
@@ -175,6 +200,18 @@ it("takes today's only dose early with one tap", async () => {
   await pressButton(TAKE_TONIGHT);
 
   expect(listTakenDoses(app)).toHaveLength(2);
+});
+
+it("asks before tonight's dose if tomorrow's was just taken", async () => {
+  const cycles = [{ components: [NIGHTLY] }];
+  const app = await createOnboardedApp({ now: '2027-02-01T09:00', cycles });
+  const [, tomorrowDose] = listComponentDoses(app.database, 'cycle-1-0');
+  app.commitWrite(markDosesTaken, { doseIds: [tomorrowDose.id], takenAt: 'now' });
+  await renderApp(app);
+
+  await pressButton(TAKE_TONIGHT);
+
+  expect(screen.getByText(/BPC-157 was last taken today, 9:00 AM/)).toBeOnTheScreen();
 });
 
 describe("the extra-dose sheet, while last night's dose is pending,", () => {

@@ -1,6 +1,7 @@
-import { CATCH_UP_DAY_COUNT, listDosesById } from '@/db/dose-queries';
+import { listDosesById } from '@/db/dose-queries';
+import { addSearchMargin } from '@/db/dose-rows';
 import { getDosesByItemKey } from '@/db/recent-item-doses';
-import { addDays, type LocalDateTime } from '@/domain/dates';
+import type { LocalDateTime } from '@/domain/dates';
 import { getDoseDate, isEarly, type DoseDetail } from '@/domain/dose';
 import { getTakePrompt } from '@/domain/dose-actions';
 import { findCloserDose, findJustTakenAt } from '@/domain/item-doses';
@@ -52,10 +53,8 @@ export function useEarlyDoseCheck(): (check: EarlyDoseCheck) => void {
       return;
     }
 
-    const dosesByItemKey = getDosesByItemKey(database, {
-      startDate: addDays(takenTime.date, -CATCH_UP_DAY_COUNT),
-      endDate: getDoseDate(firstDose),
-    });
+    const range = addSearchMargin({ startDate: takenTime.date, endDate: getDoseDate(firstDose) });
+    const dosesByItemKey = getDosesByItemKey(database, range);
     const closerDoseIds: string[] = [];
     const warnings = new Set<string>();
     for (const dose of doses) {
