@@ -10,7 +10,7 @@ import Animated, {
 
 import { MOTION_DURATION_MS } from './tokens';
 
-const DOUBLE_TAP_TIMEOUT_MS = 450;
+export const DOUBLE_TAP_TIMEOUT_MS = 450;
 const COLLAPSE_TIMING = { duration: MOTION_DURATION_MS, reduceMotion: ReduceMotion.System };
 
 interface StableHeightViewProps {

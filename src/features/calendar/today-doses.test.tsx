@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { archiveCycle } from '@/db/cycle-writes';
 import { listDosesOnDate } from '@/db/dose-queries';
@@ -52,6 +52,28 @@ describe("Monday's dose, taken on Wednesday,", () => {
     await openWednesday({ frequency: 'daily' }, path);
 
     expect(screen.getAllByText(/Mon, Jan 18/)).toHaveLength(1);
+  });
+});
+
+describe("Undo under Today, with two of Monday's doses taken on Wednesday,", () => {
+  it.each([
+    [100, ['pending', 'taken']],
+    [1000, ['pending', 'pending']],
+  ])('leaves, after a second tap %i ms later, the states %j', async (delayMs, expectedStates) => {
+    const app = await createOnboardedApp({
+      now: '2027-02-03T09:00',
+      cycles: [{ components: [WEEKLY, { ...WEEKLY, catalogId: 'kpv' }] }],
+    });
+    const doseIds = listDosesOnDate(app.database, '2027-02-01').map(({ id }) => id);
+    app.commitWrite(markDosesTaken, { doseIds, takenAt: 'now' });
+    await renderApp(app);
+
+    await pressButton(/^Undo: BPC-157/);
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+    await pressButton(/^Undo: KPV/);
+
+    const states = listDosesOnDate(app.database, '2027-02-01').map(({ state }) => state);
+    expect(states).toEqual(expectedStates);
   });
 });
 

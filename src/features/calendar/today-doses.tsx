@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { listDosesPlannedOrTakenOn, listUnloggedDoseIds } from '@/db/dose-queries';
 import { addDays } from '@/domain/dates';
@@ -10,6 +11,8 @@ import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { SectionHeader } from '@/ui/section-header';
+import { StableHeightView } from '@/ui/stable-height-view';
+import { spacing } from '@/ui/tokens';
 
 import { DoseList } from './dose-list';
 import { NextDose } from './next-dose';
@@ -55,8 +58,14 @@ export function TodayDoses({ now }: { now: Now }): ReactElement {
           detail={formatProgress([...plannedDoses, ...otherTakenDoses])}
         />
       )}
-      <DoseList date={now.date} doses={plannedDoses} otherDateDoses={otherTakenDoses} now={now} />
-      {plannedDoses.length === 0 && <NextDose now={now} />}
+      <StableHeightView style={styles.todayDoses}>
+        <DoseList date={now.date} doses={plannedDoses} otherDateDoses={otherTakenDoses} now={now} />
+        {plannedDoses.length === 0 && <NextDose now={now} />}
+      </StableHeightView>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  todayDoses: { gap: spacing.md },
+});

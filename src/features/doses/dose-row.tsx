@@ -115,7 +115,9 @@ export const DoseRow = memo(function DoseRow({
         )}
       </View>
       <View style={styles.controls}>
-        {canUndo && <UndoButton doseId={dose.id} doseLabel={doseLabel} />}
+        {canUndo && (
+          <UndoButton doseId={dose.id} doseLabel={doseLabel} removesRow={!isOnListDate} />
+        )}
         <DoseCheck state={dose.state} />
         {dose.state === 'pending' && (
           <Touchable
