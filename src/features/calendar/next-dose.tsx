@@ -9,6 +9,7 @@ import { findLastDoseCycleId, listNextPendingDoses } from '@/db/dose-queries';
 import { getCycleStatus, type CycleWithDates } from '@/domain/cycle';
 import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
+import type { Formatter } from '@/domain/formatter';
 import type { Now } from '@/domain/time';
 import { formatItemAndAmount, preventTimeBreak } from '@/features/doses/dose-text';
 import { useFormatter } from '@/state/formatter-context';
@@ -17,6 +18,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { RowGroup } from '@/ui/row-group';
 import { spacing } from '@/ui/tokens';
 
@@ -27,10 +29,26 @@ function findCompletedCycle(database: Database, today: LocalDate): CycleWithDate
   return cycle && getCycleStatus(cycle, today) === 'completed' ? cycle : undefined;
 }
 
-function CompletedCycle({ cycle }: { cycle: CycleWithDates }): ReactElement {
+function describeLastDose(cycle: CycleWithDates, formatter: Formatter, today: LocalDate): string {
+  if (cycle.lastDoseDate === null) {
+    return `${cycle.name} has no planned doses.`;
+  }
+  const dateText = formatter.formatUnambiguousDate(cycle.lastDoseDate, today, 'monthDay');
+  return `The last dose of ${cycle.name} was ${preventLineBreaks(dateText)}.`;
+}
+
+function CompletedCycle({
+  cycle,
+  today,
+}: {
+  cycle: CycleWithDates;
+  today: LocalDate;
+}): ReactElement {
+  const formatter = useFormatter();
+
   return (
     <Card>
-      <EmptyState title="No doses ahead" message={`${cycle.name} has ended.`}>
+      <EmptyState title="No doses ahead" message={describeLastDose(cycle, formatter, today)}>
         <View style={styles.cycleActions}>
           <Button
             title="Summary"
@@ -61,7 +79,7 @@ function NothingPlanned({ today }: { today: LocalDate }): ReactElement {
   const completedCycle = useDatabaseQuery(findCompletedCycle, today);
 
   if (completedCycle) {
-    return <CompletedCycle cycle={completedCycle} />;
+    return <CompletedCycle cycle={completedCycle} today={today} />;
   }
   return (
     <Card>
@@ -83,7 +101,7 @@ function NothingPlanned({ today }: { today: LocalDate }): ReactElement {
   );
 }
 
-/** Takes the place of today's doses on a day that has none. */
+/** Replaces today's doses on a day that has none. */
 export function NextDose({ now }: { now: Now }): ReactElement {
   const formatter = useFormatter();
   const doses = useDatabaseQuery(listNextPendingDoses, now.dateTime);

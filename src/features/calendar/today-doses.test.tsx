@@ -144,7 +144,7 @@ it('names every dose at the next time, and no later one', async () => {
   ).toBeOnTheScreen();
 });
 
-describe('the Calendar after the last cycle has ended', () => {
+describe('the Calendar after the last dose of every cycle', () => {
   const OPTIONS = {
     now: '2027-02-12T09:00',
     cycles: [
@@ -153,10 +153,10 @@ describe('the Calendar after the last cycle has ended', () => {
     ],
   };
 
-  it('names the cycle that ended last', async () => {
+  it('names the latest dose and its cycle', async () => {
     await startApp(OPTIONS);
 
-    expect(screen.getByText('Winter has ended.')).toBeOnTheScreen();
+    expect(screen.getByText('The last dose of Winter was Feb 10.')).toBeOnTheScreen();
   });
 
   it('opens its summary', async () => {
