@@ -17,8 +17,7 @@ import { ListRow } from '@/ui/list-row';
 import { MissingScreen } from '@/ui/missing-screen';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
-import { useCloseScreen } from '@/ui/use-close-screen';
-import { useFocusCheck } from '@/ui/use-focus-check';
+import { useCloseWithAction } from '@/ui/use-close-with-action';
 
 import { formatItemAndAmount } from './dose-text';
 
@@ -65,21 +64,12 @@ function ChoiceRow({ scheduledAt, doses, now, onPress }: ChoiceRowProps): ReactE
 export function DoseChoiceSheet(): ReactElement {
   const request = useScreenRequest(doseChoiceRequestAtom);
   const now = useNow();
-  const hasFocus = useFocusCheck();
-  const closeScreen = useCloseScreen();
+  const closeWithAction = useCloseWithAction();
 
   if (request === null) {
     return <MissingScreen />;
   }
   const { doses, warnings, onSelect } = request;
-
-  function selectOnce(selectedDoses: DoseWithVial[]): void {
-    // The sheet has lost focus by the second tap of a double tap.
-    if (hasFocus()) {
-      closeScreen();
-      onSelect(selectedDoses);
-    }
-  }
 
   return (
     <Sheet title="Which did you take?" subtitle="An earlier dose is not logged.">
@@ -93,7 +83,7 @@ export function DoseChoiceSheet(): ReactElement {
             scheduledAt={scheduledAt}
             doses={group}
             now={now}
-            onPress={() => selectOnce(group)}
+            onPress={() => closeWithAction(() => onSelect(group))}
           />
         ))}
       </RowGroup>

@@ -8,11 +8,11 @@ import { MissingScreen } from '@/ui/missing-screen';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useCloseScreen } from '@/ui/use-close-screen';
-import { useFocusCheck } from '@/ui/use-focus-check';
+import { useCloseWithAction } from '@/ui/use-close-with-action';
 
 export function ConfirmationSheet(): ReactElement {
   const request = useScreenRequest(confirmationRequestAtom);
-  const hasFocus = useFocusCheck();
+  const closeWithAction = useCloseWithAction();
   const closeScreen = useCloseScreen();
 
   if (request === null) {
@@ -27,14 +27,6 @@ export function ConfirmationSheet(): ReactElement {
     onConfirm,
   } = request;
 
-  function confirmOnce(): void {
-    // The sheet has lost focus by the second tap of a double tap.
-    if (hasFocus()) {
-      closeScreen();
-      onConfirm();
-    }
-  }
-
   return (
     <Sheet
       title={title}
@@ -43,7 +35,7 @@ export function ConfirmationSheet(): ReactElement {
           <Button
             title={confirmTitle}
             variant={isDestructive ? 'danger' : 'primary'}
-            onPress={confirmOnce}
+            onPress={() => closeWithAction(onConfirm)}
           />
           <Button title={cancelTitle} variant="plain" onPress={closeScreen} />
         </>

@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { useCloseScreen } from '@/ui/use-close-screen';
-import { useFocusCheck } from '@/ui/use-focus-check';
+import { useCloseWithAction } from '@/ui/use-close-with-action';
 
 import { preventNumberBreaks } from './prevent-number-breaks';
 import { vialReviewRequestAtom } from './use-vial-review';
@@ -21,26 +21,19 @@ export function VialReviewSheet(): ReactElement {
   const request = useScreenRequest(vialReviewRequestAtom);
   const styles = useStyles();
   const closeScreen = useCloseScreen();
-  const hasFocus = useFocusCheck();
+  const closeWithAction = useCloseWithAction();
 
   if (request === null) {
     return <MissingScreen />;
   }
   const { changes, hasNewConcentration, footnote, onConfirm } = request;
 
-  function confirmOnce(): void {
-    if (hasFocus()) {
-      closeScreen();
-      onConfirm();
-    }
-  }
-
   return (
     <Sheet
       title={request.title}
       footer={
         <>
-          <Button title={request.confirmTitle} onPress={confirmOnce} />
+          <Button title={request.confirmTitle} onPress={() => closeWithAction(onConfirm)} />
           <Button title="Keep editing" variant="plain" onPress={closeScreen} />
         </>
       }
