@@ -15,7 +15,7 @@ import { useToday } from '@/state/use-now';
 import { useSchemaForm } from '@/state/use-schema-form';
 import { Button } from '@/ui/button';
 import { MissingScreen } from '@/ui/missing-screen';
-import { NO_BREAK_SPACE } from '@/ui/no-break-space';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 
@@ -95,7 +95,7 @@ function CheckInForm({ date }: { date: LocalDate }): ReactElement {
           onPress={() =>
             confirmDeletion({
               entryId: checkIn.id,
-              description: `the check-in of ${dateText.replaceAll(' ', NO_BREAK_SPACE)}`,
+              description: `the check-in of ${preventLineBreaks(dateText)}`,
               onDeleted: closeWithoutPrompt,
             })
           }

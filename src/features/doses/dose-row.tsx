@@ -11,7 +11,7 @@ import { AddSiteButton } from '@/features/sites/add-site-button';
 import { ConversionText } from '@/features/vials/conversion-text';
 import { describeConversion } from '@/features/vials/dose-vial-text';
 import { useFormatter } from '@/state/formatter-context';
-import { NO_BREAK_SPACE } from '@/ui/no-break-space';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { rowStyles } from '@/ui/row-styles';
 import { StableHeightView } from '@/ui/stable-height-view';
 import { Text } from '@/ui/text';
@@ -93,7 +93,7 @@ export const DoseRow = memo(function DoseRow({
                   <Text variant="secondary" color={status.tone}>
                     {isRecorded(dose)
                       ? preventTimeBreak(status.title)
-                      : status.title.replaceAll(' ', NO_BREAK_SPACE)}
+                      : preventLineBreaks(status.title)}
                   </Text>
                 </>
               )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NO_BREAK_SPACE } from '@/ui/no-break-space';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { Text } from '@/ui/text';
 
 import type { DoseConversion } from './dose-vial-text';
@@ -12,7 +12,7 @@ export function ConversionText({ text, isSyringeMark }: DoseConversion): ReactEl
       variant={isSyringeMark ? 'secondaryStrong' : 'secondary'}
       color={isSyringeMark ? 'text' : 'textSecondary'}
     >
-      {text.replace(/ ?[\d.,]+ /, (number) => number.replaceAll(' ', NO_BREAK_SPACE))}
+      {text.replace(/ ?[\d.,]+ /, preventLineBreaks)}
     </Text>
   );
 }
