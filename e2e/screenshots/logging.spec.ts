@@ -26,7 +26,7 @@ test('an extra dose beside a missed one', async ({ page }) => {
   await openApp(page, { sample: 'design' });
   await openApp(page, { now: '2027-01-09T09:41', path: '/extra-dose' });
   await pressButton(page, /^TB-500/);
-  await captureScreen(page, 'extra-dose-open-dose');
+  await captureScreen(page, 'extra-dose-unlogged-dose');
   await fillField(page, 'Amount taken', '2');
   await pressButton(page, 'Log dose');
   await captureTodayDoses(page, 'calendar-extra-dose', 'Taken 9:41');

@@ -59,7 +59,7 @@ function buildDosesWithVials(
   });
 }
 
-function attachVialsAndOtherDateDoses(database: Database, details: DoseDetail[]): DoseWithVial[] {
+function attachVialsAndRecentDoses(database: Database, details: DoseDetail[]): DoseWithVial[] {
   const otherDateDoses = listOtherDateDoses(database, listPendingDoses(details));
   return buildDosesWithVials(database, details, otherDateDoses);
 }
@@ -70,7 +70,7 @@ const getDoseQuery = prepareOnce((database) =>
 
 export function findDose(database: Database, doseId: string): DoseWithVial | undefined {
   const details = getDoseQuery(database).all({ doseId }).map(buildDoseDetail);
-  return attachVialsAndOtherDateDoses(database, details)[0];
+  return attachVialsAndRecentDoses(database, details)[0];
 }
 
 export function getDose(database: Database, doseId: string): DoseDetail {
@@ -87,7 +87,7 @@ const getDosesByIdQuery = prepareOnce((database) =>
 
 export function listDosesById(database: Database, doseIds: string[]): DoseWithVial[] {
   const rows = getDosesByIdQuery(database).all({ doseIds: JSON.stringify(doseIds) });
-  return attachVialsAndOtherDateDoses(database, rows.map(buildDoseDetail));
+  return attachVialsAndRecentDoses(database, rows.map(buildDoseDetail));
 }
 
 const getDosesInRangeQuery = prepareOnce((database) =>
@@ -96,7 +96,7 @@ const getDosesInRangeQuery = prepareOnce((database) =>
 
 export function listDosesOnDate(database: Database, date: LocalDate): DoseWithVial[] {
   const rows = getDosesInRangeQuery(database).all({ startDate: date, endDate: date });
-  return attachVialsAndOtherDateDoses(database, rows.map(buildDoseDetail));
+  return attachVialsAndRecentDoses(database, rows.map(buildDoseDetail));
 }
 
 /** Takes the values that `bindSearchRange` returns. `alternative` selects further doses nearby. */

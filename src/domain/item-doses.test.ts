@@ -1,6 +1,6 @@
 import { buildDose } from '../../test/build-dose';
 import { buildNow } from '../../test/build-now';
-import { findCloserDose, findJustTakenAt, findOpenDose } from './item-doses';
+import { findCloserDose, findJustTakenAt, findUnloggedDose } from './item-doses';
 
 describe('findCloserDose for the dose of 02-08 at 22:00', () => {
   const dose = buildDose({ scheduledAt: '2027-02-08T22:00' });
@@ -39,13 +39,13 @@ describe('findJustTakenAt', () => {
   });
 });
 
-describe('findOpenDose with a pending dose on 02-08 at 08:00', () => {
+describe('findUnloggedDose with a pending dose on 02-08 at 08:00', () => {
   it.each([
     ['2027-02-08T07:00', undefined],
     ['2027-02-08T07:01', 'dose-1'],
     ['2027-02-12T12:00', 'dose-1'],
   ])('at %s returns %s', (dateTime, expectedId) => {
-    expect(findOpenDose([buildDose()], buildNow(dateTime))?.id).toBe(expectedId);
+    expect(findUnloggedDose([buildDose()], buildNow(dateTime))?.id).toBe(expectedId);
   });
 
   it.each([
@@ -55,8 +55,8 @@ describe('findOpenDose with a pending dose on 02-08 at 08:00', () => {
   ])('after a taken dose of origin %s at %s returns %s', (origin, scheduledAt, expectedId) => {
     const takenDose = buildDose({ id: 'dose-2', state: 'taken', origin, scheduledAt });
 
-    const openDose = findOpenDose([buildDose(), takenDose], buildNow('2027-02-09T12:00'));
+    const unloggedDose = findUnloggedDose([buildDose(), takenDose], buildNow('2027-02-09T12:00'));
 
-    expect(openDose?.id).toBe(expectedId);
+    expect(unloggedDose?.id).toBe(expectedId);
   });
 });

@@ -71,7 +71,7 @@ export function findLastTakenAt(dose: ItemDose, takenDoses: TakenItemDose[]): Ti
 }
 
 /** Returns the latest due or missed dose, unless a planned dose of a later date has been taken. */
-export function findOpenDose(itemDoses: ItemDose[], now: Now): ItemDose | undefined {
+export function findUnloggedDose(itemDoses: ItemDose[], now: Now): ItemDose | undefined {
   const dose = itemDoses.findLast((candidate) => isDueSoon(candidate, now));
   if (!dose) {
     return undefined;

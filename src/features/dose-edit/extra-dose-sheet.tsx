@@ -6,7 +6,7 @@ import type { ComponentInCycle } from '@/db/components';
 import { logExtraDose } from '@/db/dose-edits';
 import type { Unit } from '@/domain/amount';
 import { combineDateAndTime, getDatePart, getTimePart, type LocalDate } from '@/domain/dates';
-import { OpenDoseBanner } from '@/features/doses/open-dose-banner';
+import { UnloggedDoseBanner } from '@/features/doses/unlogged-dose-banner';
 import { DateTimeRows } from '@/features/forms/date-time-rows';
 import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDatabaseMutation } from '@/state/use-database-mutation';
@@ -84,7 +84,7 @@ function ExtraDoseForm({
       subtitle={`${itemName} · ${target.cycleName}`}
       footer={<Button title="Log dose" onPress={() => void handleSubmit(saveDose)()} />}
     >
-      <OpenDoseBanner item={target.component} date={getDatePart(takenAt)} now={now} />
+      <UnloggedDoseBanner item={target.component} date={getDatePart(takenAt)} now={now} />
       <AmountField control={control} unit={unit} />
       <DateTimeRows
         value={takenAt}

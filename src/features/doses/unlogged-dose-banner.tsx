@@ -6,7 +6,7 @@ import { CATCH_UP_DAY_COUNT } from '@/db/dose-queries';
 import { getDosesByItemKey } from '@/db/recent-item-doses';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { getItemKey, type Item } from '@/domain/item';
-import { findOpenDose } from '@/domain/item-doses';
+import { findUnloggedDose } from '@/domain/item-doses';
 import type { Now } from '@/domain/time';
 import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -14,7 +14,7 @@ import { Banner } from '@/ui/banner';
 
 import { preventTimeBreak } from './dose-text';
 
-interface OpenDoseBannerProps {
+interface UnloggedDoseBannerProps {
   item: Item;
   /** The date of the extra dose. */
   date: LocalDate;
@@ -22,11 +22,15 @@ interface OpenDoseBannerProps {
 }
 
 /** Names the due or missed dose that an extra dose of `item` could duplicate, and opens it. */
-export function OpenDoseBanner({ item, date, now }: OpenDoseBannerProps): ReactElement | null {
+export function UnloggedDoseBanner({
+  item,
+  date,
+  now,
+}: UnloggedDoseBannerProps): ReactElement | null {
   const formatter = useFormatter();
   const range = { startDate: addDays(date, -CATCH_UP_DAY_COUNT), endDate: date };
   const dosesByItemKey = useDatabaseQuery(getDosesByItemKey, range);
-  const dose = findOpenDose(dosesByItemKey.get(getItemKey(item)) ?? [], now);
+  const dose = findUnloggedDose(dosesByItemKey.get(getItemKey(item)) ?? [], now);
 
   if (!dose) {
     return null;
