@@ -60,6 +60,15 @@ describe('lastTakenAt of an evening component, beside a morning component of its
     expect(getLastTakenAt(cycle)).toBe('2027-02-03T08:00:00-05:00');
   });
 
+  it("counts the morning component's moved dose", async () => {
+    const cycle = await takeFirstDay();
+    cycle.rescheduleDose('2027-02-02T08:00', '2027-02-02T19:00');
+
+    cycle.takeDosesUntil('2027-02-02T19:00');
+
+    expect(getLastTakenAt(cycle)).toBe('2027-02-02T19:00:00-05:00');
+  });
+
   it("counts the morning component's extra dose", async () => {
     const cycle = await takeFirstDay();
 
