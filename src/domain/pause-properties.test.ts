@@ -30,7 +30,7 @@ const pauseArbitrary = fc
   }));
 
 function addAllowedPause(component, pause) {
-  return canMoveStepPastPause(component, pause)
+  return canMoveStepPastPause(component, pause, CONTEXT.now)
     ? component
     : pauseComponent(component, pause, CONTEXT);
 }

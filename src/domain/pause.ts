@@ -40,15 +40,23 @@ export function findPauseBlocker(
   });
 }
 
+/** Returns the pauses that Resume can still shorten, in the order in which they were added. */
+function listUnfinishedPauses({ pauses, timesOfDay }: CycleComponent, now: Now): Pause[] {
+  const restartDate = getFirstWholeDate(timesOfDay, now);
+  return pauses.filter(({ endDate }) => endDate >= restartDate);
+}
+
 /**
  * Whether `pause` could move an amount step past a pause that drops its doses. Resuming would then
  * restore those doses at the amount before the step.
  */
-export function canMoveStepPastPause(component: CycleComponent, pause: Pause): boolean {
+export function canMoveStepPastPause(component: CycleComponent, pause: Pause, now: Now): boolean {
   return (
     pause.keepsDoseCount &&
     component.amountSteps.length > 0 &&
-    component.pauses.some((other) => !other.keepsDoseCount && other.endDate >= pause.startDate)
+    listUnfinishedPauses(component, now).some(
+      (other) => !other.keepsDoseCount && other.endDate >= pause.startDate,
+    )
   );
 }
 
@@ -138,7 +146,7 @@ export function resumeComponent(component: NamedComponent, context: PauseContext
     return component;
   }
   const lastPausedDate = addDays(getFirstWholeDate(component.timesOfDay, context.now), -1);
-  const unfinishedPauses = component.pauses.filter(({ endDate }) => endDate > lastPausedDate);
+  const unfinishedPauses = listUnfinishedPauses(component, context.now);
   const laterPauses = unfinishedPauses.filter(({ startDate }) => startDate > range.endDate);
 
   // Each pause was applied to the result of the ones before it. All are therefore reversed, the

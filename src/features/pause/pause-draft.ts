@@ -47,7 +47,7 @@ export function createPausedPlan(input: PauseInput): { plan: CyclePlan } | { err
       };
     }
     const pause = { ...range, keepsDoseCount };
-    if (canMoveStepPastPause(component, pause)) {
+    if (canMoveStepPastPause(component, pause, now)) {
       return {
         error: `${component.itemName} has a pause that keeps the end date. Cancel it first, or don’t keep the number of doses.`,
       };
