@@ -48,8 +48,7 @@ function parseCount(text: string, decimalSeparator: string): number | null {
   return result.error ? null : result.value.count;
 }
 
-const ScopeControl = memo(ScopeChips);
-const UnitControl = memo(SegmentedControl<ExtensionUnit>);
+const ExtensionUnitControl = memo(SegmentedControl<ExtensionUnit>);
 
 function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
   const now = useNow();
@@ -112,7 +111,7 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
         <Button title="Review extension" onPress={() => void handleSubmit(reviewExtension)()} />
       }
     >
-      <ScopeControl
+      <ScopeChips
         components={extendableComponents}
         selectedId={selectedId}
         onSelect={selectScope}
@@ -125,14 +124,19 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
         {...countField}
         error={refusalMessage ?? countField.error}
       >
-        <UnitControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={selectUnit} />
+        <ExtensionUnitControl
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={selectUnit}
+        />
       </HeroNumberField>
       <RowGroup>
         {listedComponents.map((component) => (
           <ExtensionRow
             key={component.id}
             component={component}
-            addedDoses={edits.find((edit) => edit.component.id === component.id)?.addedDoses ?? []}
+            addedDoses={edits.find((edit) => edit.component.id === component.id)?.addedDoses}
           />
         ))}
       </RowGroup>

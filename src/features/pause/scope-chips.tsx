@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { NamedComponent } from '@/domain/component';
 import { Chip, ChipGroup } from '@/ui/chip';
@@ -10,7 +10,7 @@ interface ScopeChipsProps {
   onSelect: (componentId: string | null) => void;
 }
 
-export function ScopeChips({
+export const ScopeChips = memo(function ScopeChips({
   components,
   selectedId,
   onSelect,
@@ -31,4 +31,4 @@ export function ScopeChips({
       ))}
     </ChipGroup>
   );
-}
+});
