@@ -37,7 +37,8 @@ import { CountRow } from './count-row';
 import { CurrentAmountCard } from './current-amount-card';
 import { FrequencyFields } from './frequency-fields';
 import { AmountField, ChangeItemRow, CustomNameField } from './item-fields';
-import { ReminderRow, TimeFields } from './time-fields';
+import { ReminderRow } from './reminder-row';
+import { TimeFields } from './time-fields';
 import { componentEditorRequestAtom, type ComponentEditorRequest } from './use-component-editor';
 import { useSchedulePreview } from './use-schedule-preview';
 

@@ -9,7 +9,6 @@ import { TimeField } from '@/features/forms/date-time-fields';
 import { Divider } from '@/ui/divider';
 import { FieldRow } from '@/ui/field-row';
 import { IconButton } from '@/ui/icon-button';
-import { SwitchRow } from '@/ui/switch-row';
 
 import type { ComponentFormControl } from './component-form';
 
@@ -71,13 +70,4 @@ export const TimeFields = memo(function TimeFields({
       </Fragment>
     );
   });
-});
-
-export const ReminderRow = memo(function ReminderRow({
-  control,
-}: {
-  control: ComponentFormControl;
-}): ReactElement {
-  const { value, onChange } = useController({ control, name: 'reminderOn' }).field;
-  return <SwitchRow title="Remind me" value={value} onChange={onChange} />;
 });
