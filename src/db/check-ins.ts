@@ -5,7 +5,7 @@ import type { DateRange, LocalDate } from '@/domain/dates';
 import { assertValid } from '@/domain/field-schemas';
 
 import type { Database, WriteContext } from './database';
-import { prepareOnce } from './prepared-query';
+import { prepareOnce, RANGE_PLACEHOLDERS } from './prepared-query';
 import { checkIns } from './schema/check-ins';
 
 const EMPTY_VALUES = { mood: null, sleepHours: null, sleepQuality: null, note: null };
@@ -20,7 +20,7 @@ const getCheckInValuesQuery = prepareOnce((database) => {
   return database
     .select({ date, mood, sleepHours })
     .from(checkIns)
-    .where(between(date, sql.placeholder('startDate'), sql.placeholder('endDate')))
+    .where(between(date, RANGE_PLACEHOLDERS.startDate, RANGE_PLACEHOLDERS.endDate))
     .orderBy(date);
 });
 

@@ -6,7 +6,7 @@ import { photoSchema, type Photo } from '@/domain/photo';
 
 import type { Database, WriteContext } from './database';
 import { NO_LIMIT } from './paging';
-import { prepareOnce, type SelectBuilder } from './prepared-query';
+import { prepareOnce, RANGE_PLACEHOLDERS, type SelectBuilder } from './prepared-query';
 import { rowId } from './row-id';
 import { photos } from './schema/photos';
 
@@ -64,7 +64,7 @@ const getPhotoDatesQuery = prepareOnce((database) =>
   database
     .selectDistinct({ date: photos.date })
     .from(photos)
-    .where(between(photos.date, sql.placeholder('startDate'), sql.placeholder('endDate'))),
+    .where(between(photos.date, RANGE_PLACEHOLDERS.startDate, RANGE_PLACEHOLDERS.endDate)),
 );
 
 export function listPhotoDates(database: Database, { startDate, endDate }: DateRange): LocalDate[] {

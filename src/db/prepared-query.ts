@@ -34,8 +34,9 @@ export const RANGE_PLACEHOLDERS = {
 };
 
 /**
- * Writes the values in `expression`, which must be constants, into the SQL. SQLite compiles a
- * statement again on every run if its planner reads a bound value, such as that of a `limit`.
+ * Writes the values in `expression`, which must not be user input, into the SQL. Its placeholders
+ * stay bound. SQLite compiles a statement again on every run if its planner reads a bound value,
+ * such as that of a `limit`.
  */
 export function inlineConstants(expression: SQLWrapper | undefined): SQL {
   return sql`${expression}`.inlineParams();
