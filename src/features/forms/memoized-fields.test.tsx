@@ -50,6 +50,15 @@ describe('the syringe in the vial editor', () => {
     expect(screen.getByRole('img')).toHaveAccessibleName('A 100-unit syringe drawn to 10 units');
   });
 
+  it('updates when the unit changes', async () => {
+    await copyLastMixture();
+    await fillField('Total in the vial', '2500');
+
+    await selectOption('mcg');
+
+    expect(screen.getByRole('img')).toHaveAccessibleName('A 30-unit syringe drawn to 20 units');
+  });
+
   it('is removed while a field is invalid', async () => {
     await copyLastMixture();
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
 import { createOnboardedApp, renderApp, startApp } from '../../../test/render-app';
@@ -94,4 +95,25 @@ it('labels a switch with the prop that the native view reads', async () => {
     'accessibilityLabel',
     'App lock',
   );
+});
+
+describe('the tab bar', () => {
+  it('marks only the open tab as selected', async () => {
+    await startApp();
+
+    await openTab('Cycles');
+
+    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Cycles');
+  });
+
+  it('selects the Calendar after a back action on another tab', async () => {
+    await startApp();
+    await openTab('Cycles');
+    await openTab('Settings');
+
+    act(() => router.back());
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Calendar' })).toBeSelected();
+  });
 });
