@@ -7,7 +7,7 @@ import { buildMergedTables, computeMergeChanges, type MergeChanges } from './mer
 import type { PlanConflict } from './merge-cycle';
 import type { StateConflict } from './merge-doses';
 import {
-  listItemDoses,
+  createItemDoseLookup,
   listLocalOnlyDoses,
   listSavedCycles,
   type MergeContext,
@@ -93,14 +93,14 @@ function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNoti
   const conflictingChanges = changes.componentChanges.filter(({ planConflict }) => planConflict);
   const items = [...overlappingItems, ...conflictingChanges.map(({ item }) => item)];
   const namesByItemKey = new Map(items.map((item) => [getItemKey(item), item.itemName]));
-  const merged = buildMergedTables(context.local, changes);
+  const listItemDoses = createItemDoseLookup(buildMergedTables(context.local, changes));
 
   return [...namesByItemKey].map(([itemKey, itemName]) => {
     const itemChanges = conflictingChanges.filter(({ item }) => getItemKey(item) === itemKey);
     const duplicateDates = itemChanges.flatMap(
       ({ possibleDuplicateDates }) => possibleDuplicateDates,
     );
-    const doses = listItemDoses(merged, itemKey);
+    const doses = listItemDoses(itemKey);
     const takenTimes = doses.flatMap(({ actualAt }) => actualAt ?? []).map(getWallClockTime);
     const nextDose = doses.find((dose) => getDoseStatus(dose, context.now) === 'planned');
     const kind = overlappingKeys.has(itemKey) ? 'overlap' : 'conflict';

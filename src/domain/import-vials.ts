@@ -2,7 +2,7 @@ import type { LocalDate } from './dates';
 import { getDoseDate } from './dose';
 import { groupByKey } from './group-by';
 import { getItemKey, getItemName } from './item';
-import { listItemDoses } from './merge-sources';
+import { createItemDoseLookup } from './merge-sources';
 import type { Tables } from './tables';
 import { listVialIngredients, sortLatestFirst, type NamedVial, type Vial } from './vial';
 import { getConcentrationRatio } from './vial-conversion';
@@ -41,12 +41,13 @@ export function listConcentrationChanges(
   today: LocalDate,
 ): ConcentrationChange[] {
   const localVials = indexCurrentVials(local);
+  const listItemDoses = createItemDoseLookup(imported);
   return [...indexCurrentVials(imported)].flatMap(([itemKey, next]) => {
     const previous = localVials.get(itemKey);
     if (!previous || next.closedAt !== null || getConcentrationRatio(previous, next) === 1) {
       return [];
     }
-    const plannedDoses = listItemDoses(imported, itemKey)
+    const plannedDoses = listItemDoses(itemKey)
       .filter((dose) => dose.state === 'pending' && getDoseDate(dose) >= today)
       .map((dose) => ({ ...dose, amount: dose.plannedAmount }));
     return { previous, next, nextDoses: listNextDoses(plannedDoses) };

@@ -4,7 +4,7 @@ import type { Timestamp } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { groupByKey } from './group-by';
 import { getItemKey, getItemName } from './item';
-import { indexById, type Tables } from './tables';
+import type { Tables } from './tables';
 import type { Now } from './time';
 
 export interface MergeContext {
@@ -36,12 +36,14 @@ export function listSavedCycles(tables: Tables): SavedCycle[] {
   });
 }
 
-/** Returns the doses of the item in every cycle, in time order. */
-export function listItemDoses({ cycleComponents, doses }: Tables, itemKey: string): Dose[] {
-  const componentsById = indexById(cycleComponents.filter((item) => getItemKey(item) === itemKey));
-  return doses
-    .filter(({ componentId }) => componentsById.has(componentId))
-    .sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
+/** Returns a function that lists an item's doses in every cycle, in time order. */
+export function createItemDoseLookup(tables: Tables): (itemKey: string) => Dose[] {
+  const itemKeys = new Map(tables.cycleComponents.map((row) => [row.id, getItemKey(row)]));
+  const dosesByItemKey = groupByKey(tables.doses, ({ componentId }) => itemKeys.get(componentId));
+  return (itemKey) => {
+    const doses = dosesByItemKey.get(itemKey) ?? [];
+    return doses.sort((first, second) => (first.scheduledAt < second.scheduledAt ? -1 : 1));
+  };
 }
 
 export function findCounterpart(
