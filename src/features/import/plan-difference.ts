@@ -2,6 +2,7 @@ import { isStopped } from '@/domain/component';
 import type { SavedComponent } from '@/domain/component-edit';
 import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
+import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
 import type { PlanConflict } from '@/domain/merge-cycle';
 import { formatFrequency, formatPlanAmounts, formatTimesOfDay } from '@/domain/plan-text';
@@ -26,25 +27,35 @@ function describeFields(
   ];
 }
 
-function describeDoses(
-  { startDate, component }: SavedComponent,
+/**
+ * Returns the fields of `plan` that differ from `otherPlan`. If none does, as when only `anchorDate`
+ * or the day of a step differs, returns the first dose that does.
+ */
+function describeSide(
+  { plan, otherPlan }: { plan: SavedComponent; otherPlan: SavedComponent },
   formatter: Formatter,
   today: LocalDate,
-): string[] {
-  return generateDoses(startDate, component).map((dose) => {
-    const dateText = formatter.formatUnambiguousDate(getDoseDate(dose), today, 'monthDay');
-    return `${formatter.formatAmount(dose.plannedAmount, component.unit)} on ${dateText}`;
-  });
+): string {
+  const otherTexts = describeFields(otherPlan, formatter, today);
+  const fieldTexts = describeFields(plan, formatter, today).filter(
+    (text, index) => text !== otherTexts[index],
+  );
+  if (fieldTexts.length > 0) {
+    return fieldTexts.join(' · ');
+  }
+
+  const otherDoses = generateDoses(otherPlan.startDate, otherPlan.component);
+  const dose = generateDoses(plan.startDate, plan.component).find(
+    (candidate, index) => !isJsonEqual(candidate, otherDoses[index]),
+  );
+  if (!dose) {
+    return 'no dose then';
+  }
+  const dateText = formatter.formatUnambiguousDate(getDoseDate(dose), today, 'monthDay');
+  return `${formatter.formatAmount(dose.plannedAmount, plan.component.unit)} on ${dateText}`;
 }
 
-function listDifferentTexts(texts: string[], otherTexts: string[]): string[] {
-  return texts.filter((text, index) => text !== otherTexts[index]);
-}
-
-/**
- * Returns the fields that differ. If none does, as when only `anchorDate` or the day of a step
- * differs, returns the first dose that does. Returns null for equal plans.
- */
+/** Returns null for equal plans. */
 export function describePlanDifference(
   { local, archived }: PlanConflict,
   formatter: Formatter,
@@ -56,14 +67,7 @@ export function describePlanDifference(
     return { localText: 'not in this cycle', archiveText };
   }
 
-  function describeSide(plan: SavedComponent, otherPlan: SavedComponent): string | undefined {
-    const listDifferences = (describe: typeof describeFields): string[] =>
-      listDifferentTexts(describe(plan, formatter, today), describe(otherPlan, formatter, today));
-    const fieldTexts = listDifferences(describeFields);
-    return fieldTexts.length > 0 ? fieldTexts.join(' · ') : listDifferences(describeDoses)[0];
-  }
-
-  const localText = describeSide(local, archived) ?? 'no dose then';
-  const archiveText = describeSide(archived, local) ?? 'no dose then';
+  const localText = describeSide({ plan: local, otherPlan: archived }, formatter, today);
+  const archiveText = describeSide({ plan: archived, otherPlan: local }, formatter, today);
   return localText === archiveText ? null : { localText, archiveText };
 }
