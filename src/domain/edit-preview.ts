@@ -45,8 +45,9 @@ export function findNextAmountDate(
   if (!nextDose) {
     return undefined;
   }
-  const nextDoseId = pendingDoses.find((dose) => dose === nextDose)?.id;
-  const originalDose = keptDoses.find((dose) => dose.rescheduledToDoseId === nextDoseId);
+  const savedDose = pendingDoses.find((dose) => dose === nextDose);
+  const originalDose =
+    savedDose && keptDoses.find((dose) => dose.rescheduledToDoseId === savedDose.id);
   return getDoseDate(originalDose ?? nextDose);
 }
 
