@@ -1,11 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { NamedComponent } from '@/domain/component';
 import { upsertComponent, type CyclePlan } from '@/domain/cycle';
-import { fitComponentsToStartDate, type StartDateChange } from '@/domain/start-date-change';
 import { FormNoteField } from '@/features/forms/form-note-field';
 import { useDiscardGuard } from '@/features/forms/use-discard-guard';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
@@ -26,6 +25,7 @@ import { FirstItemPicker } from './first-item-picker';
 import { OverlapNotices } from './overlap-notices';
 import { PlanOverview } from './plan-overview';
 import { useInitialPlan } from './use-initial-plan';
+import { useStartDateFit } from './use-start-date-fit';
 
 interface CycleEditorProps {
   initialPlan: CyclePlan;
@@ -56,12 +56,7 @@ function CycleEditor({ initialPlan, isNew, isRepeat }: CycleEditorProps): ReactE
   );
   // An item added to a running cycle starts today, so that it has no doses on earlier days.
   const firstDate = isNew ? startDate : now.date;
-
-  const fitComponents = useCallback(
-    (change: StartDateChange) =>
-      setValue('components', fitComponentsToStartDate(getValues('components'), change)),
-    [getValues, setValue],
-  );
+  const fitComponents = useStartDateFit(getValues, setValue);
 
   /** Compares with the database, since a tapped reminder can lead to a plan edit over this screen. */
   function requiresPreview(plan: CyclePlan): boolean {

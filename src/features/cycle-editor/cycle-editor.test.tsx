@@ -109,6 +109,19 @@ describe('a repeated cycle', () => {
     expect(screen.getByText('3 doses')).toBeOnTheScreen();
   });
 
+  it('has its first end date again when its start date is changed back', async () => {
+    const components = [
+      { frequency: 'weekdays' as const, weekdays: [1], durationDays: 11 },
+      { startOffsetDays: 11, durationDays: 19 },
+    ];
+    await startApp({ cycles: [{ components }], path: '/editor/cycle?sourceCycleId=cycle-1' });
+    await fillField('Start date', '2027-03-09');
+
+    await fillField('Start date', '2027-03-03');
+
+    expect(screen.getByText('Apr 6')).toBeOnTheScreen();
+  });
+
   it.each([
     ['January cycle', 'February cycle'],
     ['Shoulder', 'Shoulder'],
