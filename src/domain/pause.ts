@@ -1,4 +1,5 @@
 import { isStopped, type CycleComponent, type NamedComponent, type Pause } from './component';
+import { mergeRanges } from './date-ranges';
 import { addDays, getLaterDate, isDateInRange, type DateRange, type LocalDate } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { preserveDoseCount } from './dose-count';
@@ -67,23 +68,6 @@ export function findResumablePause(component: CycleComponent, now: Now): DateRan
   }
   const restartDate = getFirstWholeDate(component.timesOfDay, now);
   return mergeRanges(component.pauses).find(({ endDate }) => endDate >= restartDate);
-}
-
-/** Sorts the ranges, and joins those that overlap or touch. */
-export function mergeRanges(ranges: DateRange[]): DateRange[] {
-  const sortedRanges = [...ranges].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
-  );
-  const mergedRanges: DateRange[] = [];
-  for (const range of sortedRanges) {
-    const lastRange = mergedRanges.at(-1);
-    if (lastRange && range.startDate <= addDays(lastRange.endDate, 1)) {
-      lastRange.endDate = getLaterDate(lastRange.endDate, range.endDate);
-    } else {
-      mergedRanges.push({ startDate: range.startDate, endDate: range.endDate });
-    }
-  }
-  return mergedRanges;
 }
 
 function hasDays({ startDate, endDate }: DateRange): boolean {

@@ -3,7 +3,7 @@ import type { Formatter } from '@/domain/formatter';
 import type { DoseNotice, ImportPreview } from '@/domain/import-preview';
 import type { ImportSummary } from '@/domain/import-summary';
 import type { ConcentrationChange } from '@/domain/import-vials';
-import { mergeRanges } from '@/domain/pause';
+import { mergeRanges } from '@/domain/date-ranges';
 import { formatCount } from '@/domain/plural';
 import type { ReplaceLoss } from '@/domain/replace-loss';
 import { sumCounts } from '@/domain/table-counts';

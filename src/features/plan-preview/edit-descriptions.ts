@@ -6,7 +6,7 @@ import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/do
 import { findNextDose, findScheduleStart } from '@/domain/edit-preview';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
-import { mergeRanges } from '@/domain/pause';
+import { mergeRanges } from '@/domain/date-ranges';
 import {
   formatFrequency,
   formatPlanAmounts,

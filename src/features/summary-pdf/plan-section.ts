@@ -4,7 +4,7 @@ import { addDays, getDatePart, type LocalDate } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey } from '@/domain/item';
-import { mergeRanges } from '@/domain/pause';
+import { mergeRanges } from '@/domain/date-ranges';
 import { formatFrequency, formatTimesOfDay } from '@/domain/plan-text';
 import { getPlanRange } from '@/domain/schedule';
 import { formatRecipe } from '@/features/blends/recipe-text';

@@ -11,7 +11,7 @@ import {
   type LocalDate,
 } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
-import { mergeRanges } from '@/domain/pause';
+import { mergeRanges } from '@/domain/date-ranges';
 import { getPlanRange } from '@/domain/schedule';
 import { useFormatter } from '@/state/formatter-context';
 import { Text } from '@/ui/text';
