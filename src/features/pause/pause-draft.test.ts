@@ -1,17 +1,13 @@
 import { Formatter } from '@/domain/formatter';
-import { pauseComponent, resumeComponent } from '@/domain/pause';
 
 import { createTestCycle, type TestCycle } from '../../../test/create-test-cycle';
+import { PAUSE, savePause, saveResume } from '../../../test/pause-actions';
 import { createPausedPlan } from './pause-draft';
-
-const START_DATE = '2027-02-01';
 
 /** At 09:00 on February 5, a plan with a step is within a pause that drops its doses. */
 async function createPausedCycle() {
   const cycle = await createTestCycle({ amountSteps: [{ startDayIndex: 8, amount: 500 }] });
-  const pause = { startDate: '2027-02-04', endDate: '2027-02-07', keepsDoseCount: false };
-  const context = { startDate: START_DATE, now: cycle.clock.getNow() };
-  cycle.editComponent(pauseComponent(cycle.getComponent(), pause, context));
+  savePause(cycle, PAUSE, { keepsDoseCount: false });
   cycle.takeDosesUntil('2027-02-05T09:00');
   return cycle;
 }
@@ -36,9 +32,8 @@ describe('a pause that keeps the number of doses of a plan with steps', () => {
 
   it('is allowed once that pause is resumed, although today stays paused', async () => {
     const cycle = await createPausedCycle();
-    const context = { startDate: START_DATE, now: cycle.clock.getNow() };
 
-    cycle.editComponent(resumeComponent(cycle.getComponent(), context));
+    saveResume(cycle);
 
     expect(pauseFromToday(cycle)).toMatchObject({ plan: { components: [{ durationDays: 12 }] } });
   });
