@@ -81,9 +81,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   weekday: {
     position: 'absolute',
-    width: WEEKDAY_SIZE,
+    minWidth: WEEKDAY_SIZE,
     paddingVertical: (WEEKDAY_SIZE - typography.caption.lineHeight) / 2,
   },
-  wideWeekday: { width: WIDE_WEEKDAY_WIDTH },
+  wideWeekday: { minWidth: WIDE_WEEKDAY_WIDTH },
   today: { borderRadius: WEEKDAY_SIZE / 2, backgroundColor: colors.accent, overflow: 'hidden' },
 }));
