@@ -2,7 +2,6 @@ import type { ExpoRoot } from 'expo-router';
 import { useEffect, type ComponentProps } from 'react';
 
 import { waitForPaint } from '@/state/wait-for-paint';
-import { logError } from '@/workflows/log-error';
 
 export type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 
@@ -24,7 +23,7 @@ export function useRoutePreloading(routeContext: RouteContext): void {
       }
     }
 
-    loadRoutes().catch((error: unknown) => logError('Preloading the routes failed.', error));
+    void loadRoutes();
     return () => {
       isCancelled = true;
     };
