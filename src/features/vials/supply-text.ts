@@ -2,7 +2,9 @@ import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import type { Formatter } from '@/domain/formatter';
 import { formatCount } from '@/domain/plural';
+import { roundQuantity } from '@/domain/rounding';
 import { isPastDiscardDate, type VialDetail } from '@/domain/vial';
+import { sumContent } from '@/domain/vial-conversion';
 import {
   getRemainingMl,
   isNearlyEmpty,
@@ -12,7 +14,11 @@ import {
 import type { Stat } from '@/ui/stat-row';
 import type { Tone } from '@/ui/tone';
 
-import { formatRemainder } from './vial-text';
+import { getRemainder } from './vial-text';
+
+// On a screen 320 points wide, these leave room for a remainder such as "6944.4 mcg".
+const DOSE_COUNT_COLUMN_WIDTH = '20%';
+const LAST_COLUMN_WIDTH = '30%';
 
 export interface Supply {
   vial: VialDetail;
@@ -37,30 +43,60 @@ export function describeCondition({
     : null;
 }
 
-export function listSupplyStats({ vial, forecast, today }: Supply, formatter: Formatter): Stat[] {
+function buildRemainderStat(vial: VialDetail, formatter: Formatter): Stat {
   const remainingMl = getRemainingMl(vial);
-  const remainderText =
-    remainingMl === null ? 'Unknown' : formatRemainder(vial, remainingMl, formatter);
-  const stats: Stat[] = [{ value: remainderText, caption: 'left' }];
-  const fullStat = { value: formatRemainder(vial, vial.volumeMl, formatter), caption: 'when full' };
-  if (forecast === null) {
-    return [...stats, fullStat];
+  if (remainingMl === null) {
+    return { value: 'Unknown', caption: 'left' };
   }
+  const remainder = getRemainder(vial, remainingMl);
+  const { value, isRounded } = roundQuantity(remainder);
+  return {
+    value: formatter.formatNumber(value),
+    unit: remainder.unit,
+    caption: isRounded ? 'left, rounded' : 'left',
+  };
+}
 
-  const { coveredDoses, uncoveredDoseCount, remainingDoseCount, isLowerBound } = forecast;
+function buildContentStat(vial: VialDetail, formatter: Formatter): Stat {
+  const { amount, unit } = sumContent(vial.ingredients) ?? { amount: vial.volumeMl, unit: 'mL' };
+  return { value: formatter.formatNumber(amount), unit, caption: 'when full' };
+}
+
+function buildDoseCountStat({ remainingDoseCount, isLowerBound }: SupplyForecast): Stat {
   const countText = isLowerBound ? `${remainingDoseCount}+` : String(remainingDoseCount);
-  stats.push({ value: countText, caption: countText === '1' ? 'dose' : 'doses' });
+  return { value: countText, caption: countText === '1' ? 'dose' : 'doses' };
+}
 
+/** Returns null if the vial covers no planned dose. */
+function buildCoverageStat(
+  { coveredDoses, uncoveredDoseCount }: SupplyForecast,
+  formatter: Formatter,
+  today: LocalDate,
+): Stat | null {
   const lastDose = coveredDoses.at(-1);
-  if (lastDose && uncoveredDoseCount === 0) {
-    stats.push({ value: 'Enough', caption: 'for the plan' });
-  } else if (lastDose) {
-    const dateText = formatter.formatUnambiguousDate(getDoseDate(lastDose), today, 'monthDay');
-    stats.push({ value: dateText, caption: 'last full dose' });
-  } else {
-    stats.push(fullStat);
+  if (!lastDose) {
+    return null;
   }
-  return stats;
+  if (uncoveredDoseCount === 0) {
+    return { value: 'Enough', caption: 'for the plan' };
+  }
+  const dateText = formatter.formatUnambiguousDate(getDoseDate(lastDose), today, 'monthDay');
+  return { value: dateText, caption: 'last full dose' };
+}
+
+export function listSupplyStats({ vial, forecast, today }: Supply, formatter: Formatter): Stat[] {
+  const remainderStat = buildRemainderStat(vial, formatter);
+  const contentStat = buildContentStat(vial, formatter);
+  if (forecast === null) {
+    return [remainderStat, contentStat];
+  }
+
+  const lastStat = buildCoverageStat(forecast, formatter, today) ?? contentStat;
+  return [
+    remainderStat,
+    { ...buildDoseCountStat(forecast), minWidth: DOSE_COUNT_COLUMN_WIDTH },
+    { ...lastStat, minWidth: LAST_COLUMN_WIDTH },
+  ];
 }
 
 function describeCoverage({ coveredDoses, uncoveredDoseCount }: SupplyForecast): string {

@@ -47,14 +47,17 @@ export function formatMixture({ ingredients, volumeMl }: Mixture, formatter: For
   return `${formatContent(ingredients, formatter)} in ${formatter.formatAmount(volumeMl, 'mL')}`;
 }
 
-/** Returns "2 mg", or "0.8 mL" for ingredients that have no sum. */
+/** Returns 2 mg, or 0.8 mL for ingredients that have no sum. */
+export function getRemainder(mixture: Mixture, remainingMl: number): Quantity {
+  return convertToContent(mixture, remainingMl) ?? { amount: remainingMl, unit: 'mL' };
+}
+
 export function formatRemainder(
   mixture: Mixture,
   remainingMl: number,
   formatter: Formatter,
 ): string {
-  const remainder = convertToContent(mixture, remainingMl) ?? { amount: remainingMl, unit: 'mL' };
-  return formatResult(remainder, formatter);
+  return formatResult(getRemainder(mixture, remainingMl), formatter);
 }
 
 /** Returns "mixed Dec 28". */

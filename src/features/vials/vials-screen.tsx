@@ -24,7 +24,7 @@ import { RowGroupItem } from '@/ui/row-group';
 import { ScreenFooter, ScreenFrame, useListContentStyle } from '@/ui/screen';
 import { PageTitle, StackHeader } from '@/ui/screen-header';
 import { ListSectionHeader } from '@/ui/section-header';
-import { StatRow } from '@/ui/stat-row';
+import { formatStatLabel, StatRow } from '@/ui/stat-row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -49,7 +49,7 @@ function OpenVialCard({ vial, today }: { vial: VialDetail; today: LocalDate }): 
   const condition = describeCondition(supply);
   const stats = listSupplyStats(supply, formatter);
   const subtitle = formatSubtitle(vial, formatter, today);
-  const statTexts = stats.map(({ value, caption }) => `${value} ${caption}`);
+  const statTexts = stats.map(formatStatLabel);
 
   return (
     <Touchable
