@@ -78,7 +78,7 @@ describe('a back-dated cycle', () => {
     await fillField('Start date', '2026-12-28');
     await pressButton('Save cycle');
 
-    await pressButton('Mark 11 earlier doses as taken');
+    await pressButton('Mark 11 earlier doses taken');
     await pressButton('Mark as taken');
 
     expect(screen.getByLabelText('11 taken')).toBeOnTheScreen();

@@ -13,6 +13,7 @@ import {
 } from '@/domain/summary-periods';
 import { useFormatter } from '@/state/formatter-context';
 import { Footnote } from '@/ui/footnote';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
 import { Text } from '@/ui/text';
@@ -107,7 +108,8 @@ function SeriesRow({ series, periodRanges }: SeriesRowProps): ReactElement {
 
 function formatEmptyMessage({ cycle, periodRanges }: CycleSummary, formatter: Formatter): string {
   if (periodRanges.during) {
-    return `No metrics or check-ins within ${COMPARISON_DAY_COUNT} days of this cycle.`;
+    const periodText = preventLineBreaks(`${COMPARISON_DAY_COUNT} days`);
+    return `No metrics or check-ins within ${periodText} of this cycle.`;
   }
   const { startDate } = getComparisonRange(getCycleRange(cycle));
   return `Metrics and check-ins that you log from ${formatter.formatDate(startDate, 'monthDay')} on will be compared here.`;

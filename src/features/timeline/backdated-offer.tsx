@@ -22,7 +22,7 @@ export function BackdatedOffer({
   const requestConfirmation = useConfirmation();
   const { takeDoses } = useDoseActions();
   const [isSaving, setIsSaving] = useState(false);
-  const title = `Mark ${formatCount(doseIds.length, 'earlier dose')} as taken`;
+  const title = `Mark ${formatCount(doseIds.length, 'earlier dose')} taken`;
 
   async function markDoses(): Promise<void> {
     setIsSaving(true);

@@ -105,7 +105,7 @@ function VialMenu({ vial }: { vial: VialDetail }): ReactElement {
           <ListRow
             icon={ListChecks}
             title="Count earlier doses"
-            subtitle={`${uncountedCount} logged since it was mixed`}
+            subtitle={`${uncountedCount} logged since mixing`}
             onPress={openCountOffer}
           />
         )}

@@ -29,7 +29,7 @@ export function VialPickerSheet(): ReactElement {
   }
 
   return (
-    <Sheet title="Vial" subtitle="Which one did this dose come from?">
+    <Sheet title="Vial" subtitle="Which one is this dose from?">
       <RowGroup role="radiogroup">
         {vials.map((vial) => (
           <OptionRow
