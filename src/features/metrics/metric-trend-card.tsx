@@ -1,12 +1,12 @@
 import { useAtom } from 'jotai';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { findFirstMetricDate, listDailyMetricValues } from '@/db/metric-entries';
 import { isJsonEqual } from '@/domain/equality';
 import type { MetricEntry, MetricType } from '@/domain/metric';
 import { convertFromSI, getMetricChange, type MetricUnit } from '@/domain/metric-units';
 import { getTrendRange } from '@/domain/trend';
+import { ChartHeader } from '@/features/trend-chart/chart-header';
 import { metricPeriodAtom } from '@/features/trend-chart/period-atoms';
 import { PeriodControl } from '@/features/trend-chart/period-control';
 import { useFormatter } from '@/state/formatter-context';
@@ -47,7 +47,7 @@ function MetricTrendCardContent({ type, unit, latestEntry }: MetricTrendCardProp
 
   return (
     <Card>
-      <View>
+      <ChartHeader>
         <Text variant="hero" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatter.formatNumber(convertFromSI(latestEntry.valueSI, unit))}
           <Text
@@ -61,7 +61,7 @@ function MetricTrendCardContent({ type, unit, latestEntry }: MetricTrendCardProp
         <Text variant="secondary" color="textSecondary">
           {describeTrend()}
         </Text>
-      </View>
+      </ChartHeader>
       <MetricChart type={type} unit={unit} range={range} pointsSI={pointsSI} />
       <PeriodControl value={period} onChange={setPeriod} />
     </Card>

@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useSetAtom } from 'jotai';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
@@ -8,6 +9,7 @@ import { radius, spacing } from '@/ui/tokens';
 
 import { ChartLabel } from './chart-label';
 import { findNearestDate, PLOT_PADDING, type PositionedDate } from './chart-scale';
+import { isReadoutVisibleAtom } from './readout-atom';
 
 const ACTIVATION_DISTANCE = 6;
 const SCROLL_DISTANCE = 12;
@@ -32,6 +34,13 @@ export function ChartReadout({ width, dates, describeDate }: ChartReadoutProps):
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const selection = dates.find(({ date }) => date === selectedDate);
   const readout = selection && describeDate(selection.date);
+  const isReadoutVisible = readout !== undefined;
+  const setIsReadoutVisible = useSetAtom(isReadoutVisibleAtom);
+
+  useEffect(() => {
+    setIsReadoutVisible(isReadoutVisible);
+    return (): void => setIsReadoutVisible(false);
+  }, [isReadoutVisible, setIsReadoutVisible]);
 
   const gesture = useMemo(() => {
     function createPan(): PanGesture {
