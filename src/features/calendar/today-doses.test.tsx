@@ -103,7 +103,7 @@ describe('a weekly dose, moved to the day before the next one,', () => {
 
     expect(screen.UNSAFE_getByType(Banner).props).toMatchObject({
       tone: 'warning',
-      message: 'The dose after it is on Wed, Mar 10, 1 day later',
+      message: 'The dose after it is on Wed,\u00a0Mar\u00a010, 1\u00a0day\u00a0later',
     });
   });
 

@@ -20,6 +20,7 @@ import { useFormatter } from '@/state/formatter-context';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 import { Footnote } from '@/ui/footnote';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 function findFollowingDose(
   database: Database,
@@ -42,9 +43,10 @@ interface FollowingDoseNoticeProps {
 }
 
 function FollowingDoseNotice({ dose, previousAt }: FollowingDoseNoticeProps): ReactElement {
-  const dateText = useFormatter().formatDate(getDoseDate(dose), 'short');
+  const dateText = preventLineBreaks(useFormatter().formatDate(getDoseDate(dose), 'short'));
   const dayCount = countDaysBetween(getDatePart(previousAt), getDoseDate(dose));
-  const message = `The dose after it is on ${dateText}, ${formatCount(dayCount, 'day')} later`;
+  const intervalText = preventLineBreaks(`${formatCount(dayCount, 'day')} later`);
+  const message = `The dose after it is on ${dateText}, ${intervalText}`;
 
   if (isIntervalShort(previousAt, dose)) {
     return <Banner icon={TriangleAlert} tone="warning" message={message} />;

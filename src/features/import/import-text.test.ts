@@ -32,8 +32,8 @@ describe('the loss from Replace', () => {
     local.editComponent({ amount: 300 });
 
     expect(describeLoss()).toEqual([
-      'You lose 1 logged dose: BPC-157 on Feb 1.',
-      'Replace also removes or changes 9 planned doses.',
+      'You lose 1\u00a0logged dose: BPC-157 on Feb 1.',
+      'Replace also removes or changes 9\u00a0planned doses.',
     ]);
   });
 
@@ -41,7 +41,9 @@ describe('the loss from Replace', () => {
     const { local, describeLoss } = await createPair();
     local.takeDosesUntil('2027-02-03T09:00');
 
-    expect(describeLoss()).toEqual(['You lose 3 logged doses, most recently BPC-157 on Feb 3.']);
+    expect(describeLoss()).toEqual([
+      'You lose 3\u00a0logged doses, most recently BPC-157 on Feb 3.',
+    ]);
   });
 
   it('excludes a dose that the file logs with other details', async () => {
@@ -51,7 +53,7 @@ describe('the loss from Replace', () => {
 
     expect(describeLoss()).toEqual([
       'You lose no logged doses.',
-      'Replace removes or changes details of 1 logged dose.',
+      'Replace removes or changes details of 1\u00a0logged dose.',
     ]);
   });
 });

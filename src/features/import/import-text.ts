@@ -56,7 +56,7 @@ function describeMergeSummary(summary: ImportSummary): string {
 }
 
 export function describeMerge({ mergeSummary, doseNotices, planNotices }: ImportPreview): string {
-  const summaryText = describeMergeSummary(mergeSummary);
+  const summaryText = preventNumberBreaks(describeMergeSummary(mergeSummary));
   const noticeCount =
     mergeSummary.concentrationChanges.length + doseNotices.length + planNotices.length;
   return noticeCount === 0
@@ -135,9 +135,10 @@ function describeLostDoses(
     return undefined;
   }
   const doseText = `${latestDose.itemName} on ${formatDates([latestDose.date], formatter, today)}`;
+  const countText = preventNumberBreaks(formatCount(loggedDoses.length, 'logged dose'));
   return loggedDoses.length === 1
-    ? `You lose 1 logged dose: ${doseText}.`
-    : `You lose ${loggedDoses.length} logged doses, most recently ${doseText}.`;
+    ? `You lose ${countText}: ${doseText}.`
+    : `You lose ${countText}, most recently ${doseText}.`;
 }
 
 /** Returns the sentence about logged doses, followed by the one about all other records. */
@@ -153,7 +154,7 @@ export function describeReplaceLoss(
       editedDoseCount > 0 && `details of ${formatCount(editedDoseCount, 'logged dose')}`,
       pendingDoseCount > 0 && formatCount(pendingDoseCount, 'planned dose'),
       ...listCountTexts(otherCounts),
-    ]),
+    ]).map(preventNumberBreaks),
   );
   if (otherText === '') {
     return [doseText ?? 'Every record on this phone is also in the file.'];

@@ -52,8 +52,8 @@ export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement
         />
       )}
       <ListRow
-        title="Last dose"
-        value={lastTakenAt ? formatter.formatRelativeDateTime(lastTakenAt, today) : 'None taken'}
+        title="Last taken"
+        value={lastTakenAt ? formatter.formatRelativeDateTime(lastTakenAt, today) : 'None yet'}
       />
       <ListRow title="Next dose" value={nextDoseText ?? 'None'} />
     </RowGroup>

@@ -29,8 +29,8 @@ export function ResultStep({ flow, summary, hasReminders }: ResultStepProps): Re
   const { addedCounts, updatedDoseCount, keptCount, concentrationChanges } = summary;
   const filledText = formatFilledCounts(summary);
   const heading = hasChanges(summary)
-    ? { title: 'Import complete', message: 'Your calendar and log are up to date.' }
-    : { title: 'Nothing to add', message: 'The file has no new records for this phone.' };
+    ? { title: 'Import complete', message: 'Your log is up to date.' }
+    : { title: 'Nothing to add', message: 'The file has no new records.' };
 
   return (
     <ImportFrame

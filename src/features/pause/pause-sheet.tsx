@@ -90,7 +90,7 @@ function PauseForm({ plan }: { plan: CyclePlan }): ReactElement {
       <RowGroup>
         <SwitchRow
           title="Keep the number of doses"
-          subtitle={keepsDoseCount ? 'The end date moves to fit them.' : 'The end date stays.'}
+          subtitle={keepsDoseCount ? 'The end date moves.' : 'The end date stays.'}
           value={keepsDoseCount}
           onChange={setKeepsDoseCount}
         />
