@@ -48,10 +48,12 @@ test('pause and resume', async ({ page }) => {
 test('extension', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/cycle/winter' });
   await pressButton(page, 'Extend');
+  await fillField(page, 'Extend by', '2');
+  await captureScreen(page, 'extend');
+  await fillField(page, 'Extend by', '');
   await pressButton(page, 'Review extension');
   await captureScreen(page, 'extend-error');
   await fillField(page, 'Extend by', '2');
-  await captureScreen(page, 'extend');
   await pressButton(page, 'Review extension');
   await captureScreen(page, 'extend-preview');
 });

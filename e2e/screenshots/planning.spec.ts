@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillField, openTab, pressButton, selectOption } from '../support/actions';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepTextInView } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
@@ -36,14 +36,6 @@ async function takeLateDose(page: Page) {
   await openApp(page, { now: LATE_DOSE_TIME, path: '/day/2027-02-15' });
   await pressButton(page, /^Mark taken/);
   await pressButton(page, /^Just now/);
-}
-
-/** Scrolls to `text` now, and again whenever a smaller viewport hides it. */
-function keepTextInView(page: Page, text: RegExp) {
-  return page.getByText(text).evaluate((element) => {
-    const scrollToElement = () => element.scrollIntoView({ block: 'center' });
-    new IntersectionObserver(scrollToElement, { threshold: 1 }).observe(element);
-  });
 }
 
 test('new back-dated cycle with amount steps', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { openTab, pressButton } from '../support/actions';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepTextInView } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
@@ -14,7 +14,7 @@ test('settings and its sheets', async ({ page }) => {
   await captureScreen(page, 'settings-lead-time');
   await pressButton(page, 'Close');
   await page.getByRole('switch', { name: 'App lock' }).click();
-  await page.getByRole('button', { name: 'Disclaimer' }).scrollIntoViewIfNeeded();
+  await keepTextInView(page, /^Disclaimer$/);
   await captureScreen(page, 'settings-end');
   await pressButton(page, 'Disclaimer');
   await captureScreen(page, 'settings-disclaimer');
@@ -23,7 +23,7 @@ test('settings and its sheets', async ({ page }) => {
 test('privacy', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/privacy' });
   await captureScreen(page, 'privacy');
-  await page.getByText(/erases your log and photos/).scrollIntoViewIfNeeded();
+  await keepTextInView(page, /erases your log and photos/);
   await captureScreen(page, 'privacy-end');
 });
 
@@ -31,6 +31,7 @@ test('reminder banners', async ({ page }) => {
   await openApp(page, { sample: 'design', notifications: 'denied' });
   await captureScreen(page, 'calendar-reminders-off');
   await openTab(page, 'Settings');
+  await keepTextInView(page, /^Remind me$/);
   await captureScreen(page, 'settings-reminders-off');
   await openApp(page, { notifications: 'undetermined', alarms: 'inexact' });
   await captureScreen(page, 'calendar-reminders-not-asked');
@@ -40,6 +41,7 @@ test('reminder banners', async ({ page }) => {
 
 test('app lock without a phone passcode', async ({ page }) => {
   await openApp(page, { sample: 'design', passcode: 'none', path: '/settings' });
+  await keepTextInView(page, /^App lock$/);
   await page.getByRole('switch', { name: 'App lock' }).click();
   await captureScreen(page, 'settings-no-passcode');
 });

@@ -46,6 +46,14 @@ export async function waitUntilDomIsIdle(page: Page) {
   );
 }
 
+/** Scrolls to `text` now, and again whenever a smaller viewport hides it. */
+export function keepTextInView(page: Page, text: RegExp) {
+  return page.getByText(text).evaluate((element) => {
+    const scrollToElement = () => element.scrollIntoView({ block: 'center' });
+    new IntersectionObserver(scrollToElement, { threshold: 1 }).observe(element);
+  });
+}
+
 async function findSeriousViolations(page: Page) {
   // Legacy mode skips the extra page that axe opens to support cross-origin frames.
   const { violations } = await new AxeBuilder({ page })
