@@ -61,10 +61,12 @@ function CalendarCellContent({ day, today }: { day: CalendarDay; today: LocalDat
       >
         {dayOfMonth === 1 ? formatter.formatDate(date, 'monthDay') : dayOfMonth}
       </Text>
-      <View style={styles.symbols}>
-        <CalendarMarks doses={doses} />
-        {isPaused && <View style={styles.pauseMark} />}
-      </View>
+      {(doses.length > 0 || isPaused) && (
+        <View style={styles.symbols}>
+          <CalendarMarks doses={doses} />
+          {isPaused && <View style={styles.pauseMark} />}
+        </View>
+      )}
       {entryKinds.length > 0 && (
         <View style={styles.symbols}>
           {entryKinds.map(({ title, icon }) => (
