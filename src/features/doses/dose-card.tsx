@@ -27,6 +27,7 @@ import { describeStatus, formatDoseAmount, formatDoseLabel, preventTimeBreak } f
 import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useInlineSiteButton } from './use-inline-site-button';
+import { useStatusSeparator } from './use-status-separator';
 
 /** A dose with all its actions. Undo and Site lie clear of Mark taken, so a double tap reaches neither. */
 export const DoseCard = memo(function DoseCard({
@@ -46,6 +47,7 @@ export const DoseCard = memo(function DoseCard({
   const timeText = formatter.formatTime(getTimePart(dose.scheduledAt));
   const planText = dose.state === 'taken' ? amountText : `${amountText} · ${timeText}`;
   const status = describeStatus(dose, formatter, now);
+  const statusSeparator = useStatusSeparator(dose);
   const conversion = describeConversion(dose, formatter);
 
   return (
@@ -60,7 +62,7 @@ export const DoseCard = memo(function DoseCard({
             <View style={styles.texts}>
               <Text variant="bodyStrong">{dose.itemName}</Text>
               <Text variant="secondary" color="textSecondary">
-                {isPending ? planText : `${planText} · `}
+                {isPending ? planText : planText + statusSeparator}
                 {!isPending && (
                   <Text variant="secondary" color={status.tone}>
                     {preventTimeBreak(status.title)}

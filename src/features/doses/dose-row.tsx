@@ -26,6 +26,7 @@ import { formatSummaryLabel } from './summary-label';
 import { UndoButton } from './undo-button';
 import { useDoseActions } from './use-dose-actions';
 import { useInlineSiteButton } from './use-inline-site-button';
+import { useStatusSeparator } from './use-status-separator';
 
 const TIME_COLUMN_WIDTH = 46;
 const SITE_BUTTON_WIDTH = 56;
@@ -55,6 +56,7 @@ export const DoseRow = memo(function DoseRow({
   const doseLabel = formatDoseLabel(dose, formatter) + labelSuffix;
   const amountText = formatDoseAmount(dose, formatter);
   const status = describeStatus(dose, formatter, now);
+  const statusSeparator = useStatusSeparator(dose);
   const conversion = describeConversion(dose, formatter);
   const canUndo = canUndoDose(dose, now);
   const isSiteInline = useInlineSiteButton(dose.itemName);
@@ -89,7 +91,7 @@ export const DoseRow = memo(function DoseRow({
               )}
               {(isRecorded(dose) || isDueSoon(dose, now)) && (
                 <>
-                  {' · '}
+                  {statusSeparator}
                   <Text variant="secondary" color={status.tone}>
                     {isRecorded(dose)
                       ? preventTimeBreak(status.title)
