@@ -2,6 +2,7 @@ import { getComponent } from '@/db/components';
 import { getDosePosition } from '@/db/dose-queries';
 import type { DoseDetail } from '@/domain/dose';
 import { useDatabaseQuery } from '@/state/use-database-query';
+import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 /** Returns "Winter recovery · dose 19 of 28". */
 export function useDoseSubtitle(dose: DoseDetail): string {
@@ -15,5 +16,5 @@ export function useDoseSubtitle(dose: DoseDetail): string {
 
   const positionText =
     dose.origin === 'unplanned' ? 'extra dose' : `dose ${doseNumber} of ${doseCount}`;
-  return `${cycleName} · ${positionText}`;
+  return `${cycleName} · ${preventLineBreaks(positionText)}`;
 }
