@@ -14,7 +14,7 @@ const TICK_WIDTH_RATIO = 0.76;
 /** A narrower tick is an upright stroke, and too thin to be drawn as a ring. */
 const MIN_ROUND_TICK_WIDTH = 5.5;
 const RING_WIDTH = 1.25;
-const PLANNED_STROKE_OPACITY = 0.5;
+const PLANNED_STROKE_OPACITY = 0.7;
 
 /** Returns the shape of `DoseMark` as relative path commands that start at its centre. */
 function getShapePath(status: DoseStatus, width: number, height: number): string {
