@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { findBlend, saveBlend } from '@/db/blends';
 import { MAX_INGREDIENT_COUNT } from '@/domain/blend';
@@ -26,6 +27,7 @@ import { RowGroup } from '@/ui/row-group';
 import { StackHeader } from '@/ui/screen-header';
 import { SectionHeader } from '@/ui/section-header';
 import { TextFieldRow } from '@/ui/text-field-row';
+import { spacing } from '@/ui/tokens';
 import { useTextField } from '@/ui/use-text-field';
 
 import {
@@ -131,9 +133,15 @@ export function BlendEditorScreen(): ReactElement {
           />
         )}
       </RowGroup>
-      {listError?.message !== undefined && <FieldError message={listError.message} />}
+      {listError?.message !== undefined && (
+        <FieldError message={listError.message} style={styles.listError} />
+      )}
       <Footnote>You set the amount per dose when you add the blend to a cycle.</Footnote>
       {blend && <DeleteBlendButton blend={blend} onDeleted={closeWithoutPrompt} />}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  listError: { paddingHorizontal: spacing.xs },
+});

@@ -189,5 +189,11 @@ const styles = StyleSheet.create({
   },
   firstStep: { alignItems: 'center', paddingRight: sizes.touchTarget },
   startingAmount: { paddingVertical: spacing.xs, paddingRight: spacing.md },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 });

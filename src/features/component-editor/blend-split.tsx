@@ -41,7 +41,7 @@ export function BlendSplit({ blendId, amountText, unit }: BlendSplitProps): Reac
   return (
     <View style={styles.split}>
       <Text variant="secondary" color="textSecondary">
-        The total of all ingredients
+        This is the total of all ingredients.
       </Text>
       {shares.map((share, index) => (
         <ShareRow

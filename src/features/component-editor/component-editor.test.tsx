@@ -71,7 +71,7 @@ describe('the amount of a blend', () => {
   it('is described as the total of its ingredients', async () => {
     await openNewBlendComponent();
 
-    expect(screen.getByText('The total of all ingredients')).toBeOnTheScreen();
+    expect(screen.getByText('This is the total of all ingredients.')).toBeOnTheScreen();
   });
 
   it('is split among its ingredients', async () => {

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { isStopped } from '@/domain/component';
 import { MAX_COMPONENT_COUNT, upsertComponent, type CyclePlan } from '@/domain/cycle';
@@ -15,6 +16,7 @@ import { FieldError } from '@/ui/field-error';
 import { Footnote } from '@/ui/footnote';
 import { RowGroup } from '@/ui/row-group';
 import { SectionHeader } from '@/ui/section-header';
+import { spacing } from '@/ui/tokens';
 
 import { ComponentRow } from './component-row';
 import { createComponentDraft, PICKER_OPTIONS, type CycleFormControl } from './cycle-form';
@@ -73,8 +75,14 @@ export const ComponentRows = memo(function ComponentRows({
           />
         )}
       </RowGroup>
-      {fieldState.error && <FieldError message={fieldState.error.message} />}
+      {fieldState.error && (
+        <FieldError message={fieldState.error.message} style={styles.listError} />
+      )}
       {isFull && <Footnote>A cycle holds up to {MAX_COMPONENT_COUNT} items.</Footnote>}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  listError: { paddingHorizontal: spacing.xs },
 });
