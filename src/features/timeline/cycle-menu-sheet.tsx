@@ -64,10 +64,13 @@ function CycleMenu({ cycle }: { cycle: Cycle }): ReactElement {
   }
 
   function confirmDeletion(): void {
+    const countText = formatCount(recordedCount, 'logged dose');
+    const doseText =
+      recordedCount > 0 ? ` and its ${countText} (taken, skipped or rescheduled)` : '';
     const vialText = hasOpenVials ? ', and closes the vials they came from' : '';
     requestConfirmation({
       title: 'Delete this cycle?',
-      message: `This deletes “${cycle.name}” and its ${formatCount(recordedCount, 'logged dose')}${vialText}. It can’t be undone.`,
+      message: `This deletes “${cycle.name}”${doseText}${vialText}. It can’t be undone.`,
       confirmTitle: 'Delete cycle',
       isDestructive: true,
       onConfirm: () => {
