@@ -56,6 +56,7 @@ test('new back-dated cycle with amount steps', async ({ page }) => {
   await pressButton(page, 'Change the amount later');
   await fillField(page, 'First day of step 2', '15');
   await fillField(page, 'Amount of step 2', '0.5');
+  await keepTextInView(page, /^Week 3/);
   await captureScreen(page, 'component-steps');
   await pressButton(page, 'Add to cycle');
   await fillField(page, 'Start date', '2026-12-28');

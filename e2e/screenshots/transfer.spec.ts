@@ -10,7 +10,7 @@ import {
   PASSWORD,
 } from '../support/archives';
 import { captureScreen } from '../support/capture-screen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
 test('export', async ({ page }) => {
@@ -39,6 +39,7 @@ test('export in progress and without space', async ({ page }) => {
   await page.evaluate(() => window.preview.setOptions({ disk: 'free' }));
   await blockFileMethod(page, 'copyFile');
   await pressButton(page, 'Export');
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeEnabled();
   await captureAtText(page, 'Copying photos', 'export-progress');
 });
 
