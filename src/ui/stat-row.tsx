@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Text } from './text';
-import { spacing, typography } from './tokens';
+import { spacing } from './tokens';
 
 export interface Stat {
   value: string | number;
@@ -19,6 +19,7 @@ export function formatStatLabel({ value, unit, caption }: Stat): string {
 
 function StatColumn({ stat }: { stat: Stat }): ReactElement {
   const { value, unit, caption, minWidth } = stat;
+  const valueText = <Text variant="title">{value}</Text>;
 
   return (
     <View
@@ -27,14 +28,16 @@ function StatColumn({ stat }: { stat: Stat }): ReactElement {
       aria-label={formatStatLabel(stat)}
       style={minWidth === undefined ? styles.flexibleColumn : { minWidth }}
     >
-      <Text variant="title">
-        {value}
-        {unit !== undefined && (
-          <Text variant="secondaryStrong" color="textSecondary" style={styles.unit}>
-            {` ${unit}`}
+      {unit === undefined ? (
+        valueText
+      ) : (
+        <View style={styles.quantity}>
+          {valueText}
+          <Text variant="secondaryStrong" color="textSecondary">
+            {unit}
           </Text>
-        )}
-      </Text>
+        </View>
+      )}
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>
@@ -55,6 +58,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   flexibleColumn: { flexGrow: 1 },
-  // On a phone, the line height of a nested text applies to its whole line.
-  unit: { lineHeight: typography.title.lineHeight, letterSpacing: 0 },
+  quantity: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });
