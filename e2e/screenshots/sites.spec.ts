@@ -1,11 +1,12 @@
 import { pressButton, selectOption } from '../support/actions';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepTextInView } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
 test('a site from a dose row', async ({ page }) => {
   await openApp(page, { sample: 'design' });
   await pressButton(page, /^Mark taken: TB-500/);
+  await keepTextInView(page, /^TB-500$/);
   await captureScreen(page, 'site-offer');
   await pressButton(page, /^Add site: TB-500/);
   await captureScreen(page, 'site-picker-empty');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillField, openTab, pressButton, selectOption } from '../support/actions';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, keepTextInView } from '../support/capture-screen';
 import { test } from '../support/fixtures';
 import { openApp } from '../support/open-app';
 
@@ -29,6 +29,7 @@ async function openNewBlendVial(page: Page) {
 
 test('vials in use', async ({ page }) => {
   await openApp(page, { sample: 'design' });
+  await keepTextInView(page, /^TB-500$/);
   await captureScreen(page, 'vial-calendar');
   await pressButton(page, /^TB-500/);
   await captureScreen(page, 'vial-dose');
@@ -171,6 +172,7 @@ test('a plan in IU', async ({ page }) => {
   await pressButton(page, 'Save vial');
   await captureScreen(page, 'vial-dose-iu');
   await pressButton(page, 'Close');
+  await keepTextInView(page, /^250\sIU\s·/);
   await captureScreen(page, 'vial-calendar-iu');
 });
 
@@ -183,6 +185,7 @@ test('a vial that runs out', async ({ page }) => {
   await captureScreen(page, 'vial-dose-due');
   await pressButton(page, 'Close');
   await pressButton(page, /^Mark taken: BPC-157/);
+  await keepTextInView(page, /^Vial is empty$/);
   await captureScreen(page, 'vial-calendar-low');
   await pressButton(page, /^Friday, January 15/);
   await captureScreen(page, 'vial-day-low');
@@ -212,6 +215,7 @@ test('a discard date before the mixing date', async ({ page }) => {
   await fillField(page, 'Discard date', '2026-12-30');
   await fillField(page, 'Date mixed', '2027-01-05');
   await pressButton(page, 'Save vial');
+  await keepTextInView(page, /^That is before the date mixed$/);
   await captureScreen(page, 'vial-editor-date-error');
 });
 
