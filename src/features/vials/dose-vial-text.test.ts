@@ -82,4 +82,24 @@ describe('listVialNotes', () => {
 
     expect(listVialNotes(dose, today)).toEqual(expectedNotes);
   });
+
+  it('counts doses of the planned amount after a smaller one was taken', () => {
+    const dose = buildRowDose('2 mg', buildUsedVial('3.5 mg'), {
+      state: 'taken',
+      amountTaken: 1.5,
+      vialId: 'vial-1',
+    });
+
+    expect(listVialNotes(dose, TODAY)).toEqual(['Vial has under 1 dose left']);
+  });
+
+  it('counts no doses of the amount of an extra dose', () => {
+    const dose = buildRowDose('1.5 mg', buildUsedVial('3.5 mg'), {
+      origin: 'unplanned',
+      state: 'taken',
+      vialId: 'vial-1',
+    });
+
+    expect(listVialNotes(dose, TODAY)).toEqual([]);
+  });
 });

@@ -46,15 +46,17 @@ export function describeConversion(
 }
 
 function describeSupply(dose: DoseWithVial, result: DrawResult): string | null {
+  // The amount of an extra dose says nothing about how many planned doses are left.
+  const isPlanned = dose.origin !== 'unplanned';
   switch (result.status) {
     case 'available':
-      return isNearlyEmpty(result.remainingDoseCount)
+      return isPlanned && isNearlyEmpty(result.remainingDoseCount)
         ? `Vial has ${formatCount(result.remainingDoseCount, 'dose')} left`
         : null;
     case 'empty':
       return 'Vial is empty';
     case 'insufficient':
-      return 'Vial has under 1 dose left';
+      return isPlanned ? 'Vial has under 1 dose left' : null;
     case 'incompatibleUnit':
       return `Vial doesn’t convert ${dose.unit}`;
     case 'unknownRemainder':
@@ -85,7 +87,7 @@ export function listVialNotes(dose: DoseWithVial, today: LocalDate): string[] {
     return [];
   }
 
-  const result = calculateDraw(vial, getDoseQuantity(dose));
+  const result = calculateDraw(vial, { amount: dose.plannedAmount, unit: dose.unit });
   const notes = [
     isPending && result.status === 'available'
       ? describeSyringeLimit(result.volumeMl, vial.syringeCapacity)
