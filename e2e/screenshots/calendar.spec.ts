@@ -122,5 +122,9 @@ test('calendar before and after a cycle', async ({ page }) => {
   await pressButton(page, 'Back');
   await captureTodayDoses(page, 'calendar-next-doses', 'TB-500 · 2 mg');
   await openApp(page, { now: '2027-07-01T09:41' });
-  await captureTodayDoses(page, 'calendar-cycle-ended', 'The last dose of Spring block was');
+  await captureTodayDoses(
+    page,
+    'calendar-cycle-ended',
+    'The last dose of Spring block was planned',
+  );
 });

@@ -115,6 +115,15 @@ describe('shiftLaterDoses', () => {
     expect(findShift(cycle)).toBeNull();
   });
 
+  it('is offered after an extra dose that precedes the date taken', async () => {
+    const cycle = await createLateCycle();
+    cycle.logExtraDose('2027-02-09T09:00');
+
+    cycle.editComponent(requireValue(findShift(cycle)));
+
+    expect(cycle.listDoseDates()).toEqual(['02-01', '02-08', '02-09', '02-17', '02-24']);
+  });
+
   it('is not offered once a later extra dose is recorded', async () => {
     const cycle = await createLateCycle();
     cycle.clock.setDateTime('2027-02-12T09:00');

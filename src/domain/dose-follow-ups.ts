@@ -6,6 +6,7 @@ import {
   getDatePart,
   getEarlierDate,
   getWallClockTime,
+  type LocalDate,
 } from './dates';
 import { getDoseDate, isUpcoming, type Dose, type DoseDetail } from './dose';
 import { followsPlanAmount, RECENT_DOSE_MINUTES } from './dose-actions';
@@ -23,6 +24,29 @@ function listLaterDoses(saved: SavedComponent, dose: DoseDetail): Dose[] {
 }
 
 /**
+ * For a dose of an every-N-days plan that was planned for `scheduledAt` and taken late, returns the
+ * date N days after `actualAt`. Returns null if the pattern cannot be anchored there, or already is.
+ */
+export function findAnchorDateAfterLateDose(
+  component: NamedComponent,
+  { scheduledAt, actualAt }: Pick<Dose, 'scheduledAt' | 'actualAt'>,
+  now: Now,
+): LocalDate | null {
+  const { everyN, timesOfDay } = component;
+  if (everyN === null || timesOfDay.length > 1 || actualAt === null) {
+    return null;
+  }
+
+  const takenDate = getDatePart(actualAt);
+  const delayMinutes = countWallClockMinutes(scheduledAt, getWallClockTime(actualAt));
+  const isLate = takenDate > getDatePart(scheduledAt) && delayMinutes >= RECENT_DOSE_MINUTES;
+  const anchorDate = addDays(takenDate, everyN);
+  const canAnchor =
+    anchorDate !== component.anchorDate && anchorDate >= getFirstWholeDate(timesOfDay, now);
+  return isLate && canAnchor ? anchorDate : null;
+}
+
+/**
  * For a dose of an every-N-days plan that was taken on a later date, returns the component with
  * its remaining doses counted from that date. Returns null where that is not offered.
  */
@@ -32,31 +56,19 @@ export function shiftLaterDoses(
   now: Now,
 ): NamedComponent | null {
   const { startDate, component } = saved;
-  const { everyN, timesOfDay } = component;
-  if (
-    everyN === null ||
-    timesOfDay.length > 1 ||
-    dose.actualAt === null ||
-    dose.origin === 'unplanned'
-  ) {
+  const { actualAt } = dose;
+  if (actualAt === null || dose.origin === 'unplanned') {
     return null;
   }
 
-  const originalDose = dose.originalDose ?? dose;
-  const takenDate = getDatePart(dose.actualAt);
-  const delayMinutes = countWallClockMinutes(
-    originalDose.scheduledAt,
-    getWallClockTime(dose.actualAt),
+  const { scheduledAt } = dose.originalDose ?? dose;
+  const anchorDate = findAnchorDateAfterLateDose(component, { scheduledAt, actualAt }, now);
+  // An extra dose up to the date taken does not shorten the interval before `anchorDate`.
+  const laterDoses = listLaterDoses(saved, dose).filter(
+    (later) => later.origin !== 'unplanned' || getDoseDate(later) > getDatePart(actualAt),
   );
-  const isLate = takenDate > getDoseDate(originalDose) && delayMinutes >= RECENT_DOSE_MINUTES;
-  const laterDoses = listLaterDoses(saved, dose);
   const [nextDose] = laterDoses;
-  if (!isLate || !nextDose || !laterDoses.every((later) => isUpcoming(later, now))) {
-    return null;
-  }
-
-  const anchorDate = addDays(takenDate, everyN);
-  if (anchorDate === component.anchorDate || anchorDate < getFirstWholeDate(timesOfDay, now)) {
+  if (anchorDate === null || !nextDose || !laterDoses.every((later) => isUpcoming(later, now))) {
     return null;
   }
 

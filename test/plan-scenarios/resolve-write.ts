@@ -190,10 +190,12 @@ function resolveComponentWrite(
         ? createSaveCall(plan, shiftNextDose({ saved, draft: component, dose, date }))
         : null;
     }
-    case 'extendComponent':
+    case 'extendComponent': {
+      const saved = loadSavedComponent(context.database, plan, component);
       return listExtendableComponents(plan).includes(component)
-        ? createSaveCall(plan, extendComponent(component, command.dayCount, { startDate, now }))
+        ? createSaveCall(plan, extendComponent(saved, command.dayCount, now))
         : null;
+    }
     case 'logExtraDose': {
       const { id: componentId, amount, unit } = component;
       const takenAt = addMinutes(now.dateTime, -command.minutesAgo);

@@ -34,7 +34,7 @@ function describeLastDose(cycle: CycleWithDates, formatter: Formatter, today: Lo
     return `${cycle.name} has no planned doses.`;
   }
   const dateText = formatter.formatUnambiguousDate(cycle.lastDoseDate, today, 'monthDay');
-  return `The last dose of ${cycle.name} was ${preventLineBreaks(dateText)}.`;
+  return `The last dose of ${cycle.name} was planned for ${preventLineBreaks(dateText)}.`;
 }
 
 function CompletedCycle({

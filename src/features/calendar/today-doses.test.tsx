@@ -156,7 +156,7 @@ describe('the Calendar after the last dose of every cycle', () => {
   it('names the latest dose and its cycle', async () => {
     await startApp(OPTIONS);
 
-    expect(screen.getByText('The last dose of Winter was Feb 10.')).toBeOnTheScreen();
+    expect(screen.getByText('The last dose of Winter was planned for Feb 10.')).toBeOnTheScreen();
   });
 
   it('opens its summary', async () => {

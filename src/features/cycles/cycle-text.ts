@@ -20,8 +20,8 @@ export function formatCycleProgress(cycle: CycleWithDates, date: LocalDate): str
 }
 
 /**
- * Like `formatCycleProgress`, but returns "last dose was Aug 6" in the days that remain after the
- * last dose, when the cycle is already completed.
+ * Like `formatCycleProgress`, but returns "last dose was due Aug 6" in the days that remain after
+ * the last dose, when the cycle is already completed.
  */
 export function formatCurrentProgress(
   cycle: CycleWithDates,
@@ -34,6 +34,6 @@ export function formatCurrentProgress(
     return null;
   }
   return today > lastDoseDate
-    ? `last dose was ${formatter.formatDate(lastDoseDate, 'monthDay')}`
+    ? `last dose was due ${formatter.formatDate(lastDoseDate, 'monthDay')}`
     : progressText;
 }

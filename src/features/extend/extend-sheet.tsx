@@ -1,7 +1,10 @@
 import Joi from 'joi';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 
+import type { Database } from '@/db/database';
+import { loadSavedComponent } from '@/db/plan-edits';
 import { dayCountSchema } from '@/domain/component';
+import type { SavedComponent } from '@/domain/component-edit';
 import type { CyclePlan } from '@/domain/cycle';
 import { DAYS_PER_WEEK } from '@/domain/dates';
 import {
@@ -48,6 +51,12 @@ function parseCount(text: string, decimalSeparator: string): number | null {
   return result.error ? null : result.value.count;
 }
 
+function loadExtendableComponents(database: Database, plan: CyclePlan): SavedComponent[] {
+  return listExtendableComponents(plan).map((component) =>
+    loadSavedComponent(database, plan, component),
+  );
+}
+
 const ExtensionUnitControl = memo(SegmentedControl<ExtensionUnit>);
 
 function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
@@ -64,18 +73,20 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
   const countField = useTextField(control, 'count');
 
   const extendableComponents = useMemo(() => listExtendableComponents(plan), [plan]);
-  const listedComponents = extendableComponents.filter(
-    ({ id }) => selectedId === null || id === selectedId,
+  const listedComponents = useDatabaseQuery(loadExtendableComponents, plan).filter(
+    ({ component }) => selectedId === null || component.id === selectedId,
   );
-  const targetComponents =
-    selectedId === null ? listComponentsRunningToEnd(plan) : listedComponents;
+  const targetIds =
+    selectedId === null ? listComponentsRunningToEnd(plan).map(({ id }) => id) : [selectedId];
+  const targetComponents = listedComponents.filter(({ component }) =>
+    targetIds.includes(component.id),
+  );
   const count = parseCount(countField.value, decimalSeparator);
   const daysPerUnit = unit === 'week' ? DAYS_PER_WEEK : 1;
-  const components = plan.components.map((component) =>
-    count !== null && targetComponents.includes(component)
-      ? extendComponent(component, count * daysPerUnit, { startDate: plan.startDate, now })
-      : component,
-  );
+  const components = plan.components.map((component) => {
+    const target = targetComponents.find((saved) => saved.component.id === component.id);
+    return target && count !== null ? extendComponent(target, count * daysPerUnit, now) : component;
+  });
   const extendedPlan = { ...plan, components };
   const { edits, refusalMessage } = useDatabaseQuery(getPlanPreview, extendedPlan, now);
 
@@ -132,11 +143,11 @@ function ExtendForm({ plan }: { plan: CyclePlan }): ReactElement {
         />
       </HeroNumberField>
       <RowGroup>
-        {listedComponents.map((component) => (
+        {listedComponents.map((saved) => (
           <ExtensionRow
-            key={component.id}
-            component={component}
-            addedDoses={edits.find((edit) => edit.component.id === component.id)?.addedDoses}
+            key={saved.component.id}
+            saved={saved}
+            addedDoses={edits.find((edit) => edit.component.id === saved.component.id)?.addedDoses}
           />
         ))}
       </RowGroup>

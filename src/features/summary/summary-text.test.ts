@@ -12,7 +12,7 @@ it.each([
 
 it.each([
   ['2027-02-22', 'day 22 of 28'],
-  ['2027-02-23', 'last dose was Feb 22'],
+  ['2027-02-23', 'last dose was due Feb 22'],
   ['2027-03-01', '28 days'],
 ])('on %s describes four weekly doses from 02-01 as "%s"', async (today, expectedText) => {
   const cycle = await createTestCycle(WEEKLY);

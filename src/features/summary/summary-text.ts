@@ -8,7 +8,7 @@ import { formatCount } from '@/domain/plural';
 import type { Period } from '@/domain/summary-periods';
 import { formatCurrentProgress } from '@/features/cycles/cycle-text';
 
-/** Returns "42 days", "day 19 of 42", "last dose was Aug 6" or "ended after 19 days". */
+/** Returns "42 days", "day 19 of 42", "last dose was due Aug 6" or "ended after 19 days". */
 export function formatCycleLength(
   cycle: CycleWithDates,
   formatter: Formatter,
