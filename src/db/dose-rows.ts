@@ -21,7 +21,7 @@ export function addSearchMargin({ startDate, endDate }: DateRange): DateRange {
 }
 
 /** Returns the dates to search around `sortedDoses`, which are in time order. */
-export function getSearchRange(sortedDoses: Dose[]): DateRange | undefined {
+export function getSearchRange(sortedDoses: Pick<Dose, 'scheduledAt'>[]): DateRange | undefined {
   const [firstDose] = sortedDoses;
   const lastDose = sortedDoses.at(-1);
   if (!firstDose || !lastDose) {

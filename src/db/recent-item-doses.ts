@@ -1,7 +1,7 @@
 import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { DateRange, Timestamp } from '@/domain/dates';
-import type { DoseDetail } from '@/domain/dose';
+import type { Dose } from '@/domain/dose';
 import { groupByKey } from '@/domain/group-by';
 import { getItemKey } from '@/domain/item';
 import type { ItemDose, TakenItemDose } from '@/domain/item-doses';
@@ -63,7 +63,7 @@ const getMostRecentDosesQuery = prepareOnce((database) => {
  */
 export function listMostRecentDoses(
   database: Database,
-  pendingDoses: DoseDetail[],
+  pendingDoses: Pick<Dose, 'scheduledAt'>[],
 ): MostRecentDose[] {
   const range = getSearchRange(pendingDoses);
   const rows = range ? getMostRecentDosesQuery(database).all({ ...range }) : [];

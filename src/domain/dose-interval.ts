@@ -41,8 +41,10 @@ export function getMinIntervalDays(pattern: FrequencyPattern): number {
   }
 }
 
+type DoseWithSchedule = Pick<DoseDetail, 'scheduledAt' | 'originalDose' | 'schedule'>;
+
 /** Returns the least time that the plan leaves before `dose`, or before its original if it moved. */
-function getPlannedIntervalMinutes(dose: DoseDetail): number {
+function getPlannedIntervalMinutes(dose: DoseWithSchedule): number {
   const { scheduledAt } = dose.originalDose ?? dose;
   const date = getDatePart(scheduledAt);
   const previousDate = addDays(date, -getMinIntervalDays(dose.schedule));
@@ -57,7 +59,7 @@ function getPlannedIntervalMinutes(dose: DoseDetail): number {
 }
 
 /** Whether `dose` follows the planned time `previousAt` far sooner than its plan spaces two doses. */
-export function isIntervalShort(previousAt: LocalDateTime, dose: DoseDetail): boolean {
+export function isIntervalShort(previousAt: LocalDateTime, dose: DoseWithSchedule): boolean {
   const intervalMinutes = countWallClockMinutes(previousAt, dose.scheduledAt);
   return intervalMinutes <= SHORT_INTERVAL_RATIO * getPlannedIntervalMinutes(dose);
 }

@@ -29,6 +29,12 @@ export function findNextDose(edit: ComponentEdit, now: Now): GeneratedDose | und
   return findEarliestDose(candidates);
 }
 
+/** Returns the dose that `dose` was rescheduled from, if both are in `keptDoses`. */
+export function findOriginalDose(keptDoses: Dose[], dose: GeneratedDose): Dose | undefined {
+  const savedDose = keptDoses.find((other) => other === dose);
+  return savedDose && keptDoses.find((other) => other.rescheduledToDoseId === savedDose.id);
+}
+
 /**
  * Returns the date whose amount the next pending dose has, from `today` on. For a moved dose that
  * is the date of its original.
@@ -45,10 +51,7 @@ export function findNextAmountDate(
   if (!nextDose) {
     return undefined;
   }
-  const savedDose = pendingDoses.find((dose) => dose === nextDose);
-  const originalDose =
-    savedDose && keptDoses.find((dose) => dose.rescheduledToDoseId === savedDose.id);
-  return getDoseDate(originalDose ?? nextDose);
+  return getDoseDate(findOriginalDose(keptDoses, nextDose) ?? nextDose);
 }
 
 function findNewAnchorDate({ component, previousComponent }: ComponentEdit): LocalDate | null {

@@ -51,7 +51,7 @@ export function findJustTakenAt(itemDoses: ItemDose[], now: Now): Timestamp | un
  * Whether `other` was planned before `dose`, and taken less than halfway to it. Two components of
  * one item can alternate like this by design.
  */
-function precedesAsPlanned(other: TakenItemDose, dose: ItemDose): boolean {
+function precedesAsPlanned(other: TakenItemDose, dose: Pick<Dose, 'scheduledAt'>): boolean {
   const plannedMinutes = countWallClockMinutes(other.scheduledAt, dose.scheduledAt);
   const delayMinutes = countWallClockMinutes(other.scheduledAt, getWallClockTime(other.actualAt));
   return other.origin === 'plan' && plannedMinutes > 0 && delayMinutes < plannedMinutes / 2;
@@ -62,7 +62,10 @@ function precedesAsPlanned(other: TakenItemDose, dose: ItemDose): boolean {
  * its components, in order of `actualAt`. Once the component of `dose` has one, another
  * component's is ignored if it precedes `dose` as planned.
  */
-export function findLastTakenAt(dose: ItemDose, takenDoses: TakenItemDose[]): Timestamp | null {
+export function findLastTakenAt(
+  dose: Pick<Dose, 'componentId' | 'scheduledAt'>,
+  takenDoses: TakenItemDose[],
+): Timestamp | null {
   const ownDose = takenDoses.find(({ componentId }) => componentId === dose.componentId);
   const lastDose = takenDoses.findLast(
     (other) => ownDose === undefined || other === ownDose || !precedesAsPlanned(other, dose),

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listCycleComponents } from '@/db/components';
 
 import { WEEKLY } from '../../../test/create-test-cycle';
 import { startApp } from '../../../test/render-app';
-import { fillField, pressButton, selectOption } from '../../../test/screen-actions';
+import { fillField, flushUpdates, pressButton, selectOption } from '../../../test/screen-actions';
 import { startRunningCycle } from '../../../test/start-running-cycle';
 
 async function openExtendSheet(...components: object[]) {
@@ -85,5 +86,34 @@ describe('Extend', () => {
     await pressButton('Review extension');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+});
+
+describe("Extend after Monday's last dose was taken on Saturday", () => {
+  async function openAfterLateDose() {
+    await startApp({
+      now: '2027-02-06T09:00',
+      cycles: [{ components: [{ frequency: 'weekdays', weekdays: [1], durationDays: 7 }] }],
+      path: '/day/2027-02-01',
+    });
+    await pressButton(/^Mark taken/);
+    await pressButton(/^Just now/);
+    act(() => router.navigate('/extend/cycle-1'));
+    await flushUpdates();
+  }
+
+  it('names the date taken', async () => {
+    await openAfterLateDose();
+
+    expect(screen.getByText('Last dose today')).toBeOnTheScreen();
+  });
+
+  it("warns in the review that Monday's dose follows too soon", async () => {
+    await openAfterLateDose();
+
+    await fillField('Extend by', '1');
+    await pressButton('Review extension');
+
+    expect(screen.getByText(/much sooner than usual .* today, 9:00 AM/)).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,7 @@ import {
   listRemovedDoses,
   type ComponentEdit,
 } from '@/domain/component-edit';
-import type { LocalDate } from '@/domain/dates';
+import type { LocalDate, LocalDateTime } from '@/domain/dates';
 import { findDoseShift } from '@/domain/dose-changes';
 import {
   findLastTakenTime,
@@ -30,12 +30,14 @@ import { StatRow, type Stat } from '@/ui/stat-row';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
-import { describeEdit, describeUnshiftedDose } from './edit-descriptions';
+import { describeEdit, describeShortInterval, describeUnshiftedDose } from './edit-descriptions';
 import { describeShortGap, type ShortGap } from './short-gaps';
 
 interface ComponentEditCardProps {
   edit: ComponentEdit;
   shortGap?: ShortGap;
+  /** When the item was last taken, if the interval to the next dose is short. */
+  recentTakenTime?: LocalDateTime;
   startDate: LocalDate;
   now: Now;
   correctsUnit: boolean;
@@ -45,6 +47,7 @@ interface ComponentEditCardProps {
 export function ComponentEditCard({
   edit,
   shortGap,
+  recentTakenTime,
   startDate,
   now,
   correctsUnit,
@@ -57,7 +60,7 @@ export function ComponentEditCard({
   const unshiftedDose = findUnshiftedNextDose(edit, now);
   const scaleChange = getUnitScaleChange(edit);
   const correctableCount = listUnitCorrectableDoses(edit).length;
-  const lastTakenTime = findLastTakenTime(edit);
+  const lastTakenTime = recentTakenTime ?? findLastTakenTime(edit);
   const nextDose = findNextDose(edit, now);
   // A dose that is due from before midnight keeps its own unit.
   const nextDoseUnit = edit.keptDoses.find((dose) => dose === nextDose)?.unit ?? component.unit;
@@ -97,6 +100,13 @@ export function ComponentEditCard({
             </Text>
           ))}
         </View>
+        {recentTakenTime !== undefined && (
+          <Banner
+            icon={TriangleAlert}
+            tone="warning"
+            message={describeShortInterval(recentTakenTime, formatter, now.date)}
+          />
+        )}
         {shortGap && (
           <Banner
             icon={TriangleAlert}

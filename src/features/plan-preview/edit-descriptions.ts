@@ -1,6 +1,6 @@
 import type { NamedComponent } from '@/domain/component';
 import { listChangedDoses, type ComponentEdit } from '@/domain/component-edit';
-import { countDaysBetween, getTimePart, type LocalDate } from '@/domain/dates';
+import { countDaysBetween, getTimePart, type LocalDate, type LocalDateTime } from '@/domain/dates';
 import { getDoseDate, type Dose } from '@/domain/dose';
 import { findDoseShift, listPlannedAmountChanges, type AmountChange } from '@/domain/dose-changes';
 import { findNextDose, findScheduleStart } from '@/domain/edit-preview';
@@ -15,6 +15,7 @@ import {
 } from '@/domain/plan-text';
 import { formatCount } from '@/domain/plural';
 import type { Now } from '@/domain/time';
+import { preventTimeBreak } from '@/features/doses/dose-text';
 import { preventLineBreaks } from '@/ui/prevent-line-breaks';
 
 interface DescriptionContext {
@@ -170,5 +171,14 @@ export function describeUnshiftedDose(dose: Dose, formatter: Formatter, today: L
   const dateText = preventLineBreaks(formatter.formatInlineDate(getDoseDate(dose), today));
   const timeText = preventLineBreaks(formatter.formatTime(getTimePart(dose.scheduledAt)));
   const amountText = preventLineBreaks(formatter.formatAmount(dose.plannedAmount, dose.unit));
-  return `If you keep the plan, the next dose is ${dateText}, ${timeText} (${amountText}).`;
+  return `Without this change, the next dose is ${dateText}, ${timeText} (${amountText}).`;
+}
+
+export function describeShortInterval(
+  takenTime: LocalDateTime,
+  formatter: Formatter,
+  today: LocalDate,
+): string {
+  const takenText = preventTimeBreak(formatter.formatInlineDateTime(takenTime, today));
+  return `The next dose comes much sooner than usual after the one you took ${takenText}.`;
 }

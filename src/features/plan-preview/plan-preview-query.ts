@@ -3,9 +3,11 @@ import { listPlanEdits } from '@/db/plan-edits';
 import { listClosingVialNames } from '@/db/vial-renames';
 import type { ComponentEdit } from '@/domain/component-edit';
 import type { CyclePlan } from '@/domain/cycle';
+import type { LocalDateTime } from '@/domain/dates';
 import type { Now } from '@/domain/time';
 import { UserFacingError } from '@/domain/user-facing-error';
 
+import { findRecentTakenTime } from './recent-taken-time';
 import { listShortGaps, type ShortGap } from './short-gaps';
 
 interface PlanPreview {
@@ -27,13 +29,21 @@ export function getPlanPreview(database: Database, plan: CyclePlan, now: Now): P
   }
 }
 
+interface PlanPreviewWithGaps extends PlanPreview {
+  shortGaps: ShortGap[];
+  recentTakenTimesByComponentId: Map<string, LocalDateTime | undefined>;
+}
+
 /** Also reads other cycles, which a form that previews each keystroke does not need. */
 export function getPlanPreviewWithGaps(
   database: Database,
   plan: CyclePlan,
   now: Now,
-): PlanPreview & { shortGaps: ShortGap[] } {
+): PlanPreviewWithGaps {
   const preview = getPlanPreview(database, plan, now);
   const context = { startDate: plan.startDate, edits: preview.edits, today: now.date };
-  return { ...preview, shortGaps: listShortGaps(database, context) };
+  const recentTakenTimesByComponentId = new Map(
+    preview.edits.map((edit) => [edit.component.id, findRecentTakenTime(database, edit, now)]),
+  );
+  return { ...preview, shortGaps: listShortGaps(database, context), recentTakenTimesByComponentId };
 }

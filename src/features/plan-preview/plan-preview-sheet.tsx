@@ -20,7 +20,7 @@ function formatSubtitle(itemCount: number, correctsUnit: boolean): string {
   const historyText = correctsUnit
     ? 'The unit of past doses changes too.'
     : 'Logged doses stay as they are.';
-  return itemCount > 1 ? `${itemCount} items change.\n${historyText}` : historyText;
+  return itemCount > 1 ? `${itemCount} items to review.\n${historyText}` : historyText;
 }
 
 function PlanPreviewContent({
@@ -33,11 +33,8 @@ function PlanPreviewContent({
 }: PlanPreviewRequest): ReactElement {
   const now = useNow();
   const closeScreen = useCloseScreen();
-  const { edits, shortGaps, closingVialNames, refusalMessage } = useDatabaseQuery(
-    getPlanPreviewWithGaps,
-    plan,
-    now,
-  );
+  const { edits, shortGaps, recentTakenTimesByComponentId, closingVialNames, refusalMessage } =
+    useDatabaseQuery(getPlanPreviewWithGaps, plan, now);
   const { isSaving, commitCycle } = useSaveCycle();
   const [unitCorrectionIds, setUnitCorrectionIds] = useState<string[]>([]);
 
@@ -89,6 +86,7 @@ function PlanPreviewContent({
           key={edit.component.id}
           edit={edit}
           shortGap={shortGaps.find(({ componentId }) => componentId === edit.component.id)}
+          recentTakenTime={recentTakenTimesByComponentId.get(edit.component.id)}
           startDate={plan.startDate}
           now={now}
           correctsUnit={unitCorrectionIds.includes(edit.component.id)}

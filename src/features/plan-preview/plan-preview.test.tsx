@@ -21,10 +21,10 @@ describe('the preview of a shift', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says how many items change', async () => {
+  it('says how many items it lists', async () => {
     await takeLateDose([{ components: [WEEKLY, { ...WEEKLY, startOffsetDays: 28 }] }]);
 
-    expect(screen.getByText(/^2 items change\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 items to review\./)).toBeOnTheScreen();
   });
 
   it('names the next dose of the unchanged plan', async () => {
@@ -33,7 +33,7 @@ describe('the preview of a shift', () => {
     await takeLateDose([{ components: [{ ...WEEKLY, amountSteps }] }]);
 
     expect(
-      screen.getByText('If you keep the plan, the next dose is tomorrow, 8:00 AM (500 mcg).'),
+      screen.getByText('Without this change, the next dose is tomorrow, 8:00 AM (500 mcg).'),
     ).toBeOnTheScreen();
   });
 
