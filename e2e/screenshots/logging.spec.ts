@@ -35,6 +35,17 @@ test('an extra dose beside a missed one', async ({ page }) => {
   await captureScreen(page, 'catch-up-last-taken');
 });
 
+test('an extra dose logged as the missed one', async ({ page }) => {
+  await openApp(page, { sample: 'design' });
+  await openApp(page, { now: '2027-01-09T09:41', path: '/extra-dose' });
+  await pressButton(page, /^TB-500/);
+  await fillField(page, 'Amount taken', '1.5');
+  await fillField(page, 'Note', 'End of the vial');
+  await pressButton(page, 'Log it');
+  await page.getByText('Actual', { exact: true }).waitFor();
+  await captureScreen(page, 'dose-edit-from-extra-dose');
+});
+
 test('a weekly dose taken late, and undone', async ({ page }) => {
   await openApp(page, { now: '2027-01-05T07:00' });
   await pressButton(page, 'I understand');

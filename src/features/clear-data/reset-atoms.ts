@@ -1,5 +1,6 @@
 import { WEIGHT_TYPE } from '@/domain/metric';
 import { swipedDateAtom } from '@/features/calendar/calendar-screen';
+import { doseDraftAtom } from '@/features/dose-edit/dose-draft';
 import { itemPickerRequestAtom, newBlendRequestAtom } from '@/features/item-picker/use-item-picker';
 import { selectedMetricTypeIdAtom } from '@/features/metrics/selected-metric-type';
 import { planPreviewRequestAtom } from '@/features/plan-preview/use-plan-preview';
@@ -21,6 +22,7 @@ export function resetAtoms(store: Runtime['store']): void {
   store.set(tappedReminderDateAtom, null);
 
   // A screen consumes its request when it opens. These remain if the paywall opened instead.
+  store.set(doseDraftAtom, null);
   store.set(itemPickerRequestAtom, null);
   store.set(newBlendRequestAtom, null);
   store.set(newVialRequestAtom, null);

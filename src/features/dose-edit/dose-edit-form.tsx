@@ -25,6 +25,7 @@ import { SegmentedControl, type SegmentOption } from '@/ui/segmented-control';
 import { Sheet } from '@/ui/sheet';
 import { SwitchRow } from '@/ui/switch-row';
 
+import { getDraftValues, useDoseDraft } from './dose-draft';
 import {
   doseFormSchema,
   getInitialTakenAt,
@@ -67,18 +68,21 @@ export const DoseEditForm = memo(function DoseEditForm({
   const plan = useDatabaseQuery(getComponent, dose.componentId);
   const doseToTake = dose.state === 'skipped' ? resetDose(dose, plan, now.date) : dose;
 
+  const savedValues: DoseFormValues = {
+    state: dose.state === 'pending' ? 'taken' : dose.state,
+    amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
+    takenAt: getInitialTakenAt(dose, now),
+    site: dose.site,
+    selectedVialId: undefined,
+    note: dose.note ?? '',
+  };
+  const draft = useDoseDraft(dose.id);
   const { control, formState, handleSubmit } = useSchemaForm<DoseFormValues, DoseFormOutput>(
     doseFormSchema,
-    {
-      state: dose.state === 'pending' ? 'taken' : dose.state,
-      amount: formatter.formatNumber(doseToTake.amountTaken ?? doseToTake.plannedAmount),
-      takenAt: getInitialTakenAt(dose, now),
-      site: dose.site,
-      selectedVialId: undefined,
-      note: dose.note ?? '',
-    },
+    draft ? getDraftValues(draft, doseToTake, savedValues.amount) : savedValues,
   );
-  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
+  const hasUnsavedChanges = formState.isDirty || draft !== null;
+  const { closeWithoutPrompt } = useDiscardGuard(hasUnsavedChanges);
   const { value: state, onChange: setState } = useController({ control, name: 'state' }).field;
 
   const typedAmount = parseDecimal(
@@ -190,7 +194,7 @@ export const DoseEditForm = memo(function DoseEditForm({
       <DoseOptions
         dose={dose}
         now={now}
-        hasUnsavedChanges={formState.isDirty}
+        hasUnsavedChanges={hasUnsavedChanges}
         onDone={closeWithoutPrompt}
       />
       <Footnote>

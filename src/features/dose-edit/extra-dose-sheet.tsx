@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useSetAtom } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
@@ -23,6 +24,7 @@ import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { useTextField } from '@/ui/use-text-field';
 
+import { doseDraftAtom } from './dose-draft';
 import {
   doseFormSchema,
   getTakenAtError,
@@ -51,22 +53,23 @@ function ExtraDoseForm({
 }): ReactElement {
   const { id: componentId, itemName, unit } = target.component;
   const now = useNow();
+  const setDraft = useSetAtom(doseDraftAtom);
   const writeDose = useDatabaseMutation(logExtraDose, {
     successMessage: 'Extra dose logged',
     isSingleUse: true,
   });
-  const { control, formState, handleSubmit } = useSchemaForm<DoseFormValues, DoseFormOutput>(
-    doseFormSchema,
-    {
-      state: 'taken',
-      amount: '',
-      takenAt: combineDateAndTime(date, getTimePart(now.dateTime)),
-      site: null,
-      selectedVialId: undefined,
-      note: '',
-    },
-  );
-  const { closeWithoutPrompt } = useDiscardGuard(formState.isDirty);
+  const { control, formState, getValues, handleSubmit } = useSchemaForm<
+    DoseFormValues,
+    DoseFormOutput
+  >(doseFormSchema, {
+    state: 'taken',
+    amount: '',
+    takenAt: combineDateAndTime(date, getTimePart(now.dateTime)),
+    site: null,
+    selectedVialId: undefined,
+    note: '',
+  });
+  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(formState.isDirty);
   const { value: takenAt, onChange: setTakenAt } = useController({
     control,
     name: 'takenAt',
@@ -78,13 +81,28 @@ function ExtraDoseForm({
     }
   }
 
+  function openPlannedDose(doseId: string): void {
+    if (!formState.isDirty) {
+      router.replace(`/dose/${doseId}`);
+      return;
+    }
+    setDraft({ doseId, values: getValues(), unit });
+    disableGuard();
+    router.replace(`/dose/${doseId}?state=taken`);
+  }
+
   return (
     <Sheet
       title="Extra dose"
       subtitle={`${itemName} · ${target.cycleName}`}
       footer={<Button title="Log dose" onPress={() => void handleSubmit(saveDose)()} />}
     >
-      <UnloggedDoseBanner item={target.component} date={getDatePart(takenAt)} now={now} />
+      <UnloggedDoseBanner
+        item={target.component}
+        date={getDatePart(takenAt)}
+        now={now}
+        onOpenDose={openPlannedDose}
+      />
       <AmountField control={control} unit={unit} />
       <DateTimeRows
         value={takenAt}

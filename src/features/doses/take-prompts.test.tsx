@@ -229,4 +229,58 @@ describe("the extra-dose sheet, while last night's dose is pending,", () => {
 
     expect(listTakenDoses(app)).toMatchObject([{ scheduledAt: '2027-02-01T22:00' }]);
   });
+
+  it('logs that dose with the entered amount, time and note', async () => {
+    const app = await startAfterMidnight([NIGHTLY], '/extra-dose');
+    await fillField('Amount taken', '200');
+    await fillField('Date', '2027-02-01');
+    await fillField('Time', '23:15');
+    await fillField('Note', 'Late dinner');
+
+    await pressButton('Log it');
+    await pressButton('Mark taken');
+
+    expect(listTakenDoses(app)).toMatchObject([
+      {
+        scheduledAt: '2027-02-01T22:00',
+        amountTaken: 200,
+        actualAt: '2027-02-01T23:15:00-05:00',
+        note: 'Late dinner',
+      },
+    ]);
+  });
+
+  it('keeps the planned amount if none was entered', async () => {
+    await startAfterMidnight([NIGHTLY], '/extra-dose');
+    await fillField('Note', 'Late dinner');
+
+    await pressButton('Log it');
+
+    expect(screen.getByLabelText('Amount taken')).toHaveDisplayValue('250');
+  });
+
+  it('clears the entered amount if that dose has another unit', async () => {
+    const app = await createOnboardedApp({
+      now: '2027-02-02T00:30',
+      cycles: [{ components: [NIGHTLY] }],
+    });
+    const plan = buildCyclePlan({ components: [{ ...NIGHTLY, amount: 0.5, unit: 'mg' }] });
+    app.commitWrite(saveCycle, { plan });
+    await renderApp(app, '/extra-dose');
+    await fillField('Amount taken', '0.5');
+
+    await pressButton('Log it');
+
+    expect(screen.getByLabelText('Amount taken')).toHaveDisplayValue('');
+  });
+
+  it('asks before the entered values are discarded from that dose', async () => {
+    await startAfterMidnight([NIGHTLY], '/extra-dose');
+    await fillField('Amount taken', '200');
+    await pressButton('Log it');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
@@ -19,6 +18,7 @@ interface UnloggedDoseBannerProps {
   /** The date of the extra dose. */
   date: LocalDate;
   now: Now;
+  onOpenDose: (doseId: string) => void;
 }
 
 /** Names the due or missed dose that an extra dose of `item` could duplicate, and opens it. */
@@ -26,6 +26,7 @@ export function UnloggedDoseBanner({
   item,
   date,
   now,
+  onOpenDose,
 }: UnloggedDoseBannerProps): ReactElement | null {
   const formatter = useFormatter();
   const range = { startDate: addDays(date, -CATCH_UP_DAY_COUNT), endDate: date };
@@ -41,7 +42,7 @@ export function UnloggedDoseBanner({
       icon={TriangleAlert}
       tone="warning"
       message={`The dose for ${plannedText} is not logged`}
-      action={{ title: 'Log it', onPress: () => router.replace(`/dose/${dose.id}`) }}
+      action={{ title: 'Log it', onPress: () => onOpenDose(dose.id) }}
     />
   );
 }
