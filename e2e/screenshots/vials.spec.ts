@@ -154,6 +154,25 @@ test('the next vial of a deleted blend', async ({ page }) => {
   await captureScreen(page, 'vial-review-units');
 });
 
+test('the vial of a new recipe that no cycle has', async ({ page }) => {
+  await openApp(page, { sample: 'design', path: '/editor/blend?blendId=night-blend' });
+  await captureScreen(page, 'blend-switch-notice');
+  await page
+    .getByLabel(/^Amount of/)
+    .first()
+    .fill('8');
+  await pressButton(page, 'Save blend');
+  await openTab(page, 'Cycles');
+  await pressButton(page, /^Vials/);
+  await pressButton(page, 'New vial');
+  await pressButton(page, 'Something else');
+  await pressButton(page, /^Night blend/);
+  await fillField(page, 'Liquid', '2');
+  await pressButton(page, 'Save vial');
+  await page.getByText(/^Your plan has another recipe/).waitFor();
+  await captureScreen(page, 'vial-new-recipe');
+});
+
 test('a plan in IU', async ({ page }) => {
   await openApp(page, { now: '2027-01-08T07:41' });
   await pressButton(page, 'I understand');

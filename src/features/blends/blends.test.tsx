@@ -68,6 +68,12 @@ describe('a blend with logged doses', () => {
     expect(screen.getByText(/existing cycles keep the old recipe/)).toBeOnTheScreen();
   });
 
+  it('says how to switch a cycle to the new recipe', async () => {
+    await openUsedBlend();
+
+    expect(screen.getByText(/Edit plan.*Change item/)).toBeOnTheScreen();
+  });
+
   it('is listed once, with its new recipe, after an edit', async () => {
     await openUsedBlend();
 

@@ -6,6 +6,8 @@ import { listOpenVials } from '@/db/vial-queries';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 
+import { SWITCH_RECIPE_TEXT } from './recipe-text';
+
 /** Says what a change of the ingredients does to the blend's cycles and vial. */
 export const RecipeNotice = memo(function RecipeNotice({
   blendId,
@@ -22,7 +24,7 @@ export const RecipeNotice = memo(function RecipeNotice({
   if (effects.length === 0) {
     return null;
   }
-  return (
-    <Banner icon={Info} message={`If you change the ingredients, ${effects.join(' and ')}.`} />
-  );
+  const effectText = `If you change the ingredients, ${effects.join(' and ')}.`;
+  const message = hasFixedRecipe ? `${effectText} ${SWITCH_RECIPE_TEXT}` : effectText;
+  return <Banner icon={Info} message={message} />;
 });

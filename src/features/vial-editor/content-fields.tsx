@@ -8,6 +8,7 @@ import { getItemName } from '@/domain/item';
 import { CONTENT_UNITS } from '@/domain/vial';
 import { sumContent } from '@/domain/vial-conversion';
 import { formatQuantity } from '@/features/vials/vial-text';
+import { SWITCH_RECIPE_TEXT } from '@/features/blends/recipe-text';
 import { useFormatter } from '@/state/formatter-context';
 import { Banner } from '@/ui/banner';
 import { HeroNumberField } from '@/ui/hero-number-field';
@@ -69,7 +70,7 @@ export const RecipeRows = memo(function RecipeRows({
         <Banner
           icon={TriangleAlert}
           tone="warning"
-          message="This blend has since been changed or deleted. Check that your vial holds this recipe."
+          message={`This blend has since been changed or deleted. Check that your vial holds this recipe. ${SWITCH_RECIPE_TEXT}`}
         />
       )}
       <SectionHeader

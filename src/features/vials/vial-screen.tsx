@@ -28,6 +28,7 @@ import { Text } from '@/ui/text';
 import { LevelBar } from './level-bar';
 import { NextDraws } from './next-draws';
 import { listSupplySentences, listSupplyStats, type Supply } from './supply-text';
+import { UnusedVialNotice } from './unused-vial-notice';
 import { useNewVial } from './use-new-vial';
 import { useRouteVial } from './use-route-vial';
 import { formatAge, formatContent, formatSyringeSize } from './vial-text';
@@ -63,12 +64,7 @@ function OpenVialSummary({ vial, today }: SectionProps): ReactElement {
       {isPastDiscardDate(vial, today) && (
         <Banner icon={TriangleAlert} tone="warning" message="This vial is past its discard date." />
       )}
-      {plannedDoses.length === 0 && (
-        <Banner
-          icon={Info}
-          message="No planned dose uses this vial, so there is nothing to convert."
-        />
-      )}
+      {plannedDoses.length === 0 && <UnusedVialNotice vial={vial} today={today} />}
       <NextDraws vial={vial} plannedDoses={plannedDoses} today={today} />
       <SupplyCard vial={vial} forecast={forecastSupply(vial, plannedDoses)} today={today} />
     </>
