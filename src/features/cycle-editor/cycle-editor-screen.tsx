@@ -48,7 +48,11 @@ function CycleEditor({ initialPlan, isNew, isRepeat }: CycleEditorProps): ReactE
     ...initialPlan,
     notes: initialPlan.notes ?? '',
   });
-  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(isNew || formState.isDirty);
+  // The first item of a new cycle is entered before this form mounts. A repeat's items are copies.
+  const hasEnteredFirstItem = isNew && !isRepeat;
+  const { closeWithoutPrompt, disableGuard } = useDiscardGuard(
+    formState.isDirty || hasEnteredFirstItem,
+  );
   const [startDate, components] = useWatch({ control, name: ['startDate', 'components'] });
   const draftPlan = useMemo(
     () => ({ ...initialPlan, startDate, components }),

@@ -98,6 +98,27 @@ describe('a repeated cycle', () => {
     ]);
   });
 
+  it('closes without a question while it is unedited', async () => {
+    await startRunningCycle({ path: '/cycle/cycle-1' });
+    await pressButton('Repeat cycle');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Repeat cycle' })).toBeOnTheScreen();
+  });
+
+  it('asks before an edit of its item is discarded', async () => {
+    await startRunningCycle({ path: '/cycle/cycle-1' });
+    await pressButton('Repeat cycle');
+    await pressButton(/^BPC-157, 250/);
+    await fillField('Amount per dose', '300');
+    await pressButton('Done');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it("keeps its source's number of doses when its start date changes", async () => {
     await startApp({
       cycles: [{ components: [{ frequency: 'weekdays', weekdays: [1, 4], durationDays: 8 }] }],
