@@ -1,4 +1,4 @@
-import { listPlannedTicks } from './strip-ticks';
+import { listPlannedTicks, listStripTicks } from './strip-ticks';
 
 it.each([
   ['weekly', [0, 7, 14, 21], [0, 7, 14, 21]],
@@ -7,4 +7,15 @@ it.each([
   const ticks = listPlannedTicks(dayIndexes, 2);
 
   expect(ticks.map((tick) => tick.centerDayIndex)).toEqual(expected);
+});
+
+it('shows a skipped dose that shares its bucket with a taken one', () => {
+  const counts = { taken: 1, skipped: 1, planned: 0, missed: 0, rescheduled: 0 };
+
+  const ticks = listStripTicks(
+    [{ componentId: 'cycle-1-0', centerDayIndex: 0.5, ...counts }],
+    'cycle-1-0',
+  );
+
+  expect(ticks).toEqual([{ centerDayIndex: 0.5, status: 'skipped' }]);
 });

@@ -5,7 +5,7 @@ import { groupByKey } from '@/domain/group-by';
 /** More ticks than this would merge into a solid line on a phone. */
 const MAX_TICK_COUNT = 92;
 /** A tick that stands for several doses shows the first of these that any of them has. */
-const STATUS_PRIORITY: DoseStatus[] = ['missed', 'planned', 'taken', 'skipped', 'rescheduled'];
+const STATUS_PRIORITY: DoseStatus[] = ['missed', 'planned', 'skipped', 'taken', 'rescheduled'];
 
 export interface StripTick {
   /** The middle of its doses. The middle of its bucket would space regular doses unevenly. */
