@@ -113,7 +113,7 @@ function JournalEditor({ entryId, entry, defaultDate }: RouteEntry<JournalEntry>
             <SaveStatus status={status} textLength={draft.text.length} />
           </View>
           {status === 'failed' ? (
-            <Button title="Try again" size="medium" onPress={saveDraft} />
+            <Button title="Retry" size="medium" onPress={saveDraft} />
           ) : (
             <Button title="Done" size="medium" style={styles.doneButton} onPress={finishEditing} />
           )}

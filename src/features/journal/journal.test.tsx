@@ -154,7 +154,7 @@ describe('a failed save', () => {
   });
 
   it('can be repeated', async () => {
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(listTexts(app)).toEqual(['Changed']);
   });

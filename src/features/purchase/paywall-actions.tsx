@@ -37,7 +37,7 @@ export function PaywallActions(): ReactElement {
       case 'loading':
         return <BusyButton title="Getting the price…" />;
       case 'unavailable':
-        return <Button title="Try again" onPress={retryPrice} />;
+        return <Button title="Retry" onPress={retryPrice} />;
       case 'ready':
         return (
           <Button title={`Buy for ${price.text}`} onPress={() => startRequest('requestPurchase')} />

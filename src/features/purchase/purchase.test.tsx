@@ -61,14 +61,14 @@ describe('the paywall', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('loads the price after "Try again"', async () => {
+  it('loads the price after "Retry"', async () => {
     silenceConsole('warn');
     const app = await launchAfterTrial(({ services }) =>
       services.billing.setResponse('unavailable'),
     );
     app.services.billing.setResponse('purchased');
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByRole('button', { name: BUY })).toBeOnTheScreen();
   });
