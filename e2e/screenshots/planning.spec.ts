@@ -146,6 +146,54 @@ test('extension onto the day of a moved dose', async ({ page }) => {
   await captureScreen(page, 'plan-preview-moved-dose');
 });
 
+test('extension after a late last dose', async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await saveNewCycle(page);
+  await openApp(page, { now: '2027-02-27T09:00', path: '/day/2027-02-22' });
+  await pressButton(page, /^Mark taken/);
+  await pressButton(page, /^Just now/);
+  await pressButton(page, 'Back');
+  await keepTextInView(page, /was planned for/);
+  await captureScreen(page, 'calendar-late-last-dose');
+  await openTab(page, 'Cycles');
+  await pressButton(page, /^February cycle/);
+  await captureScreen(page, 'timeline-late-last-dose');
+  await pressButton(page, 'Extend');
+  await captureScreen(page, 'extend-late-dose');
+  await fillField(page, 'Extend by', '4');
+  await pressButton(page, 'Review extension');
+  await captureScreen(page, 'extend-late-dose-preview');
+  await pressButton(page, 'Keep editing');
+  await page.getByText('Save these changes?').waitFor({ state: 'detached' });
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit plan');
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Lasts', '56');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save cycle');
+  await page.getByText(/much sooner than usual/).waitFor();
+  await captureScreen(page, 'plan-preview-short-interval');
+});
+
+test('skipped dose that shares a tick with a taken one', async ({ page }) => {
+  await draftWeeklyCycle(page);
+  await pressButton(page, /^Semaglutide/);
+  await fillField(page, 'Lasts', '182');
+  await pressButton(page, 'Done');
+  await saveNewCycle(page);
+  await pressButton(page, 'Log an extra dose');
+  await fillField(page, 'Amount taken', '0.25');
+  await fillField(page, 'Date', '2027-02-16');
+  await pressButton(page, 'Log dose');
+  await openApp(page, { now: LATE_DOSE_TIME, path: '/day/2027-02-15' });
+  await pressButton(page, /^Skip/);
+  await pressButton(page, 'Back');
+  await openTab(page, 'Cycles');
+  await pressButton(page, /^February cycle/);
+  await selectOption(page, 'Whole cycle');
+  await captureScreen(page, 'timeline-skipped-tick');
+});
+
 test('weekly cycle around its last dose', async ({ page }) => {
   await draftWeeklyCycle(page);
   await pressButton(page, /^Semaglutide/);
