@@ -1,6 +1,6 @@
 import { listIngredientNames, type Ingredient } from '@/domain/blend';
 
-import { buildCyclePlan } from '../../dev/sample-data/plan-builders';
+import { buildComponent, buildCyclePlan } from '../../dev/sample-data/plan-builders';
 import { createTestApp, type TestApp } from '../../test/create-test-app';
 import { deleteBlend, findBlend, listBlends, saveBlend } from './blends';
 import { getComponent } from './components';
@@ -99,4 +99,19 @@ describe('a blend that a cycle uses', () => {
       },
     );
   });
+});
+
+it('refuses a switch to the new recipe that repeats a taken dose', () => {
+  const item = { catalogId: null, blendId: 'blend-1', itemName: 'Night blend' };
+  const plan = buildCyclePlan({ startDate: '2027-01-08', components: [item] });
+  app.commitWrite(saveCycle, { plan });
+  const doseIds = listDosesOnDate(app.database, '2027-01-08').map(({ id }) => id);
+  app.commitWrite(markDosesTaken, { doseIds, takenAt: 'now' });
+  const blendId = app.commitWrite(saveBlend, NEW_RECIPE);
+
+  const components = [buildComponent({ ...item, id: 'replacement', blendId })];
+
+  expect(() => app.commitWrite(saveCycle, { plan: { ...plan, components } })).toThrow(
+    'has a dose on 2027-01-08',
+  );
 });

@@ -50,6 +50,14 @@ export function getItemKey(item: Item): string {
   return item.blendId === null ? `catalog:${item.catalogId}` : `blend:${item.blendId}`;
 }
 
+/** Also true for two recipes of one blend, which are separate blends with the same name. */
+export function isSameItemOrRecipe(first: NamedItem, second: NamedItem): boolean {
+  const areBlends = first.blendId !== null && second.blendId !== null;
+  return (
+    (areBlends && first.itemName === second.itemName) || getItemKey(first) === getItemKey(second)
+  );
+}
+
 /** Ignores case, spaces, hyphens and parentheses. */
 export function matchesSearch(names: string[], searchText: string): boolean {
   const normalizedSearch = normalizeName(searchText);
