@@ -123,6 +123,22 @@ test('merge of doses that may be logged twice', async ({ page }) => {
   await captureSection(page, 'Your plans after Merge', 'import-preview-duplicates');
 });
 
+test('merge of a dose that shortens the next interval', async ({ page }) => {
+  await openPreview(page, ({ cycleComponents, doses }) => {
+    const takenDoses = doses.filter(
+      ({ componentId, state }) => componentId === 'winter-1' && state === 'taken',
+    );
+    cycleComponents[1].weekdays = [1, 4];
+    doses.push({
+      ...takenDoses[0],
+      id: 'added',
+      scheduledAt: '2027-01-07T08:00',
+      actualAt: '2027-01-07T08:00:00-05:00',
+    });
+  });
+  await captureSection(page, 'Your plans after Merge', 'import-preview-short-interval');
+});
+
 test('replace', async ({ page }) => {
   await openPreview(page, (tables) => {
     addVialWithHalfConcentration(tables);

@@ -133,6 +133,68 @@ describe('a dose that is skipped locally and taken in the archive', () => {
   });
 });
 
+describe('a dose that was undone after the export', () => {
+  async function createUndonePair(note: string | null = null) {
+    const pair = await createPair();
+    editFirstDose(pair.other, TAKEN, note);
+    pair.mergeOther();
+    pair.local.clock.setDateTime(AFTER_EXPORT);
+    pair.local.undoDose(FIRST_DOSE);
+    return pair;
+  }
+
+  it.each([null, 'Stung'])('stays pending with the note %j', async (note) => {
+    const { local, mergeOther } = await createUndonePair(note);
+
+    mergeOther();
+
+    expect(local.getDoseAt(FIRST_DOSE)).toMatchObject({ state: 'pending', note });
+  });
+
+  it('keeps a later reschedule', async () => {
+    const { local, mergeOther } = await createUndonePair();
+    local.rescheduleDose(FIRST_DOSE, '2027-02-01T20:00');
+
+    mergeOther();
+
+    expect(local.describeDay(DATE)).toEqual(['08:00 rescheduled', '20:00 pending']);
+  });
+
+  it('is in the preview', async () => {
+    const { previewMerge } = await createUndonePair();
+
+    expect(previewMerge().doseNotices).toEqual([
+      { itemName: 'BPC-157', dates: [DATE], outcome: 'staysPending' },
+    ]);
+  });
+});
+
+describe('a pending dose that got a note after the export', () => {
+  async function createNotedPair() {
+    const pair = await createPair();
+    pair.other.takeDose(FIRST_DOSE);
+    pair.local.clock.setDateTime(AFTER_EXPORT);
+    editFirstDose(pair.local, { state: 'pending' }, 'Travel day');
+    return pair;
+  }
+
+  it('becomes taken', async () => {
+    const { local, mergeOther } = await createNotedPair();
+
+    mergeOther();
+
+    expect(local.getDoseAt(FIRST_DOSE)).toMatchObject({ state: 'taken', note: 'Travel day' });
+  });
+
+  it('is in the preview', async () => {
+    const { previewMerge } = await createNotedPair();
+
+    expect(previewMerge().doseNotices).toEqual([
+      { itemName: 'BPC-157', dates: [DATE], outcome: 'pendingBecomesTaken' },
+    ]);
+  });
+});
+
 it('says that a dose stays taken if the archive has it as skipped', async () => {
   const { local, other, previewMerge } = await createPair();
   local.takeDose(FIRST_DOSE);

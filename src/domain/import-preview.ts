@@ -1,6 +1,7 @@
 import { getWallClockTime, type LocalDate, type LocalDateTime } from './dates';
 import { getDoseDate, getDoseStatus, isUpcoming, type Dose } from './dose';
 import { groupByKey } from './group-by';
+import { findShortInterval, type ShortInterval } from './import-interval';
 import { summarizeMerge, summarizeReplace, type ImportSummary } from './import-summary';
 import { getItemKey, type Item, type NamedItem } from './item';
 import { buildMergedTables, computeMergeChanges, type MergeChanges } from './merge';
@@ -16,7 +17,7 @@ import { computeReplaceLoss, type ReplaceLoss } from './replace-loss';
 import { countTables, sumCounts, type TableCounts } from './table-counts';
 import { indexById } from './tables';
 
-/** The doses of one item that are taken on one side, skipped on the other, and have one outcome. */
+/** The doses of one item that the two sides log differently, and that have one outcome. */
 export interface DoseNotice {
   itemName: string;
   outcome: StateConflict['outcome'];
@@ -34,6 +35,8 @@ export interface PlanNotice {
   possibleDuplicateDates: LocalDate[];
   lastTakenAt?: LocalDateTime;
   nextDose?: Dose;
+  /** Present if `nextDose` follows the last taken dose sooner than its plan spaces two doses. */
+  shortInterval?: ShortInterval;
 }
 
 export interface ImportPreview {
@@ -90,10 +93,15 @@ function listOverlappingItems(context: MergeContext, changes: MergeChanges): Nam
 function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNotice[] {
   const overlappingItems = listOverlappingItems(context, changes);
   const overlappingKeys = new Set(overlappingItems.map(getItemKey));
-  const conflictingChanges = changes.componentChanges.filter(({ planConflict }) => planConflict);
+  const conflictingChanges = changes.componentChanges.filter(
+    ({ planConflict, possibleDuplicateDates }) =>
+      planConflict !== undefined || possibleDuplicateDates.length > 0,
+  );
   const items = [...overlappingItems, ...conflictingChanges.map(({ item }) => item)];
   const namesByItemKey = new Map(items.map((item) => [getItemKey(item), item.itemName]));
-  const listItemDoses = createItemDoseLookup(buildMergedTables(context.local, changes));
+  const merged = buildMergedTables(context.local, changes);
+  const componentsById = indexById(merged.cycleComponents);
+  const listItemDoses = createItemDoseLookup(merged);
 
   return [...namesByItemKey].map(([itemKey, itemName]) => {
     const itemChanges = conflictingChanges.filter(({ item }) => getItemKey(item) === itemKey);
@@ -103,6 +111,7 @@ function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNoti
     const doses = listItemDoses(itemKey);
     const takenTimes = doses.flatMap(({ actualAt }) => actualAt ?? []).map(getWallClockTime);
     const nextDose = doses.find((dose) => getDoseStatus(dose, context.now) === 'planned');
+    const nextPlan = nextDose && componentsById.get(nextDose.componentId);
     const kind = overlappingKeys.has(itemKey) ? 'overlap' : 'conflict';
     return {
       itemKey,
@@ -112,6 +121,7 @@ function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNoti
       possibleDuplicateDates: [...new Set(duplicateDates)].sort(),
       lastTakenAt: takenTimes.sort().at(-1),
       nextDose,
+      shortInterval: nextPlan && findShortInterval(nextDose, nextPlan, doses),
     };
   });
 }

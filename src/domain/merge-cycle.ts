@@ -12,6 +12,7 @@ import {
   type MergeContext,
   type SavedCycle,
 } from './merge-sources';
+import { getDoseSpacing, type DoseSpacing } from './merge-spacing';
 import { generateDoses } from './schedule';
 import { listNewRows } from './tables';
 
@@ -43,7 +44,7 @@ function isSameItem({ component }: SavedComponent, { component: other }: SavedCo
   return component.catalogId === other.catalogId && component.blendId === other.blendId;
 }
 
-function isSamePlan(first: SavedComponent, second: SavedComponent): boolean {
+export function isSamePlan(first: SavedComponent, second: SavedComponent): boolean {
   const firstDoses = generateDoses(first.startDate, first.component);
   const secondDoses = generateDoses(second.startDate, second.component);
   return (
@@ -112,12 +113,12 @@ function listReplacementDoses(
 }
 
 function mergeRemainingDoses(
-  localDoses: Dose[],
-  archiveDoses: Dose[],
-  context: CycleContext,
+  { localDoses, archiveDoses }: { localDoses: Dose[]; archiveDoses: Dose[] },
+  spacing: DoseSpacing,
+  { pairedDoseIds, exportedAt, now }: CycleContext,
 ): DoseChanges {
-  const unpairedDoses = localDoses.filter(({ id }) => !context.pairedDoseIds.has(id));
-  return mergeDoses(unpairedDoses, archiveDoses, context.exportedAt);
+  const unpairedDoses = localDoses.filter(({ id }) => !pairedDoseIds.has(id));
+  return mergeDoses(unpairedDoses, archiveDoses, { ...spacing, exportedAt, now });
 }
 
 /**
@@ -143,8 +144,8 @@ function addComponent(archived: SavedComponent, context: CycleContext): Componen
   const id = isIdInUse ? generateId() : component.id;
   const stoppedComponent = { ...component, id, stoppedAt: component.stoppedAt ?? now.timestamp };
   const changes = mergeRemainingDoses(
-    includeMovedDoses(repeatedDoses, localCycle),
-    newDoses,
+    { localDoses: includeMovedDoses(repeatedDoses, localCycle), archiveDoses: newDoses },
+    getDoseSpacing([component]),
     context,
   );
   return {
@@ -164,7 +165,12 @@ function mergeComponent(archived: SavedComponent, context: CycleContext): Compon
   const localDoses = isStopped(local.component)
     ? [...local.doses, ...listReplacementDoses(local, archived, context)]
     : local.doses;
-  const changes = mergeRemainingDoses(localDoses, archived.doses, context);
+  const spacing = getDoseSpacing([local.component, archived.component]);
+  const changes = mergeRemainingDoses(
+    { localDoses, archiveDoses: archived.doses },
+    spacing,
+    context,
+  );
   if (isSamePlan(local, archived) && changes.possibleDuplicateDates.length === 0) {
     return { ...changes, item: local.component };
   }

@@ -1,5 +1,5 @@
+import { getDatePart, getWallClockTime, type LocalDate } from './dates';
 import { getDoseDate, isRecorded, type Dose } from './dose';
-import { groupByKey } from './group-by';
 import { indexById } from './tables';
 
 /** A dose and, if it was rescheduled, its moved dose. The two count as one dose. */
@@ -36,6 +36,20 @@ export function getOutcomeRow({ original, moved }: LinkedDose): Dose {
   return moved ?? original;
 }
 
+export function getPlannedDate({ original }: LinkedDose): LocalDate {
+  return getDoseDate(original);
+}
+
+/** Returns the date taken, or else the date of the outcome row. */
+export function getOutcomeDate(dose: LinkedDose): LocalDate {
+  const { actualAt, scheduledAt } = getOutcomeRow(dose);
+  return getDatePart(actualAt ?? scheduledAt);
+}
+
+export function isTaken(dose: LinkedDose): boolean {
+  return getOutcomeRow(dose).state === 'taken';
+}
+
 export function isTakenOrSkipped(dose: LinkedDose): boolean {
   return isRecorded(getOutcomeRow(dose));
 }
@@ -52,43 +66,12 @@ export function hasSameTime({ localDose, archiveDose }: DosePair): boolean {
   return localDose.original.scheduledAt === archiveDose.original.scheduledAt;
 }
 
-/**
- * Maps archive doses to local ones: by id, then each record to a replacement's dose at its time,
- * then the rest of each date in time order.
- */
-export function pairDoses(
-  localDoses: LinkedDose[],
-  archiveDoses: LinkedDose[],
-): Map<LinkedDose, LinkedDose> {
-  const localDosesById = new Map(localDoses.map((dose) => [dose.original.id, dose]));
-  const localDosesByDate = groupByKey(localDoses, ({ original }) => getDoseDate(original));
-  const unpairedDoses = new Set(localDoses);
-  const pairs = new Map<LinkedDose, LinkedDose>();
+export function hasSamePlannedDate({ localDose, archiveDose }: DosePair): boolean {
+  return getPlannedDate(localDose) === getPlannedDate(archiveDose);
+}
 
-  function listCandidates({ original }: LinkedDose): LinkedDose[] {
-    const dateDoses = localDosesByDate.get(getDoseDate(original)) ?? [];
-    return dateDoses.filter((localDose) => unpairedDoses.has(localDose));
-  }
-
-  function addPairs(findLocalDose: (archiveDose: LinkedDose) => LinkedDose | undefined): void {
-    for (const archiveDose of archiveDoses.filter((dose) => !pairs.has(dose))) {
-      const localDose = findLocalDose(archiveDose);
-      if (localDose) {
-        pairs.set(archiveDose, localDose);
-        unpairedDoses.delete(localDose);
-      }
-    }
-  }
-
-  addPairs(({ original }) => localDosesById.get(original.id));
-  addPairs((archiveDose) =>
-    listCandidates(archiveDose).find(
-      (localDose) =>
-        isTakenOrSkipped(archiveDose) &&
-        isReplacementPair({ localDose, archiveDose }) &&
-        hasSameTime({ localDose, archiveDose }),
-    ),
-  );
-  addPairs((archiveDose) => listCandidates(archiveDose)[0]);
-  return pairs;
+/** Returns a key that is equal for taken doses with the same amount and the same date or minute. */
+export function getInjectionKey(dose: Dose, precision: 'date' | 'minute'): string {
+  const takenAt = getWallClockTime(dose.actualAt ?? dose.scheduledAt);
+  return `${precision === 'date' ? getDatePart(takenAt) : takenAt} ${dose.amountTaken} ${dose.unit}`;
 }

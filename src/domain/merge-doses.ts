@@ -3,23 +3,28 @@ import { getDoseDate, type Dose } from './dose';
 import { isJsonEqual } from './equality';
 import { fillBlankFields, getTakenDate, mergeNotes } from './merge-dose-fields';
 import {
+  getOutcomeDate,
   getOutcomeRow,
+  getPlannedDate,
+  hasSamePlannedDate,
   hasSameTime,
   isReplacementPair,
+  isTaken,
   isTakenOrSkipped,
   linkDoses,
   listLinkedRows,
-  pairDoses,
   type DosePair,
   type LinkedDose,
 } from './merge-dose-pairs';
+import { pairDoses, type PairingContext } from './merge-pairing';
+import { createNearbyLookup } from './merge-spacing';
 import { indexById } from './tables';
 
-/** A dose that one side has as taken and the other as skipped. */
+/** A dose that one side has as taken and the other as skipped, or as pending after a later edit. */
 export interface StateConflict {
   date: LocalDate;
   /** What Merge does with the local record. */
-  outcome: 'becomesTaken' | 'staysTaken' | 'staysSkipped';
+  outcome: 'becomesTaken' | 'staysTaken' | 'staysSkipped' | 'staysPending' | 'pendingBecomesTaken';
 }
 
 export interface DoseChanges {
@@ -31,7 +36,7 @@ export interface DoseChanges {
   /** Those of `keptDoses` that gain a site, vial or note, with the new values. */
   filledDoses: Dose[];
   stateConflicts: StateConflict[];
-  /** The dates on which each side has a taken dose that the other lacks, and both stay. */
+  /** The dates of taken doses, one from each side, that both stay although they may be one. */
   possibleDuplicateDates: LocalDate[];
 }
 
@@ -46,15 +51,32 @@ export function createDoseChanges(addedDoses: Dose[] = []): DoseChanges {
   };
 }
 
-function isTaken(dose: LinkedDose): boolean {
-  return getOutcomeRow(dose).state === 'taken';
+/** Returns the local version of the archive's outcome row, if it was edited after the export. */
+function findEditedRow(
+  { localDose, archiveDose }: DosePair,
+  exportedAt: Timestamp,
+): Dose | undefined {
+  return listLinkedRows(localDose).find(
+    (row) => row.id === getOutcomeRow(archiveDose).id && isEditedAfter(row, exportedAt),
+  );
 }
 
-/** Whether the local dose is the archive's own row, edited after the archive was exported. */
-function isLaterCorrection({ localDose, archiveDose }: DosePair, exportedAt: Timestamp): boolean {
-  const { id, editedAt } = getOutcomeRow(localDose);
-  const isEditedLater = editedAt !== null && Date.parse(editedAt) > Date.parse(exportedAt);
-  return isEditedLater && id === getOutcomeRow(archiveDose).id;
+function isEditedAfter({ editedAt }: Dose, exportedAt: Timestamp): boolean {
+  return editedAt !== null && Date.parse(editedAt) > Date.parse(exportedAt);
+}
+
+/** Whether the local record is the archive's own row, edited after the archive was exported. */
+function isLaterCorrection(pair: DosePair, exportedAt: Timestamp): boolean {
+  return findEditedRow(pair, exportedAt) === getOutcomeRow(pair.localDose);
+}
+
+/**
+ * Whether the pending local dose was undone after the export. Saving a note sets `editedAt` too, so
+ * only a row that still has the archive's note counts.
+ */
+function isLaterUndo(pair: DosePair, exportedAt: Timestamp): boolean {
+  const { state, note } = getOutcomeRow(pair.archiveDose);
+  return state === 'taken' && findEditedRow(pair, exportedAt)?.note === note;
 }
 
 /** Whether the archive's record replaces the local dose. Keeping a skip would lose an injection. */
@@ -62,7 +84,7 @@ function replacesLocalDose(pair: DosePair, exportedAt: Timestamp): boolean {
   const { state } = getOutcomeRow(pair.localDose);
   return state === 'skipped'
     ? isTaken(pair.archiveDose) && !isLaterCorrection(pair, exportedAt)
-    : state === 'pending';
+    : state === 'pending' && !isLaterUndo(pair, exportedAt);
 }
 
 /**
@@ -77,14 +99,29 @@ function isSameDose(pair: DosePair): boolean {
 }
 
 /** Appends to `changes`. */
-function replaceLocalDose(changes: DoseChanges, pair: DosePair): void {
+function replaceLocalDose(changes: DoseChanges, pair: DosePair, exportedAt: Timestamp): void {
   const { localDose, archiveDose } = pair;
-  changes.addedDoses.push(...listLinkedRows(mergeNotes(archiveDose, pair)));
+  const { original, moved } = mergeNotes(archiveDose, pair);
+  // The local plan stays, so a schedule edit would regenerate a dose on a date left empty.
+  const { scheduledAt } = hasSamePlannedDate(pair) ? original : localDose.original;
+  const mergedDose = { original: { ...original, scheduledAt }, moved };
+  changes.addedDoses.push(...listLinkedRows(mergedDose));
   changes.removedDoses.push(...listLinkedRows(localDose));
+
+  const date = getDoseDate(getOutcomeRow(mergedDose));
+  const isEditedLater = listLinkedRows(localDose).some((row) => isEditedAfter(row, exportedAt));
   if (isTakenOrSkipped(localDose)) {
-    const date = getDoseDate(getOutcomeRow(archiveDose));
     changes.stateConflicts.push({ date, outcome: 'becomesTaken' });
+  } else if (isTaken(archiveDose) && isEditedLater) {
+    changes.stateConflicts.push({ date, outcome: 'pendingBecomesTaken' });
   }
+}
+
+function getKeptOutcome(localDose: LinkedDose): StateConflict['outcome'] {
+  if (isTaken(localDose)) {
+    return 'staysTaken';
+  }
+  return isTakenOrSkipped(localDose) ? 'staysSkipped' : 'staysPending';
 }
 
 /** Appends to `changes`. */
@@ -93,7 +130,7 @@ function keepLocalRecord(changes: DoseChanges, pair: DosePair, exportedAt: Times
   changes.keptDoses.push(...listLinkedRows(localDose));
   let mergedDose = localDose;
   if (isTaken(localDose) !== isTaken(archiveDose)) {
-    const outcome = isTaken(localDose) ? 'staysTaken' : 'staysSkipped';
+    const outcome = getKeptOutcome(localDose);
     changes.stateConflicts.push({ date: getDoseDate(getOutcomeRow(localDose)), outcome });
     mergedDose = mergeNotes(localDose, pair);
   } else if (!isLaterCorrection(pair, exportedAt)) {
@@ -104,7 +141,7 @@ function keepLocalRecord(changes: DoseChanges, pair: DosePair, exportedAt: Times
   }
 }
 
-/** Extra doses belong to no plan, so they pair by id only. */
+/** Extra doses belong to no plan, so they pair by id here. See `pairIdenticalExtraDoses`. */
 function mergeExtraDoses(
   localRows: Dose[],
   archiveRows: Dose[],
@@ -125,22 +162,33 @@ function mergeExtraDoses(
 }
 
 function listSharedDates(firstDoses: LinkedDose[], secondDoses: LinkedDose[]): LocalDate[] {
-  const firstDates = new Set(firstDoses.map(({ original }) => getDoseDate(original)));
+  const firstDates = new Set(firstDoses.map(getPlannedDate));
+  return secondDoses.map(getPlannedDate).filter((date) => firstDates.has(date));
+}
+
+/** Returns both dates of each two doses, one of each list, taken less than `intervalDays` apart. */
+function listNearbyTakenDates(
+  firstDoses: LinkedDose[],
+  secondDoses: LinkedDose[],
+  intervalDays: number,
+): LocalDate[] {
+  const listNearbyDoses = createNearbyLookup(firstDoses, getOutcomeDate, intervalDays);
   return secondDoses
-    .map(({ original }) => getDoseDate(original))
-    .filter((date) => firstDates.has(date));
+    .map(getOutcomeDate)
+    .flatMap((date) => listNearbyDoses(date).flatMap((dose) => [getOutcomeDate(dose), date]));
 }
 
 /** Merges the taken and skipped doses of an archive into the doses of a local plan. */
 export function mergeDoses(
   localRows: Dose[],
   archiveRows: Dose[],
-  exportedAt: Timestamp,
+  context: PairingContext & { exportedAt: Timestamp },
 ): DoseChanges {
+  const { exportedAt, intervalDays } = context;
   const changes = mergeExtraDoses(localRows, archiveRows, exportedAt);
   const localDoses = linkDoses(localRows);
   const archiveDoses = linkDoses(archiveRows);
-  const pairedLocalDoses = pairDoses(localDoses, archiveDoses);
+  const pairedLocalDoses = pairDoses(localDoses, archiveDoses, context);
   const localOnlyDoses = new Set(localDoses);
   const archiveOnlyDoses: LinkedDose[] = [];
 
@@ -148,7 +196,7 @@ export function mergeDoses(
     const localDose = pairedLocalDoses.get(archiveDose);
     const pair = localDose && { localDose, archiveDose };
     if (pair && replacesLocalDose(pair, exportedAt)) {
-      replaceLocalDose(changes, pair);
+      replaceLocalDose(changes, pair, exportedAt);
     } else if (pair && isSameDose(pair)) {
       keepLocalRecord(changes, pair, exportedAt);
       localOnlyDoses.delete(pair.localDose);
@@ -157,9 +205,11 @@ export function mergeDoses(
       archiveOnlyDoses.push(archiveDose);
     }
   }
-  const possibleDuplicateDates = listSharedDates(
-    [...localOnlyDoses].filter(isTaken),
-    archiveOnlyDoses.filter(isTaken),
-  );
+  const localTakenDoses = [...localOnlyDoses].filter(isTaken);
+  const archiveTakenDoses = archiveOnlyDoses.filter(isTaken);
+  const possibleDuplicateDates = [
+    ...listSharedDates(localTakenDoses, archiveTakenDoses),
+    ...listNearbyTakenDates(localTakenDoses, archiveTakenDoses, intervalDays),
+  ];
   return { ...changes, possibleDuplicateDates };
 }

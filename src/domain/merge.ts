@@ -1,7 +1,10 @@
 import { isSameRecipe, type BlendIngredient } from './blend';
 import type { CheckIn } from './check-in';
 import type { Dose } from './dose';
+import { isJsonEqual } from './equality';
 import { mergeCycle, type ComponentChanges } from './merge-cycle';
+import { fillBlankFields } from './merge-dose-fields';
+import { addSameDateDuplicates, pairIdenticalExtraDoses } from './merge-duplicates';
 import { mergeCheckIns, mergeMetrics } from './merge-log';
 import { listSavedCycles, type MergeContext } from './merge-sources';
 import type { Photo } from './photo';
@@ -52,13 +55,38 @@ function listAddedPhotos({ local, archive }: MergeContext): Photo[] {
   );
 }
 
+function mergeCycles(
+  context: MergeContext,
+): Pick<MergeChanges, 'componentChanges' | 'filledDoses'> {
+  const { local, archive } = context;
+  const extraPairs = pairIdenticalExtraDoses(context);
+  const archiveDoses = listNewRows(
+    archive.doses,
+    extraPairs.map(({ archiveDose }) => archiveDose.original),
+  );
+  const filledExtraDoses = extraPairs.flatMap((pair) => {
+    const filledDose = fillBlankFields(pair);
+    return isJsonEqual(filledDose, pair.localDose) ? [] : filledDose.original;
+  });
+
+  const localCyclesById = indexById(listSavedCycles(local));
+  const changes = listSavedCycles({ ...archive, doses: archiveDoses }).flatMap((archiveCycle) =>
+    mergeCycle(archiveCycle, localCyclesById.get(archiveCycle.id), context),
+  );
+  const localOnlyDoses = listNewRows(local.doses, [
+    ...changes.flatMap(({ keptDoses }) => keptDoses),
+    ...extraPairs.map(({ localDose }) => localDose.original),
+  ]);
+  return {
+    componentChanges: addSameDateDuplicates(changes, { ...local, doses: localOnlyDoses }),
+    filledDoses: [...changes.flatMap(({ filledDoses }) => filledDoses), ...filledExtraDoses],
+  };
+}
+
 /** Returns what Merge changes. Applying the result and calling this again yields no change. */
 export function computeMergeChanges(context: MergeContext): MergeChanges {
   const { local, archive } = context;
-  const localCyclesById = indexById(listSavedCycles(local));
-  const componentChanges = listSavedCycles(archive).flatMap((archiveCycle) =>
-    mergeCycle(archiveCycle, localCyclesById.get(archiveCycle.id), context),
-  );
+  const { componentChanges, filledDoses } = mergeCycles(context);
   const { addedCheckIns, filledCheckIns } = mergeCheckIns(context);
 
   return {
@@ -75,7 +103,7 @@ export function computeMergeChanges(context: MergeContext): MergeChanges {
       photos: listAddedPhotos(context),
     },
     removedDoses: componentChanges.flatMap(({ removedDoses }) => removedDoses),
-    filledDoses: componentChanges.flatMap(({ filledDoses }) => filledDoses),
+    filledDoses,
     filledCheckIns,
     componentChanges,
   };

@@ -2,11 +2,12 @@ import { readTables } from '@/db/all-tables';
 import { mergeArchive, replaceWithArchive } from '@/db/import-writes';
 import { getSettings } from '@/db/settings';
 import { createArchiveData } from '@/domain/archive';
+import { shiftLaterDoses } from '@/domain/dose-follow-ups';
 import { createImportPreview } from '@/domain/import-preview';
 
 import type { ComponentOverrides } from '../../dev/sample-data/plan-builders';
 import type { TestApp } from '../create-test-app';
-import { createTestCycle, type TestCycle } from '../create-test-cycle';
+import { createTestCycle, requireValue, type TestCycle } from '../create-test-cycle';
 
 /** Returns the contents of `data.json` without writing an archive. */
 export function readData({ database, services }: TestApp) {
@@ -19,6 +20,20 @@ export function describeAllDoses({ database }: TestCycle, date: string) {
   return readTables(database)
     .doses.filter(({ scheduledAt }) => scheduledAt.startsWith(date))
     .map(({ scheduledAt, state }) => `${scheduledAt.slice(-5)} ${state}`);
+}
+
+/** Sets the clock to `takenAt`, and takes the dose then. */
+export function takeDoseAt(phone: TestCycle, scheduledAt: string, takenAt = scheduledAt) {
+  phone.clock.setDateTime(takenAt);
+  phone.takeDose(scheduledAt);
+}
+
+/** Takes the dose late, and accepts "Move later doses too". */
+export function takeDoseAndShift(phone: TestCycle, scheduledAt: string, takenAt: string) {
+  takeDoseAt(phone, scheduledAt, takenAt);
+  const dose = phone.getDoseAt(scheduledAt);
+  const shifted = shiftLaterDoses(phone.getSavedComponent(), dose, phone.clock.getNow());
+  phone.editComponent(requireValue(shifted, 'a shift'));
 }
 
 /** Returns two phones with the same test cycle, dose ids included. `other` makes the archive. */

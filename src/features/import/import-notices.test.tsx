@@ -5,12 +5,15 @@ import { markDosesSkipped, markDosesTaken, undoDose } from '@/db/dose-writes';
 import { saveVial } from '@/db/vial-writes';
 
 import { buildVialInput } from '../../../dev/sample-data/sample-vials';
+import { takeDoseAndShift } from '../../../test/archives/create-phone-pair';
 import { exportArchive } from '../../../test/archives/transfer-actions';
 import { chooseFile, waitForTask } from '../../../test/archives/transfer-screens';
+import { createTestCycle, WEEKLY } from '../../../test/create-test-cycle';
 import { createOnboardedApp, renderApp } from '../../../test/render-app';
 import { pressButton, selectOption } from '../../../test/screen-actions';
 
 let replacedArchive: Uint8Array;
+let shiftedArchive: Uint8Array;
 let vialArchive: Uint8Array;
 
 /** Returns an app whose one component has its doses of 01-06 and 01-07 taken at `time`. */
@@ -33,6 +36,9 @@ async function createVialApp(amount: number, mixedDate: string) {
 beforeAll(async () => {
   replacedArchive = await exportArchive(await createLoggedApp('replaced', '08:00'));
   vialArchive = await exportArchive(await createVialApp(5, '2027-01-07'));
+  const shiftedPhone = await createTestCycle(WEEKLY);
+  takeDoseAndShift(shiftedPhone, '2027-02-01T08:00', '2027-02-04T09:00');
+  shiftedArchive = await exportArchive(shiftedPhone);
 });
 
 it('names the days that Merge may leave logged twice', async () => {
@@ -41,7 +47,7 @@ it('names the days that Merge may leave logged twice', async () => {
 
   await chooseFile(app, replacedArchive);
 
-  expect(screen.getByText(/each logged a dose on Jan 6 – Jan 7\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Jan 6 – Jan 7: .* each logged a dose\./)).toBeOnTheScreen();
 });
 
 it('says how a plan differs', async () => {
@@ -64,6 +70,16 @@ it('names a skipped dose that becomes taken', async () => {
 
   expect(screen.getByText('BPC-157 becomes taken')).toBeOnTheScreen();
   expect(screen.getByText('Jan 6: skipped on this phone, taken in the file.')).toBeOnTheScreen();
+});
+
+it('warns that the next dose follows sooner than planned', async () => {
+  const app = await createOnboardedApp({ cycles: [{ id: 'cycle-1', components: [WEEKLY] }] });
+  app.services.clock.setDateTime('2027-02-04T10:00');
+  await renderApp(app, '/import');
+
+  await chooseFile(app, shiftedArchive);
+
+  expect(screen.getByText(/^It is due 4\sdays after the last one taken\./)).toBeOnTheScreen();
 });
 
 describe('a vial with half the concentration', () => {

@@ -1,15 +1,16 @@
 import { endCycle } from '@/db/cycle-writes';
 import { Formatter } from '@/domain/formatter';
 
-import { buildComponent } from '../../../dev/sample-data/plan-builders';
-import { createPhonePair } from '../../../test/archives/create-phone-pair';
+import { buildComponent, type ComponentOverrides } from '../../../dev/sample-data/plan-builders';
+import { createPhonePair, takeDoseAndShift } from '../../../test/archives/create-phone-pair';
+import { WEEKLY } from '../../../test/create-test-cycle';
 import { describeReplaceLoss } from './import-text';
 import { describePlanDifference } from './plan-difference';
 
 const TODAY = '2027-02-01';
 
-async function createPair() {
-  const pair = await createPhonePair();
+async function createPair(componentOverrides?: ComponentOverrides) {
+  const pair = await createPhonePair(componentOverrides);
   const formatter = new Formatter(pair.local.services.locale.getLocale());
   return {
     ...pair,
@@ -94,6 +95,18 @@ describe('the difference between two plans', () => {
     local.editComponent({ amountSteps: [{ startDayIndex: 3, amount: 300 }] });
     other.editComponent({ amountSteps: [{ startDayIndex: 5, amount: 300 }] });
 
-    expect(describeDifference()?.localText).toMatch(/^300\smcg on Feb 4$/);
+    expect(describeDifference()?.localText).toMatch(/^300\smcg on Thu, Feb 4$/);
+  });
+
+  it('gives the first shifted dose if both plans have an anchor', async () => {
+    const { local, other, describeDifference } = await createPair(WEEKLY);
+    takeDoseAndShift(local, '2027-02-01T08:00', '2027-02-02T09:00');
+    takeDoseAndShift(other, '2027-02-01T08:00', '2027-02-02T09:00');
+    takeDoseAndShift(other, '2027-02-09T08:00', '2027-02-12T09:00');
+
+    expect(describeDifference()).toEqual({
+      localText: expect.stringMatching(/^250\smcg on Tue, Feb 16$/),
+      archiveText: expect.stringMatching(/^250\smcg on Fri, Feb 19$/),
+    });
   });
 });

@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from '@/domain/dates';
 import type { Formatter } from '@/domain/formatter';
+import type { ShortInterval } from '@/domain/import-interval';
 import type { DoseNotice, ImportPreview } from '@/domain/import-preview';
 import type { ImportSummary } from '@/domain/import-summary';
 import type { ConcentrationChange } from '@/domain/import-vials';
@@ -18,6 +19,14 @@ const DOSE_NOTICE_TEXTS: Record<DoseNotice['outcome'], { result: string; cause: 
   staysSkipped: {
     result: 'stays skipped',
     cause: 'taken in the file, but edited on this phone after that export',
+  },
+  staysPending: {
+    result: 'stays not taken',
+    cause: 'taken in the file, but undone on this phone after that export',
+  },
+  pendingBecomesTaken: {
+    result: 'becomes taken',
+    cause: 'taken in the file, though edited on this phone after that export',
   },
 };
 
@@ -85,7 +94,14 @@ export function describePossibleDuplicates(
   formatter: Formatter,
   today: LocalDate,
 ): string {
-  return `This phone and the file each logged a dose on ${formatDates(dates, formatter, today)}. Both stay. If they were one dose, mark one as skipped.`;
+  return `${formatDates(dates, formatter, today)}: this phone and the file each logged a dose. Both stay. If they were one dose, mark one as skipped, or delete it if it is an extra dose.`;
+}
+
+export function describeShortInterval({ dayCount, plannedDayCount }: ShortInterval): string {
+  const dueText = dayCount === 0 ? 'on the same day as' : `${formatCount(dayCount, 'day')} after`;
+  return preventNumberBreaks(
+    `It is due ${dueText} the last one taken. Your plan leaves at least ${formatCount(plannedDayCount, 'day')}. You can move it after Merge.`,
+  );
 }
 
 export function describeDoseNotice(

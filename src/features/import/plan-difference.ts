@@ -4,9 +4,10 @@ import type { LocalDate } from '@/domain/dates';
 import { getDoseDate } from '@/domain/dose';
 import { isJsonEqual } from '@/domain/equality';
 import type { Formatter } from '@/domain/formatter';
-import type { PlanConflict } from '@/domain/merge-cycle';
+import { isSamePlan, type PlanConflict } from '@/domain/merge-cycle';
+import { linkDoses } from '@/domain/merge-dose-pairs';
 import { formatFrequency, formatPlanAmounts, formatTimesOfDay } from '@/domain/plan-text';
-import { generateDoses, getPlanRange } from '@/domain/schedule';
+import { getPlanRange, type GeneratedDose } from '@/domain/schedule';
 
 import { formatDateRanges } from './import-text';
 
@@ -27,6 +28,14 @@ function describeFields(
   ];
 }
 
+/** Reads the saved doses, because a plan generates none before its `anchorDate`. */
+function listPlannedDoses({ doses }: SavedComponent): GeneratedDose[] {
+  return linkDoses(doses).map(({ original: { scheduledAt, plannedAmount } }) => ({
+    scheduledAt,
+    plannedAmount,
+  }));
+}
+
 /**
  * Returns the fields of `plan` that differ from `otherPlan`. If none does, as when only `anchorDate`
  * or the day of a step differs, returns the first dose that does.
@@ -44,14 +53,14 @@ function describeSide(
     return fieldTexts.join(' · ');
   }
 
-  const otherDoses = generateDoses(otherPlan.startDate, otherPlan.component);
-  const dose = generateDoses(plan.startDate, plan.component).find(
+  const otherDoses = listPlannedDoses(otherPlan);
+  const dose = listPlannedDoses(plan).find(
     (candidate, index) => !isJsonEqual(candidate, otherDoses[index]),
   );
   if (!dose) {
     return 'no dose then';
   }
-  const dateText = formatter.formatUnambiguousDate(getDoseDate(dose), today, 'monthDay');
+  const dateText = formatter.formatUnambiguousDate(getDoseDate(dose), today);
   return `${formatter.formatAmount(dose.plannedAmount, plan.component.unit)} on ${dateText}`;
 }
 
@@ -65,6 +74,9 @@ export function describePlanDifference(
     const { component } = archived;
     const archiveText = `${formatPlanAmounts(component, formatter)}, ${formatFrequency(component, formatter)}`;
     return { localText: 'not in this cycle', archiveText };
+  }
+  if (isSamePlan(local, archived) && local.component.itemName === archived.component.itemName) {
+    return null;
   }
 
   const localText = describeSide({ plan: local, otherPlan: archived }, formatter, today);

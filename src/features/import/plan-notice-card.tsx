@@ -8,7 +8,7 @@ import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { RowGroup } from '@/ui/row-group';
 
-import { describePossibleDuplicates } from './import-text';
+import { describePossibleDuplicates, describeShortInterval } from './import-text';
 import { describePlanDifference } from './plan-difference';
 
 const DESCRIPTIONS: Record<PlanNotice['kind'], string> = {
@@ -56,6 +56,13 @@ export function PlanNoticeCard({ notice }: { notice: PlanNotice }): ReactElement
         value={lastTakenAt ? formatter.formatRelativeDateTime(lastTakenAt, today) : 'None yet'}
       />
       <ListRow title="Next dose" value={nextDoseText ?? 'None'} />
+      {notice.shortInterval && (
+        <ListRow
+          title="Next dose comes early"
+          subtitle={describeShortInterval(notice.shortInterval)}
+          leading={<Icon source={TriangleAlert} color="warning" />}
+        />
+      )}
     </RowGroup>
   );
 }
