@@ -105,8 +105,11 @@ interface DoseEdit {
 export function editDose(context: WriteContext, { doseId, outcome, note }: DoseEdit): void {
   const { database, now } = context;
   assertValid(noteSchema, note);
-  const dose = applyOutcome(context, getDose(database, doseId), outcome);
-  updateDoseRows(database, [{ ...dose, note, editedAt: now.timestamp }]);
+  const savedDose = getDose(database, doseId);
+  const dose = applyOutcome(context, savedDose, outcome);
+  const isOrWasTaken = dose.state === 'taken' || savedDose.state === 'taken';
+  const editedAt = isOrWasTaken ? now.timestamp : dose.editedAt;
+  updateDoseRows(database, [{ ...dose, note, editedAt }]);
 }
 
 interface ExtraDoseInput extends TakenValues {

@@ -69,8 +69,8 @@ export function markDosesSkipped({ database }: WriteContext, doseIds: string[]):
 }
 
 /**
- * Resets a recorded dose to pending. It takes over the note of its moved dose, which is deleted.
- * Returns the dose as it was before.
+ * Resets a recorded dose to pending. It takes over the note and `editedAt` of its moved dose, which
+ * is deleted. Returns the dose as it was before.
  */
 export function undoDose(context: WriteContext, doseId: string): DoseDetail {
   const { database, now } = context;
@@ -86,16 +86,16 @@ export function undoDose(context: WriteContext, doseId: string): DoseDetail {
   }
 
   const movedDoseId = dose.rescheduledToDoseId;
-  const movedDoseNote = movedDoseId === null ? null : getDose(database, movedDoseId).note;
-  const note = joinNotes(dose.note, movedDoseNote);
+  const movedDose = movedDoseId === null ? null : getDose(database, movedDoseId);
+  const note = joinNotes(dose.note, movedDose?.note ?? null);
   if (noteSchema.validate(note).error) {
     throw new UserFacingError(
       `The notes of doses ${doseId} and ${movedDoseId} together exceed the length limit.`,
       'Shorten the note on this dose first',
     );
   }
-  // Merge reads `editedAt` to tell a skip that corrects a taken dose from any other skip.
-  const editedAt = dose.state === 'taken' ? now.timestamp : dose.editedAt;
+  const savedEditedAt = movedDose?.editedAt ?? dose.editedAt;
+  const editedAt = dose.state === 'taken' ? now.timestamp : savedEditedAt;
   updateDoseRows(database, [{ ...getResetDose(context, dose), note, editedAt }]);
   if (movedDoseId !== null) {
     deleteDoseRows(database, [movedDoseId]);

@@ -46,6 +46,7 @@ export interface Dose {
   vialId: string | null;
   rescheduledToDoseId: string | null;
   note: string | null;
+  /** The last edit or Undo before or after which the dose was taken. Merge detects corrections by it. */
   editedAt: Timestamp | null;
 }
 

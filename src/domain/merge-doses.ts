@@ -51,40 +51,22 @@ export function createDoseChanges(addedDoses: Dose[] = []): DoseChanges {
   };
 }
 
-/** Returns the local version of the archive's outcome row, if it was edited after the export. */
-function findEditedRow(
-  { localDose, archiveDose }: DosePair,
-  exportedAt: Timestamp,
-): Dose | undefined {
-  return listLinkedRows(localDose).find(
-    (row) => row.id === getOutcomeRow(archiveDose).id && isEditedAfter(row, exportedAt),
-  );
-}
-
 function isEditedAfter({ editedAt }: Dose, exportedAt: Timestamp): boolean {
   return editedAt !== null && Date.parse(editedAt) > Date.parse(exportedAt);
 }
 
-/** Whether the local record is the archive's own row, edited after the archive was exported. */
-function isLaterCorrection(pair: DosePair, exportedAt: Timestamp): boolean {
-  return findEditedRow(pair, exportedAt) === getOutcomeRow(pair.localDose);
-}
-
-/**
- * Whether the pending local dose was undone after the export. Saving a note sets `editedAt` too, so
- * only a row that still has the archive's note counts.
- */
-function isLaterUndo(pair: DosePair, exportedAt: Timestamp): boolean {
-  const { state, note } = getOutcomeRow(pair.archiveDose);
-  return state === 'taken' && findEditedRow(pair, exportedAt)?.note === note;
+/** Whether the archive's outcome row was edited or undone locally after the export. */
+function isLaterCorrection({ localDose, archiveDose }: DosePair, exportedAt: Timestamp): boolean {
+  const { id } = getOutcomeRow(archiveDose);
+  return listLinkedRows(localDose).some((row) => row.id === id && isEditedAfter(row, exportedAt));
 }
 
 /** Whether the archive's record replaces the local dose. Keeping a skip would lose an injection. */
 function replacesLocalDose(pair: DosePair, exportedAt: Timestamp): boolean {
-  const { state } = getOutcomeRow(pair.localDose);
-  return state === 'skipped'
-    ? isTaken(pair.archiveDose) && !isLaterCorrection(pair, exportedAt)
-    : state === 'pending' && !isLaterUndo(pair, exportedAt);
+  if (isTaken(pair.archiveDose)) {
+    return !isTaken(pair.localDose) && !isLaterCorrection(pair, exportedAt);
+  }
+  return !isTakenOrSkipped(pair.localDose);
 }
 
 /**
