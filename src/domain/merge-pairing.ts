@@ -40,6 +40,7 @@ function isReplacementAtSameTime(pair: DosePair): boolean {
   return isTakenOrSkipped(pair.archiveDose) && isReplacementPair(pair) && hasSameTime(pair);
 }
 
+/** Matches two records of one injection that the two sides planned for different times. */
 function createInjectionMatcher(unpairedDoses: Set<LinkedDose>, spacing: DoseSpacing): Matcher {
   // In a daily plan, a dose taken after midnight shares its date with the next one.
   const precision = spacing.hasOneTimeOfDay && spacing.intervalDays > 1 ? 'date' : 'minute';
@@ -49,8 +50,9 @@ function createInjectionMatcher(unpairedDoses: Set<LinkedDose>, spacing: DoseSpa
   }
 
   const dosesByKey = groupByKey([...unpairedDoses].filter(isTaken), getKey);
+  const localTimes = new Set([...unpairedDoses].map(({ original }) => original.scheduledAt));
   return (archiveDose) =>
-    isTaken(archiveDose)
+    isTaken(archiveDose) && !localTimes.has(archiveDose.original.scheduledAt)
       ? dosesByKey.get(getKey(archiveDose))?.find((localDose) => unpairedDoses.has(localDose))
       : undefined;
 }
@@ -74,10 +76,15 @@ function createShiftMatcher(
   }
 
   function canPair({ localDose, archiveDose }: DosePair): boolean {
-    if (getOutcomeRow(archiveDose).state === 'skipped') {
-      return !isUpcoming(getOutcomeRow(localDose), now);
+    if (!isTakenOrSkipped(archiveDose)) {
+      return true;
     }
-    return !(isTaken(localDose) && isTaken(archiveDose));
+    // A local dose this long after the record is the next injection, not the recorded one.
+    const dayCount = countDaysBetween(getOutcomeDate(archiveDose), getPlannedDate(localDose));
+    if (dayCount > intervalDays / 2) {
+      return false;
+    }
+    return isTaken(archiveDose) ? !isTaken(localDose) : !isUpcoming(getOutcomeRow(localDose), now);
   }
 
   return (archiveDose) => {
