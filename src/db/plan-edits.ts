@@ -13,7 +13,7 @@ import {
 import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
 import { assertChangeAllowed, assertNoRepeatedDay } from '@/domain/edit-guards';
 import { isJsonEqual } from '@/domain/equality';
-import { isSameItemOrRecipe } from '@/domain/item';
+import { isSameItemIgnoringRecipe } from '@/domain/item';
 import { moveSuccessors } from '@/domain/successor-moves';
 import type { Now } from '@/domain/time';
 
@@ -48,7 +48,7 @@ function listReplacedComponents(
 ): NamedComponent[] {
   const activeIds = listActiveComponents(plan).map(({ id }) => id);
   return savedPlan.components.filter(
-    (other) => !activeIds.includes(other.id) && isSameItemOrRecipe(other, component),
+    (other) => !activeIds.includes(other.id) && isSameItemIgnoringRecipe(other, component),
   );
 }
 

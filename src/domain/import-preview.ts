@@ -3,7 +3,7 @@ import { getDoseDate, getDoseStatus, isUpcoming, type Dose } from './dose';
 import { groupByKey } from './group-by';
 import { findShortInterval, type ShortInterval } from './import-interval';
 import { summarizeMerge, summarizeReplace, type ImportSummary } from './import-summary';
-import { getItemKey, type Item, type NamedItem } from './item';
+import { getItemKeyIgnoringRecipe, type NamedItem } from './item';
 import { buildMergedTables, computeMergeChanges, type MergeChanges } from './merge';
 import type { PlanConflict } from './merge-cycle';
 import type { StateConflict } from './merge-doses';
@@ -61,8 +61,8 @@ function listDoseNotices({ componentChanges }: MergeChanges): DoseNotice[] {
   });
 }
 
-function getItemDateKey(item: Item, dose: Dose): string {
-  return `${getDoseDate(dose)} ${getItemKey(item)}`;
+function getItemDateKey(item: NamedItem, dose: Dose): string {
+  return `${getDoseDate(dose)} ${getItemKeyIgnoringRecipe(item)}`;
 }
 
 /** Returns the items that gain an upcoming dose on a date that only the local data plans. */
@@ -92,19 +92,23 @@ function listOverlappingItems(context: MergeContext, changes: MergeChanges): Nam
 
 function listPlanNotices(context: MergeContext, changes: MergeChanges): PlanNotice[] {
   const overlappingItems = listOverlappingItems(context, changes);
-  const overlappingKeys = new Set(overlappingItems.map(getItemKey));
+  const overlappingKeys = new Set(overlappingItems.map(getItemKeyIgnoringRecipe));
   const conflictingChanges = changes.componentChanges.filter(
     ({ planConflict, possibleDuplicateDates }) =>
       planConflict !== undefined || possibleDuplicateDates.length > 0,
   );
   const items = [...overlappingItems, ...conflictingChanges.map(({ item }) => item)];
-  const namesByItemKey = new Map(items.map((item) => [getItemKey(item), item.itemName]));
+  const namesByItemKey = new Map(
+    items.map((item) => [getItemKeyIgnoringRecipe(item), item.itemName]),
+  );
   const merged = buildMergedTables(context.local, changes);
   const componentsById = indexById(merged.cycleComponents);
-  const listItemDoses = createItemDoseLookup(merged);
+  const listItemDoses = createItemDoseLookup(merged, getItemKeyIgnoringRecipe);
 
   return [...namesByItemKey].map(([itemKey, itemName]) => {
-    const itemChanges = conflictingChanges.filter(({ item }) => getItemKey(item) === itemKey);
+    const itemChanges = conflictingChanges.filter(
+      ({ item }) => getItemKeyIgnoringRecipe(item) === itemKey,
+    );
     const duplicateDates = itemChanges.flatMap(
       ({ possibleDuplicateDates }) => possibleDuplicateDates,
     );

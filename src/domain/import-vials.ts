@@ -41,7 +41,7 @@ export function listConcentrationChanges(
   today: LocalDate,
 ): ConcentrationChange[] {
   const localVials = indexCurrentVials(local);
-  const listItemDoses = createItemDoseLookup(imported);
+  const listItemDoses = createItemDoseLookup(imported, getItemKey);
   return [...indexCurrentVials(imported)].flatMap(([itemKey, next]) => {
     const previous = localVials.get(itemKey);
     if (!previous || next.closedAt !== null || getConcentrationRatio(previous, next) === 1) {

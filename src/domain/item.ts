@@ -50,12 +50,13 @@ export function getItemKey(item: Item): string {
   return item.blendId === null ? `catalog:${item.catalogId}` : `blend:${item.blendId}`;
 }
 
-/** Also true for two recipes of one blend, which are separate blends with the same name. */
-export function isSameItemOrRecipe(first: NamedItem, second: NamedItem): boolean {
-  const areBlends = first.blendId !== null && second.blendId !== null;
-  return (
-    (areBlends && first.itemName === second.itemName) || getItemKey(first) === getItemKey(second)
-  );
+/** Like `getItemKey`, but equal for a blend's recipes, which are separate blends with one name. */
+export function getItemKeyIgnoringRecipe(item: NamedItem): string {
+  return item.blendId === null ? getItemKey(item) : `blendName:${item.itemName}`;
+}
+
+export function isSameItemIgnoringRecipe(first: NamedItem, second: NamedItem): boolean {
+  return getItemKeyIgnoringRecipe(first) === getItemKeyIgnoringRecipe(second);
 }
 
 /** Ignores case, spaces, hyphens and parentheses. */

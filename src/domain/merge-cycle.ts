@@ -1,9 +1,10 @@
 import { isStopped, type NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
 import { MAX_COMPONENT_COUNT } from './cycle';
+import { isDateInRange } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { isJsonEqual } from './equality';
-import { getItemKey, type NamedItem } from './item';
+import { isSameItemIgnoringRecipe, type NamedItem } from './item';
 import { createDoseChanges, mergeDoses, type DoseChanges } from './merge-doses';
 import {
   findCounterpart,
@@ -64,13 +65,21 @@ function fitsLocalCycle(archived: SavedComponent, context: CycleContext): boolea
   );
 }
 
-/** Returns the local `plan` doses that `archived` would repeat, as when one replaced the other. */
+/**
+ * Returns the local `plan` doses that `archived` would repeat, as when one replaced the other. It
+ * compares with the whole date range of `archived`, since a replacement can have other weekdays.
+ */
 function listRepeatedDoses(archived: SavedComponent, context: CycleContext): Dose[] {
-  const dates = new Set(listPlanDoses(archived).map(getDoseDate));
+  const dates = listPlanDoses(archived).map(getDoseDate).sort();
+  const [startDate] = dates;
+  const endDate = dates.at(-1);
+  if (startDate === undefined || endDate === undefined) {
+    return [];
+  }
   return context.localCycle.components
-    .filter(({ component }) => getItemKey(component) === getItemKey(archived.component))
+    .filter(({ component }) => isSameItemIgnoringRecipe(component, archived.component))
     .flatMap((local) => listLocalOnlyDoses(local, context.archiveCycle))
-    .filter((dose) => dates.has(getDoseDate(dose)));
+    .filter((dose) => isDateInRange(getDoseDate(dose), { startDate, endDate }));
 }
 
 function findReplacement(
@@ -171,7 +180,7 @@ function mergeComponent(archived: SavedComponent, context: CycleContext): Compon
     spacing,
     context,
   );
-  if (isSamePlan(local, archived) && changes.possibleDuplicateDates.length === 0) {
+  if (isSamePlan(local, archived)) {
     return { ...changes, item: local.component };
   }
   const replacement = isStopped(local.component) ? findReplacement(archived, context) : undefined;

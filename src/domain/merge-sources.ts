@@ -1,9 +1,10 @@
+import type { NamedComponent } from './component';
 import type { SavedComponent } from './component-edit';
 import type { Cycle } from './cycle';
 import type { Timestamp } from './dates';
 import { getDoseDate, type Dose } from './dose';
 import { groupByKey } from './group-by';
-import { getItemKey, getItemName } from './item';
+import { getItemName, type NamedItem } from './item';
 import type { Tables } from './tables';
 import type { Now } from './time';
 
@@ -19,26 +20,36 @@ export interface SavedCycle extends Cycle {
   components: SavedComponent[];
 }
 
-export function listSavedCycles(tables: Tables): SavedCycle[] {
+function listNamedComponents(tables: Tables): NamedComponent[] {
   const blendNames = new Map<string | null, string>(
     tables.blends.map(({ id, name }) => [id, name]),
   );
-  const componentsByCycleId = groupByKey(tables.cycleComponents, ({ cycleId }) => cycleId);
+  return tables.cycleComponents.map((row) => ({
+    ...row,
+    itemName: getItemName(row, blendNames.get(row.blendId)),
+  }));
+}
+
+export function listSavedCycles(tables: Tables): SavedCycle[] {
+  const componentsByCycleId = groupByKey(listNamedComponents(tables), ({ cycleId }) => cycleId);
   const dosesByComponentId = groupByKey(tables.doses, ({ componentId }) => componentId);
 
   return tables.cycles.map((cycle) => {
-    const components = (componentsByCycleId.get(cycle.id) ?? []).map((row) => ({
+    const components = (componentsByCycleId.get(cycle.id) ?? []).map((component) => ({
       startDate: cycle.startDate,
-      component: { ...row, itemName: getItemName(row, blendNames.get(row.blendId)) },
-      doses: dosesByComponentId.get(row.id) ?? [],
+      component,
+      doses: dosesByComponentId.get(component.id) ?? [],
     }));
     return { ...cycle, components };
   });
 }
 
 /** Returns a function that lists an item's doses in every cycle, in time order. */
-export function createItemDoseLookup(tables: Tables): (itemKey: string) => Dose[] {
-  const itemKeys = new Map(tables.cycleComponents.map((row) => [row.id, getItemKey(row)]));
+export function createItemDoseLookup(
+  tables: Tables,
+  getKey: (item: NamedItem) => string,
+): (itemKey: string) => Dose[] {
+  const itemKeys = new Map(listNamedComponents(tables).map((row) => [row.id, getKey(row)]));
   const dosesByItemKey = groupByKey(tables.doses, ({ componentId }) => itemKeys.get(componentId));
   return (itemKey) => {
     const doses = dosesByItemKey.get(itemKey) ?? [];

@@ -6,7 +6,7 @@ import type { Database } from '@/db/database';
 import type { NamedComponent } from '@/domain/component';
 import { listActiveComponents, type CyclePlan } from '@/domain/cycle';
 import { getLaterDate, type LocalDate } from '@/domain/dates';
-import { getItemKey, isSameItemOrRecipe } from '@/domain/item';
+import { getItemKey, isSameItemIgnoringRecipe } from '@/domain/item';
 import { getPlanRange } from '@/domain/schedule';
 import type { Now } from '@/domain/time';
 import { getPlanPreview } from '@/features/plan-preview/plan-preview-query';
@@ -18,7 +18,7 @@ function isOverlapping(
   second: ComponentInCycle,
   today: LocalDate,
 ): boolean {
-  if (first === second || !isSameItemOrRecipe(first.component, second.component)) {
+  if (first === second || !isSameItemIgnoringRecipe(first.component, second.component)) {
     return false;
   }
   const firstRange = getPlanRange(first.startDate, first.component);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { listUnfinishedComponents } from '@/db/components';
 import type { LocalDate } from '@/domain/dates';
+import { isSameItemIgnoringRecipe } from '@/domain/item';
 import type { VialDetail } from '@/domain/vial';
 import { SWITCH_RECIPE_TEXT } from '@/features/blends/recipe-text';
 import { useDatabaseQuery } from '@/state/use-database-query';
@@ -15,13 +16,9 @@ interface UnusedVialNoticeProps {
 
 /** For an open vial whose item has no planned dose. */
 export function UnusedVialNotice({ vial, today }: UnusedVialNoticeProps): ReactElement {
-  // A new recipe is saved under a new `blendId`, so only the name links it to the old one.
   const hasOtherRecipe = useDatabaseQuery(listUnfinishedComponents, today).some(
     ({ component }) =>
-      vial.blendId !== null &&
-      component.blendId !== null &&
-      component.blendId !== vial.blendId &&
-      component.itemName === vial.itemName,
+      component.blendId !== vial.blendId && isSameItemIgnoringRecipe(component, vial),
   );
   const message = hasOtherRecipe
     ? `Your plan has another recipe, so no dose uses this vial. ${SWITCH_RECIPE_TEXT}`
