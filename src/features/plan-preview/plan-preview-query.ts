@@ -42,8 +42,13 @@ export function getPlanPreviewWithGaps(
 ): PlanPreviewWithGaps {
   const preview = getPlanPreview(database, plan, now);
   const context = { startDate: plan.startDate, edits: preview.edits, today: now.date };
+  // A component that the draft removes is only in `edits`.
+  const cycleItems = [...plan.components, ...preview.edits.map(({ component }) => component)];
   const recentTakenTimesByComponentId = new Map(
-    preview.edits.map((edit) => [edit.component.id, findRecentTakenTime(database, edit, now)]),
+    preview.edits.map((edit) => [
+      edit.component.id,
+      findRecentTakenTime(database, edit, { cycleItems, now }),
+    ]),
   );
   return { ...preview, shortGaps: listShortGaps(database, context), recentTakenTimesByComponentId };
 }

@@ -1,13 +1,20 @@
-import { listPlanEdits } from '@/db/plan-edits';
+import { saveBlend } from '@/db/blends';
 import type { CyclePlan } from '@/domain/cycle';
 
-import { buildCyclePlan } from '../../../dev/sample-data/plan-builders';
-import { createTestCycle, WEEKLY, type TestCycle } from '../../../test/create-test-cycle';
-import { findRecentTakenTime } from './recent-taken-time';
+import { buildComponent, buildCyclePlan } from '../../../dev/sample-data/plan-builders';
+import {
+  createTestCycle,
+  requireValue,
+  WEEKLY,
+  type TestCycle,
+} from '../../../test/create-test-cycle';
+import { parseIngredients } from '../../../test/vial-builders';
+import { getPlanPreviewWithGaps } from './plan-preview-query';
 
+/** Returns the result of `findRecentTakenTime` for the last component of `plan`. */
 function findTimeForPlan({ database, clock }: TestCycle, plan: CyclePlan) {
-  const [edit] = listPlanEdits(database, plan, clock.getNow());
-  return findRecentTakenTime(database, edit, clock.getNow());
+  const preview = getPlanPreviewWithGaps(database, plan, clock.getNow());
+  return preview.recentTakenTimesByComponentId.get(requireValue(plan.components.at(-1)).id);
 }
 
 it.each([
@@ -49,6 +56,20 @@ it("returns another component's dose for an added component of the same item", a
       { ...WEEKLY, startOffsetDays: 2 },
     ],
   });
+
+  expect(findTimeForPlan(cycle, plan)).toBe('2027-02-01T08:00');
+});
+
+it("returns the old recipe's dose for a component with the blend's new recipe", async () => {
+  const cycle = await createTestCycle(WEEKLY);
+  const blend = { id: 'blend-1', name: 'Night', ingredients: parseIngredients('5 mg') };
+  const item = { catalogId: null, blendId: blend.id, itemName: blend.name };
+  cycle.commitWrite(saveBlend, blend);
+  cycle.editComponent(item);
+  cycle.takeDosesUntil('2027-02-01T09:00');
+  const blendId = cycle.commitWrite(saveBlend, { ...blend, ingredients: parseIngredients('8 mg') });
+  const added = buildComponent({ ...WEEKLY, ...item, id: 'added', blendId, startOffsetDays: 1 });
+  const plan = { ...cycle.getPlan(), components: [added] };
 
   expect(findTimeForPlan(cycle, plan)).toBe('2027-02-01T08:00');
 });
