@@ -231,12 +231,6 @@ test('amount steps before a step and after the last dose', async ({ page }) => {
   await captureScreen(page, 'component-last-amount');
 });
 
-test('amount of a blend', async ({ page }) => {
-  await openApp(page, { sample: 'design', path: '/editor/cycle?cycleId=winter' });
-  await pressButton(page, /^Night blend/);
-  await captureScreen(page, 'component-blend');
-});
-
 test('repeated cycle that overlaps its source', async ({ page }) => {
   await openApp(page, { sample: 'design', path: '/cycle/winter' });
   await pressButton(page, 'Repeat cycle');
@@ -253,21 +247,4 @@ test('new name that closes a vial', async ({ page }) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'Save cycle');
   await captureScreen(page, 'plan-preview-closing-vial');
-});
-
-test('blends', async ({ page }) => {
-  await openApp(page, { sample: 'design', path: '/blends' });
-  await captureScreen(page, 'blends');
-  await pressButton(page, /^Night blend/);
-  await captureScreen(page, 'blend-editor');
-});
-
-test('no blends', async ({ page }) => {
-  await openApp(page);
-  await pressButton(page, 'I understand');
-  await openApp(page, { path: '/blends' });
-  await captureScreen(page, 'blends-empty');
-  await pressButton(page, 'New blend');
-  await pressButton(page, 'Save blend');
-  await captureScreen(page, 'blend-editor-errors');
 });
