@@ -9,13 +9,16 @@ it.each([
   expect(ticks.map((tick) => tick.centerDayIndex)).toEqual(expected);
 });
 
-it('shows a skipped dose that shares its bucket with a taken one', () => {
-  const counts = { taken: 1, skipped: 1, planned: 0, missed: 0, rescheduled: 0 };
+it.each([
+  [1, 'skipped'],
+  [2, 'taken'],
+])('shows one skipped and %i taken doses as %s', (taken, status) => {
+  const counts = { taken, skipped: 1, planned: 0, missed: 0, rescheduled: 0 };
 
   const ticks = listStripTicks(
     [{ componentId: 'cycle-1-0', centerDayIndex: 0.5, ...counts }],
     'cycle-1-0',
   );
 
-  expect(ticks).toEqual([{ centerDayIndex: 0.5, status: 'skipped' }]);
+  expect(ticks).toEqual([{ centerDayIndex: 0.5, status }]);
 });

@@ -4,8 +4,6 @@ import { groupByKey } from '@/domain/group-by';
 
 /** More ticks than this would merge into a solid line on a phone. */
 const MAX_TICK_COUNT = 92;
-/** A tick that stands for several doses shows the first of these that any of them has. */
-const STATUS_PRIORITY: DoseStatus[] = ['missed', 'planned', 'skipped', 'taken', 'rescheduled'];
 
 export interface StripTick {
   /** The middle of its doses. The middle of its bucket would space regular doses unevenly. */
@@ -17,12 +15,19 @@ export function getDaysPerBucket(dayCount: number): number {
   return Math.ceil(dayCount / MAX_TICK_COUNT);
 }
 
+/** A missed or planned dose always shows. Of taken and skipped, the more frequent one does. */
+function getTickStatus(bucket: DoseBucket): DoseStatus {
+  const recordedStatus = bucket.taken > bucket.skipped ? 'taken' : 'skipped';
+  const statuses: DoseStatus[] = ['missed', 'planned', recordedStatus];
+  return statuses.find((status) => bucket[status] > 0) ?? 'rescheduled';
+}
+
 export function listStripTicks(buckets: DoseBucket[], componentId: string): StripTick[] {
   return buckets
     .filter((bucket) => bucket.componentId === componentId)
     .map((bucket) => ({
       centerDayIndex: bucket.centerDayIndex,
-      status: STATUS_PRIORITY.find((status) => bucket[status] > 0) ?? 'planned',
+      status: getTickStatus(bucket),
     }));
 }
 
