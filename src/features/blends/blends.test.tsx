@@ -71,7 +71,7 @@ describe('a blend with logged doses', () => {
   it('says how to switch a cycle to the new recipe', async () => {
     await openUsedBlend();
 
-    expect(screen.getByText(/Edit plan.*Change item/)).toBeOnTheScreen();
+    expect(screen.getByText(/switch it in Edit plan/)).toBeOnTheScreen();
   });
 
   it('is listed once, with its new recipe, after an edit', async () => {

@@ -6,8 +6,6 @@ import { listOpenVials } from '@/db/vial-queries';
 import { useDatabaseQuery } from '@/state/use-database-query';
 import { Banner } from '@/ui/banner';
 
-import { SWITCH_RECIPE_TEXT } from './recipe-text';
-
 /** Says what a change of the ingredients does to the blend's cycles and vial. */
 export const RecipeNotice = memo(function RecipeNotice({
   blendId,
@@ -17,14 +15,13 @@ export const RecipeNotice = memo(function RecipeNotice({
   const hasFixedRecipe = useDatabaseQuery(isRecipeFixed, blendId);
   const hasOpenVial = useDatabaseQuery(listOpenVials).some((vial) => vial.blendId === blendId);
   const effects = [
-    hasFixedRecipe && 'existing cycles keep the old recipe',
     hasOpenVial && 'the vial in use is closed',
+    hasFixedRecipe && 'existing cycles keep the old recipe until you switch it in Edit plan',
   ].filter(Boolean);
 
   if (effects.length === 0) {
     return null;
   }
-  const effectText = `If you change the ingredients, ${effects.join(' and ')}.`;
-  const message = hasFixedRecipe ? `${effectText} ${SWITCH_RECIPE_TEXT}` : effectText;
+  const message = `If you change the ingredients, ${effects.join(' and ')}.`;
   return <Banner icon={Info} message={message} />;
 });
